@@ -1,0 +1,3 @@
+import type { Job } from './scheduler.js';
+
+export const jobs: Job[] = [];

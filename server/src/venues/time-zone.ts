@@ -1,0 +1,8 @@
+import { find } from 'geo-tz';
+
+/** Returns the IANA time zone at a coordinate. At sea that is an `Etc/GMT` zone. */
+export function findTimeZone({ lat, lng }: { lat: number; lng: number }): string {
+  const [timeZone] = find(lat, lng);
+  if (!timeZone) throw new Error(`No time zone at lat ${lat}, lng ${lng}`);
+  return timeZone;
+}
