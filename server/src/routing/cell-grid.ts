@@ -1,0 +1,50 @@
+import type { LngLat } from '../osm/bounds.js';
+
+/** Stored coordinates are integers in OpenStreetMap's own unit, 10⁻⁷ degrees. */
+export const UNITS_PER_DEGREE = 1e7;
+/** The length of a degree of latitude on the sphere that haversine-distance uses. */
+export const METERS_PER_DEGREE = (6_378_137 * Math.PI) / 180;
+/** Import splits longer segments, so a segment near a point also has an end near that point. */
+export const MAX_SEGMENT_METERS = 100;
+
+const UNITS_PER_CELL = 0.01 * UNITS_PER_DEGREE;
+const COLUMN_COUNT = 36_001;
+
+export function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+/** Returns the length of a degree of longitude at `lat`, relative to one of latitude. */
+export function getLngScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+function getColumn(lngUnits: number): number {
+  return Math.floor(lngUnits / UNITS_PER_CELL) + 18_000;
+}
+
+function getRow(latUnits: number): number {
+  return Math.floor(latUnits / UNITS_PER_CELL) + 9000;
+}
+
+export function getCellId(lngUnits: number, latUnits: number): number {
+  return getRow(latUnits) * COLUMN_COUNT + getColumn(lngUnits);
+}
+
+/** Meridians converge near the poles, where a radius would otherwise span thousands of cells. */
+const MIN_LNG_SCALE = 0.1;
+
+/** Lists the cells that intersect the square reaching `radiusMeters` from `center`. */
+export function listCellIdsAround([lng, lat]: LngLat, radiusMeters: number): number[] {
+  const latRadius = radiusMeters / METERS_PER_DEGREE;
+  const lngRadius = latRadius / Math.max(getLngScale(lat), MIN_LNG_SCALE);
+  const firstColumn = Math.max(getColumn(toUnits(lng - lngRadius)), 0);
+  const lastColumn = Math.min(getColumn(toUnits(lng + lngRadius)), COLUMN_COUNT - 1);
+  const cellIds: number[] = [];
+  for (let row = getRow(toUnits(lat - latRadius)); row <= getRow(toUnits(lat + latRadius)); row++) {
+    for (let column = firstColumn; column <= lastColumn; column++) {
+      cellIds.push(row * COLUMN_COUNT + column);
+    }
+  }
+  return cellIds;
+}
