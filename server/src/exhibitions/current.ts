@@ -17,3 +17,17 @@ export function isExhibitionCurrent(now: Date): RawBuilder<SqlBool> {
 export function isFairCurrent(now: Date): RawBuilder<SqlBool> {
   return sql`(${buildVenueDate(now)} between fairs.start_date and fairs.end_date)`;
 }
+
+export const exhibitionFilters = ['all', 'fair', 'independent'] as const;
+export type ExhibitionFilter = (typeof exhibitionFilters)[number];
+
+/** Holds for a current exhibition that the map's filter chip selects. */
+export function isExhibitionListed(now: Date, filter: ExhibitionFilter): RawBuilder<SqlBool> {
+  const filterConditions = {
+    all: sql`true`,
+    fair: sql`exhibitions.fair_id in (select fairs.id from fairs
+      join venues on venues.id = fairs.venue_id where ${isFairCurrent(now)})`,
+    independent: sql`exhibitions.fair_id is null`,
+  };
+  return sql`(${isExhibitionCurrent(now)} and ${filterConditions[filter]})`;
+}

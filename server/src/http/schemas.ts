@@ -25,3 +25,9 @@ export function parseDecimal(text: string): number {
 export function createNumberParameter<Schema extends z.ZodType<number>>(schema: Schema) {
   return z.preprocess((value) => (typeof value === 'string' ? parseDecimal(value) : value), schema);
 }
+
+/** An instant that the handler has already formatted, which is cheaper in large responses. */
+export const formattedInstantSchema = z.string().meta({ format: 'date-time' });
+
+/** A calendar day in a response. */
+export const formattedDateSchema = z.string().meta({ format: 'date' });

@@ -1,0 +1,98 @@
+import { type InferResult, sql } from 'kysely';
+import type { Database } from '../database/connection.js';
+import { getEndOfDay, getLocalDate, resolveWallTime } from '../venues/local-time.js';
+import { buildImageUrl, imageAspectRatio } from '../works/image-columns.js';
+import { type ExhibitionFilter, isExhibitionCurrent, isExhibitionListed } from './current.js';
+import type { ExhibitionSummary } from './exhibition-summary.schemas.js';
+
+const exhibitionWorks = sql`walls join works on works.wall_id = walls.id
+  where walls.exhibition_id = exhibitions.id`;
+
+const artistNames = sql<string>`coalesce(exhibitions.artist_names,
+  (select string_agg(distinct works.artist, ', ') from ${exhibitionWorks} and works.artist <> ''), '')`;
+
+const coverImageName = sql<string>`coalesce(exhibitions.cover_image_name,
+  (select works.image_name from ${exhibitionWorks} and works.image_name is not null
+    order by walls."order", works.x_cm, works.created_at limit 1))`;
+
+/** Selects rows for `toExhibitionSummary`, joined to `venues`. Deleted exhibitions are included. */
+export function selectExhibitionSummaries(database: Database) {
+  return database
+    .selectFrom('exhibitions')
+    .innerJoin('venues', 'venues.id', 'exhibitions.venueId')
+    .leftJoin('images', (join) => join.on('images.name', '=', coverImageName))
+    .select([
+      'exhibitions.id',
+      'exhibitions.venueId',
+      'exhibitions.fairId',
+      'exhibitions.title',
+      'exhibitions.startDate',
+      'exhibitions.endDate',
+      'exhibitions.status',
+      'exhibitions.thumbsUp',
+      'exhibitions.thumbsDown',
+      'venues.name as venueName',
+      'venues.timeZone',
+      artistNames.as('artistNames'),
+      buildImageUrl('images.name').as('coverImageUrl'),
+      imageAspectRatio.as('coverImageAspectRatio'),
+      'images.color as coverImageColor',
+    ]);
+}
+
+type SummaryRow = InferResult<ReturnType<typeof selectExhibitionSummaries>>[number];
+
+/** Reports an ended exhibition as archived whether or not the archiving job has run. */
+export function toExhibitionSummary<Row extends SummaryRow>(
+  row: Row,
+  now: Date,
+): Row & ExhibitionSummary {
+  const hasEnded = row.endDate < getLocalDate(now, row.timeZone);
+  return {
+    ...row,
+    status: row.status === 'published' && hasEnded ? 'archived' : row.status,
+    startsAt: resolveWallTime(row.startDate, row.timeZone).instant,
+    endsAt: getEndOfDay(row.endDate, row.timeZone),
+  };
+}
+
+export async function findExhibitionRecord(database: Database, id: string, now: Date) {
+  const row = await selectExhibitionSummaries(database)
+    .select([
+      'exhibitions.text',
+      'exhibitions.artistNames as customArtistNames',
+      buildImageUrl('exhibitions.coverImageName').as('customCoverImageUrl'),
+    ])
+    .where('exhibitions.id', '=', id)
+    .where('exhibitions.deletedAt', 'is', null)
+    .executeTakeFirst();
+  return row && toExhibitionSummary(row, now);
+}
+
+/** Returns the current exhibitions of the venues, those that end soonest first. */
+export async function findVenueExhibitions(
+  database: Database,
+  venueIds: string[],
+  filter: ExhibitionFilter,
+  now: Date,
+): Promise<ExhibitionSummary[]> {
+  const rows = await selectExhibitionSummaries(database)
+    .where('exhibitions.venueId', '=', sql<string>`any(${venueIds})`)
+    .where(isExhibitionListed(now, filter))
+    .orderBy('exhibitions.endDate')
+    .orderBy('exhibitions.title')
+    .execute();
+  return rows.map((row) => toExhibitionSummary(row, now));
+}
+
+/** Returns the current exhibitions of the fairs with their exhibitors' fields, by exhibitor name. */
+export async function findFairExhibitions(database: Database, fairIds: string[], now: Date) {
+  const rows = await selectExhibitionSummaries(database)
+    .select(['venues.address', 'venues.parentFairId', 'venues.lat', 'venues.lng'])
+    .where('exhibitions.fairId', 'in', fairIds)
+    .where(isExhibitionCurrent(now))
+    .orderBy(sql`lower(venues.name)`)
+    .orderBy('exhibitions.title')
+    .execute();
+  return rows.map((row) => toExhibitionSummary(row, now));
+}

@@ -1,0 +1,41 @@
+import type { Database } from '../database/connection.js';
+import { buildVenueDate, isFairCurrent } from '../exhibitions/current.js';
+import type { Fair } from './fairs.schemas.js';
+
+/** Selects fairs in the shape of `fairSchema`, earliest first. */
+export function selectFairs(database: Database) {
+  return database
+    .selectFrom('fairs')
+    .innerJoin('venues', 'venues.id', 'fairs.venueId')
+    .selectAll('fairs')
+    .select([
+      'venues.name as venueName',
+      'venues.address',
+      'venues.city',
+      'venues.countryCode',
+      'venues.lat',
+      'venues.lng',
+    ])
+    .where('venues.deletedAt', 'is', null)
+    .orderBy('fairs.startDate')
+    .orderBy('fairs.name');
+}
+
+export function findFair(database: Database, id: string): Promise<Fair | undefined> {
+  return selectFairs(database).where('fairs.id', '=', id).executeTakeFirst();
+}
+
+export function findCurrentAndUpcomingFairs(database: Database, now: Date): Promise<Fair[]> {
+  return selectFairs(database).where('fairs.endDate', '>=', buildVenueDate(now)).execute();
+}
+
+export function findCurrentFairs(
+  database: Database,
+  venueIds: string[],
+  now: Date,
+): Promise<Fair[]> {
+  return selectFairs(database)
+    .where('fairs.venueId', 'in', venueIds)
+    .where(isFairCurrent(now))
+    .execute();
+}

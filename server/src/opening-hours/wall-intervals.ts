@@ -1,0 +1,72 @@
+import { DateTime } from 'luxon';
+import OpeningHours, { type opening_hours_warning_type } from 'opening_hours';
+import { normalizeOpeningHours } from './normalize.js';
+import { MAX_OPENING_HOURS_LENGTH, type OpeningHoursProblem } from './opening-hours.schemas.js';
+import { AmbiguousTimeError } from './time-ranges.js';
+
+/** Opening and closing time on the venue's wall clock, as `YYYY-MM-DDTHH:mm`. */
+type WallInterval = [opensAt: string, closesAt: string];
+
+/** After these warnings the library's reading is a guess. */
+const UNCERTAIN_WARNINGS = new Set<opening_hours_warning_type>([
+  'ambiguous_word',
+  'interpreted_as_year',
+  'use_multi',
+  'vague',
+  'without_minutes',
+]);
+const TIME_PATTERN = /\d\d:\d\d|24\/7/;
+const SOLAR_TIME_PATTERN = /sunrise|sunset|dawn|dusk/;
+
+/** The library takes a rule without times, such as `Tu-Sa`, to mean open all day. */
+function hasExplicitTimes(value: string): boolean {
+  const rules = value.split(/;|\|\|/);
+  return (
+    TIME_PATTERN.test(value) &&
+    !SOLAR_TIME_PATTERN.test(value) &&
+    rules.every((rule) => TIME_PATTERN.test(rule) || /off|closed/.test(rule))
+  );
+}
+
+// The library reads and builds Dates in the process's time zone. Passing and reading only their
+// wall-clock fields cancels that zone out.
+function toProcessDate(date: string): Date {
+  return new Date(`${date}T00:00`);
+}
+
+function toWallTime(date: Date): string {
+  return DateTime.fromJSDate(date).toFormat("yyyy-MM-dd'T'HH:mm");
+}
+
+function evaluate(
+  text: string,
+  countryCode: string,
+  fromDate: string,
+  untilDate: string,
+): WallInterval[] | undefined {
+  const address = { country_code: countryCode.toLowerCase(), state: '' };
+  const hours = new OpeningHours(normalizeOpeningHours(text), { lat: 0, lon: 0, address });
+  if (!hasExplicitTimes(hours.prettifyValue())) return undefined;
+  if (hours.getStructuredWarnings().some(({ type }) => UNCERTAIN_WARNINGS.has(type)))
+    return undefined;
+
+  const intervals = hours.getOpenIntervals(toProcessDate(fromDate), toProcessDate(untilDate));
+  if (intervals.some(([, , isUnknown]) => isUnknown)) return undefined;
+  return intervals.map(([opensAt, closesAt]) => [toWallTime(opensAt), toWallTime(closesAt)]);
+}
+
+/** Returns the open intervals from the start of `fromDate` to the start of `untilDate`. */
+export function readWallIntervals(
+  text: string,
+  countryCode: string,
+  fromDate: string,
+  untilDate: string,
+): WallInterval[] | OpeningHoursProblem {
+  if (text.trim() === '' || text.length > MAX_OPENING_HOURS_LENGTH) return 'free_text';
+  try {
+    return evaluate(text, countryCode, fromDate, untilDate) ?? 'free_text';
+  } catch (error) {
+    // The library throws for any text outside its grammar.
+    return error instanceof AmbiguousTimeError ? 'ambiguous_time' : 'free_text';
+  }
+}

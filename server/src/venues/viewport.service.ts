@@ -1,0 +1,69 @@
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../database/connection.js';
+import type { ExhibitionFilter } from '../exhibitions/current.js';
+import { getOpeningSchedule } from '../opening-hours/opening-hours.service.js';
+import { getSpanDegrees, WORLD } from './bounding-box.js';
+import { countVenues, filterClusters, getCellDegrees, mergeClusters } from './clusters.js';
+import { getEndOfDay, getLocalTime } from './local-time.js';
+import type { VenueCluster, Viewport } from './venues.schemas.js';
+import { loadVenueDetails, toVenue } from './venues.service.js';
+import { findClusters, findPins, type ViewportQuery } from './viewport.repository.js';
+
+const MAX_PIN_COUNT = 2000;
+const MAX_DETAILED_PIN_COUNT = 300;
+const PIN_SCHEDULE_DAY_COUNT = 2;
+
+/** A viewport up to this wide is always read from the database. */
+const MAX_LIVE_SPAN_DEGREES = 4;
+const WORLD_CELL_DEGREES = 2 ** -3;
+const WORLD_GRID_TTL_MS = 60_000;
+
+async function findLiveViewport(database: Database, query: ViewportQuery): Promise<Viewport> {
+  const { bbox, filter, now } = query;
+  const pins = await findPins(database, query, MAX_PIN_COUNT + 1);
+  if (pins.length > MAX_PIN_COUNT) {
+    const cellDegrees = getCellDegrees(bbox);
+    return {
+      venues: [],
+      clusters: mergeClusters(await findClusters(database, query, cellDegrees), cellDegrees),
+    };
+  }
+
+  const hasDetails = pins.length > 0 && pins.length <= MAX_DETAILED_PIN_COUNT;
+  const addDetails = hasDetails ? await loadVenueDetails(database, pins, filter, now) : undefined;
+  const venues = pins.map((pin) => ({
+    ...pin,
+    endsAt: getEndOfDay(pin.endDate, pin.timeZone),
+    utcOffsetMinutes: getLocalTime(now, pin.timeZone).utcOffsetMinutes,
+    openingSchedule: getOpeningSchedule(pin, now, PIN_SCHEDULE_DAY_COUNT),
+    details: addDetails?.(toVenue(pin, now)),
+  }));
+  return { venues, clusters: [] };
+}
+
+/**
+ * Returns the function that answers viewports. Counting a continent's pins reads most of the
+ * database, so wide viewports take their clusters from a world grid that is up to a minute old.
+ */
+export function createViewportReader(
+  database: Database,
+): (query: ViewportQuery) => Promise<Viewport> {
+  const worldGrids = new LRUCache<ExhibitionFilter, VenueCluster[], Date>({
+    max: 3,
+    ttl: WORLD_GRID_TTL_MS,
+    fetchMethod: (filter, _staleGrid, { context: now }) =>
+      findClusters(database, { bbox: WORLD, filter, now }, WORLD_CELL_DEGREES),
+  });
+
+  return async (query) => {
+    const { bbox, filter, now } = query;
+    if (getSpanDegrees(bbox) > MAX_LIVE_SPAN_DEGREES) {
+      const worldGrid = await worldGrids.forceFetch(filter, { context: now });
+      const clusters = filterClusters(worldGrid, bbox, WORLD_CELL_DEGREES);
+      if (countVenues(clusters) > MAX_PIN_COUNT) {
+        return { venues: [], clusters: mergeClusters(clusters, getCellDegrees(bbox)) };
+      }
+    }
+    return findLiveViewport(database, query);
+  };
+}
