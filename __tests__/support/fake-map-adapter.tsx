@@ -1,0 +1,3 @@
+export function createFakeMapAdapter() {
+  return { MapView: () => null, getArchiveUrl: async () => 'pmtiles://world' };
+}

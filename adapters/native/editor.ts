@@ -1,0 +1,3 @@
+import type { EditorAdapters } from '@/libs/adapters/editor';
+
+export const nativeEditorAdapters: EditorAdapters = {};

@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="visits" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}

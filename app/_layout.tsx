@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+
+import { DialogHost } from '@/components/ui/DialogHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { useAppStore } from '@/hooks/use-app-services';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+/** Puts the map under a screen that a deep link opens, so that Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  const { scheme, colors } = useTheme();
+  const isDialogOpen = useAppStore('overlay', (state) => state.dialog !== null);
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View collapsable={false} aria-hidden={isDialogOpen} style={styles.screens}>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        />
+      </View>
+      <ToastHost />
+      <DialogHost />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,34 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppServices } from '@/hooks/use-app-services';
+
+const PROBE_INTERVAL_MS = 10_000;
+
+/**
+ * While offline, probes the server; the API client records each answer in the connectivity store.
+ * Once the server is back, reloads what is on screen.
+ */
+export function startConnectivitySync(
+  { adapters, api, stores }: AppServices,
+  queryClient: QueryClient,
+) {
+  function probeServer() {
+    if (stores.connectivity.getState().isOffline) api.GET('/health').catch(() => null);
+  }
+
+  const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
+  const stopWatching = adapters.network.watchConnection((isConnected) =>
+    isConnected ? probeServer() : stores.connectivity.setState({ isOffline: true }),
+  );
+  const unsubscribe = stores.connectivity.subscribe((state, previous) => {
+    if (previous.isOffline && !state.isOffline) {
+      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    }
+  });
+
+  return () => {
+    clearInterval(probeTimer);
+    stopWatching();
+    unsubscribe();
+  };
+}

@@ -1,0 +1,7 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppServices } from '@/hooks/use-app-services';
+
+export function startWriteQueueSync(_services: AppServices, _queryClient: QueryClient): () => void {
+  return () => {};
+}

@@ -1,0 +1,121 @@
+import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only, as in a search field. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  /** Shown under the right end of the field: "74 / 500". */
+  counter?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+  /** Inside a sheet, pass BottomSheetTextInput so that the sheet follows the keyboard. */
+  inputComponent?: ComponentType<TextInputProps>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  counter,
+  icon,
+  trailing,
+  containerStyle,
+  inputComponent,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: FieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input: ComponentType<TextInputProps> = inputComponent ?? TextInput;
+  const note = error ?? hint;
+  useAnnouncement(error);
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      {!hideLabel && (
+        <Text variant="small" bold aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <Input
+          aria-label={label}
+          accessibilityHint={note}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {Boolean(note || counter) && (
+        <View style={styles.footer}>
+          <Text variant="caption" color={error ? 'error' : 'textSecondary'} style={styles.note}>
+            {note}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {counter}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  container: { gap: spacing.xs },
+  box: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: outlineWidth,
+    borderColor: colors.fieldOutline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.error },
+  // No lineHeight: iOS pushes the text of a single-line input off centre with one.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: spacing.xs,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    fontFamily: typography.large.fontFamily,
+    fontSize: typography.large.fontSize,
+    color: colors.text,
+  },
+  multiline: { minHeight: sizes.field * 3, paddingVertical: spacing.sm, textAlignVertical: 'top' },
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  note: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+const preset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  'supercluster',
+  'kdbush',
+  '@shopify/flash-list',
+  '@maplibre',
+  '@gorhom',
+  '@protomaps',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+  // The first screen test of a file compiles the whole app.
+  testTimeout: 180_000,
+};

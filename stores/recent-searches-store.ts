@@ -1,0 +1,7 @@
+import { createStore } from 'zustand';
+
+import type { KeyValueStorage } from '@/libs/adapters/storage';
+
+export function createRecentSearchesStore(_storage: KeyValueStorage) {
+  return createStore(() => ({}));
+}
