@@ -1,1 +1,24 @@
-export type CityTables = object;
+interface CityTable {
+  geoId: number;
+  name: string;
+  region: string | null;
+  regionCode: string;
+  countryCode: string;
+  lat: number;
+  lng: number;
+  population: number;
+}
+
+/** A city's own name or one of its alternate names. */
+interface CityNameTable {
+  geoId: number;
+  searchKey: string;
+  name: string;
+  /** Orders matches: the population, reduced for an alternate name. */
+  weight: number;
+}
+
+export interface CityTables {
+  cities: CityTable;
+  cityNames: CityNameTable;
+}

@@ -1,0 +1,94 @@
+import haversineDistance from 'haversine-distance';
+import { LRUCache } from 'lru-cache';
+import type { Dependencies } from '../dependencies.js';
+import { createNotFoundError, HttpError } from '../http/problem.js';
+import { type City, findCity, findNameMatches, type NameMatch } from './cities.repository.js';
+import { type CityResult, MIN_QUERY_LENGTH } from './cities.schemas.js';
+import { countCurrentExhibitions, listExhibitionPoints } from './city-exhibitions.repository.js';
+import { parseCityQuery } from './city-query.js';
+import { rankMatches } from './city-ranking.js';
+import { getCountryName } from './countries.js';
+import { findDensestCluster } from './densest-cluster.js';
+import type { Position } from './radius-filter.js';
+
+const MAX_RESULT_COUNT = 10;
+const GUEST_RADIUS_METERS = 50_000;
+const CLUSTER_ZOOM = 14.5;
+const CITY_CENTER_ZOOM = 12;
+const COUNT_CACHE_OPTIONS = { max: 20_000, ttl: 60_000 };
+
+export interface Caller {
+  isMember: boolean;
+  position?: Position;
+}
+
+function isLocked({ lat, lng }: City, { isMember, position }: Caller): boolean {
+  if (isMember) return false;
+  return !position || haversineDistance(position, { lat, lng }) > GUEST_RADIUS_METERS;
+}
+
+function toCityResult(match: NameMatch, locked: boolean, exhibitionCount: number): CityResult {
+  const { geoId, name, matchedName, region, countryCode, lat, lng, population } = match;
+  return {
+    geoId,
+    name,
+    matchedName: matchedName === name ? null : matchedName,
+    region,
+    country: getCountryName(countryCode),
+    ...(!locked && { lat, lng }),
+    population,
+    exhibitionCount,
+    locked,
+  };
+}
+
+export function createCityService({ database, getNow }: Dependencies) {
+  // Large cities head most result lists, and counting one reads thousands of rows.
+  const countCache = new LRUCache<number, number>(COUNT_CACHE_OPTIONS);
+
+  async function getExhibitionCounts(cities: City[]): Promise<Map<number, number | undefined>> {
+    const counts = new Map(cities.map(({ geoId }) => [geoId, countCache.get(geoId)]));
+    const uncachedCities = cities.filter(({ geoId }) => counts.get(geoId) === undefined);
+    for (const row of await countCurrentExhibitions(database, uncachedCities, getNow())) {
+      counts.set(row.geoId, row.exhibitionCount);
+      countCache.set(row.geoId, row.exhibitionCount);
+    }
+    return counts;
+  }
+
+  async function searchCities(text: string, caller: Caller): Promise<CityResult[]> {
+    const query = parseCityQuery(text);
+    if (query.searchKey.length < MIN_QUERY_LENGTH) return [];
+
+    const guestPosition = caller.isMember ? undefined : caller.position;
+    const matches = await findNameMatches(database, {
+      prefixKey: query.searchKey,
+      exactKeys: [query.searchKey, ...query.qualifiedNames.map(({ nameKey }) => nameKey)],
+      area: guestPosition && { ...guestPosition, radiusMeters: GUEST_RADIUS_METERS },
+    });
+    const cities = rankMatches(matches, query)
+      .map((match) => ({ ...match, locked: isLocked(match, caller) }))
+      .sort((first, second) => Number(first.locked) - Number(second.locked))
+      .slice(0, MAX_RESULT_COUNT);
+    const counts = await getExhibitionCounts(cities);
+    return cities.map((city) => toCityResult(city, city.locked, counts.get(city.geoId) ?? 0));
+  }
+
+  async function getCityFocus(geoId: number, caller: Caller) {
+    const city = await findCity(database, geoId);
+    if (!city) throw createNotFoundError('City', geoId);
+    if (isLocked(city, caller)) {
+      throw new HttpError(
+        403,
+        'city_locked',
+        `A guest must pass a lat and lng within ${GUEST_RADIUS_METERS} m of city ${geoId}`,
+      );
+    }
+    const cluster = findDensestCluster(await listExhibitionPoints(database, city, getNow()));
+    return cluster
+      ? { ...cluster, zoom: CLUSTER_ZOOM }
+      : { lat: city.lat, lng: city.lng, exhibitionCount: 0, zoom: CITY_CENTER_ZOOM };
+  }
+
+  return { searchCities, getCityFocus };
+}
