@@ -12,6 +12,8 @@ export interface SessionUser {
   editorVenueIds: string[];
 }
 
+const getIdleCutoff = (now: Date) => new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(
   database: Database,
@@ -45,7 +47,7 @@ export async function resumeSession(
       ),
     ])
     .where('tokenHash', '=', hashToken(token))
-    .where('lastUsedAt', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS))
+    .where('lastUsedAt', '>', getIdleCutoff(now))
     .executeTakeFirst();
   if (!session) return undefined;
 
@@ -59,4 +61,24 @@ export async function resumeSession(
       .execute();
   }
   return user;
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function deleteUserSessions(
+  database: Database,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', keptSessionId ?? null)
+    .execute();
+}
+
+export async function deleteIdleSessions(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<=', getIdleCutoff(now)).execute();
 }
