@@ -12,7 +12,7 @@ const wordReplacements: Replacement[] = [
   [/\s*[\n\r]\s*| \| | · /g, '; '],
   [/\s+/g, ' '],
   // Appointments add to the public hours and do not change them.
-  [/(?:[,;.&+]| and| or) ?\(?(?:and |or |otherwise )?by app(?:ointment|t)\.?\)?$/i, ''],
+  [/(?:[,;.&+]| and| or) ?\(?(?:and |or |otherwise )?by app(?:ointment|t)\.?\)?(?= ?[;,]|$)/gi, ''],
   [/\bby app(?:ointment|t)(?: only)?\b|\bclosed\b/gi, 'off'],
   [/\bopen(?:ing hours)?\b:?/gi, ''],
   [/\b(?:mo|mon|mondays?)\b\.?/gi, 'Mo'],

@@ -17,14 +17,15 @@ const UNCERTAIN_WARNINGS = new Set<opening_hours_warning_type>([
 ]);
 const TIME_PATTERN = /\d\d:\d\d|24\/7/;
 const SOLAR_TIME_PATTERN = /sunrise|sunset|dawn|dusk/;
+const CLOSED_DAYS_PATTERN = /\S (off|closed)\b/;
 
-/** The library takes a rule without times, such as `Tu-Sa`, to mean open all day. */
-function hasExplicitTimes(value: string): boolean {
-  const rules = value.split(/;|\|\|/);
+/** The library takes `Tu-Sa` alone to mean open all day, and `off` alone to mean never open. */
+function hasExplicitTimes(prettifiedValue: string): boolean {
+  const rules = prettifiedValue.split(/; |, | \|\| /);
   return (
-    TIME_PATTERN.test(value) &&
-    !SOLAR_TIME_PATTERN.test(value) &&
-    rules.every((rule) => TIME_PATTERN.test(rule) || /off|closed/.test(rule))
+    TIME_PATTERN.test(prettifiedValue) &&
+    !SOLAR_TIME_PATTERN.test(prettifiedValue) &&
+    rules.every((rule) => TIME_PATTERN.test(rule) || CLOSED_DAYS_PATTERN.test(rule))
   );
 }
 

@@ -1,0 +1,31 @@
+import { beforeEach, expect, test } from 'vitest';
+import { TEST_NOW } from '../support/factories.js';
+import { createTestApp } from '../support/test-app.js';
+
+const { request, factories, setNow } = await createTestApp();
+const exhibition = await factories.createExhibition();
+
+beforeEach(() => setNow(TEST_NOW));
+
+async function getStatusOnDay(dayOffset: number, headers: Record<string, string>): Promise<number> {
+  setNow(new Date(TEST_NOW.getTime() + dayOffset * 86_400_000));
+  const response = await request.get(`/exhibitions/${exhibition.id}`).set(headers);
+  return response.status;
+}
+
+test('an unknown token is a 401 even where a token is optional', async () => {
+  expect(await getStatusOnDay(0, { Authorization: 'Bearer unknown' })).toBe(401);
+});
+
+test('a session ends after 90 days unused', async () => {
+  const { headers } = await factories.createUser();
+
+  expect(await getStatusOnDay(90, headers)).toBe(401);
+});
+
+test('using a session extends it', async () => {
+  const { headers } = await factories.createUser();
+  await getStatusOnDay(89, headers);
+
+  expect(await getStatusOnDay(178, headers)).toBe(200);
+});

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { createTestApp } from '../support/test-app.js';
+
+const { request, factories, logLines, database } = await createTestApp();
+
+test('an unknown path is a problem+json 404', async () => {
+  const response = await request.get('/nothing');
+
+  expect(response.type).toBe('application/problem+json');
+  expect(response.body).toMatchObject({ status: 404, code: 'not_found' });
+});
+
+test('a validation error names the parameter and its value', async () => {
+  const { body } = await request.get('/venues?bbox=1,2,3,4&filter=open');
+
+  expect(body.detail).toMatch(/^filter "open": /);
+});
+
+test('invalid percent-encoding in a path parameter is a 400', async () => {
+  expect((await request.get('/venues/%E0%A4%A')).status).toBe(400);
+});
+
+test('a NUL character is a 400', async () => {
+  const { headers } = await factories.createUser();
+
+  const response = await request
+    .get('/opening-hours/preview?openingHours=%00&lat=0&lng=0')
+    .set(headers);
+
+  expect(response.body).toMatchObject({ status: 400, errors: [{ parameter: 'openingHours' }] });
+});
+
+test('the request log holds the route pattern and no coordinates', async () => {
+  await request.get('/venues?bbox=24.91234,60.1,25,60.2');
+  await expect.poll(() => logLines.join()).toContain('"route":"/venues","status":200');
+
+  expect(logLines.join()).not.toContain('24.91234');
+});
+
+test("a database error's message reaches neither the response nor the log", async () => {
+  await database.schema.alterTable('fairs').renameTo('renamed_fairs').execute();
+  const response = await request.get('/fairs');
+  await database.schema.alterTable('renamed_fairs').renameTo('fairs').execute();
+
+  expect(response.body).toMatchObject({ status: 500, code: 'internal_error' });
+  expect(logLines.join()).toContain('"code":"42P01"');
+  expect(response.text + logLines.join()).not.toContain('does not exist"');
+});
+
+test('a request past the rate limit is a 429 that names the limit', async () => {
+  const limited = await createTestApp({ rateLimits: { requests: { points: 1, duration: 3600 } } });
+  await limited.request.get('/fairs').expect(200);
+
+  const response = await limited.request.get('/fairs');
+
+  expect(response.body).toMatchObject({
+    status: 429,
+    detail: expect.stringContaining('limit of 1'),
+  });
+  expect(Number(response.get('Retry-After'))).toBeGreaterThan(0);
+});
+
+test.for([
+  { trustedProxyCount: 0, status: 429 },
+  { trustedProxyCount: 1, status: 200 },
+])(
+  'with $trustedProxyCount trusted proxies a second X-Forwarded-For address gets $status',
+  async ({ trustedProxyCount, status }) => {
+    const proxied = await createTestApp({
+      config: { trustedProxyCount },
+      rateLimits: { requests: { points: 1, duration: 3600 } },
+    });
+    await proxied.request.get('/fairs').set('X-Forwarded-For', '192.0.2.1').expect(200);
+
+    const response = await proxied.request.get('/fairs').set('X-Forwarded-For', '192.0.2.2');
+
+    expect(response.status).toBe(status);
+  },
+);
