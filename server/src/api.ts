@@ -1,3 +1,4 @@
+import { registerAppLinkRoutes } from './auth/app-links.routes.js';
 import { registerAuthRoutes } from './auth/auth.routes.js';
 import { registerChecklistRoutes } from './checklists/checklists.routes.js';
 import { registerCityRoutes } from './cities/cities.routes.js';
@@ -10,6 +11,8 @@ import { registerHealthRoutes } from './health/health.routes.js';
 import { type Api, createEmptyApi } from './http/register-endpoint.js';
 import { registerItineraryRoutes } from './itineraries/itineraries.routes.js';
 import { registerMediaRoutes } from './media/media.routes.js';
+import { registerChallengeRoutes } from './mfa/challenges.routes.js';
+import { registerMfaRoutes } from './mfa/mfa.routes.js';
 import { registerOpeningHoursRoutes } from './opening-hours/opening-hours.routes.js';
 import { registerReviewRoutes } from './reviews/reviews.routes.js';
 import { registerRoutingRoutes } from './routing/routing.routes.js';
@@ -27,6 +30,9 @@ const routeRegistrars: ((api: Api, dependencies: Dependencies) => void)[] = [
   registerExhibitionRoutes,
   registerOpeningHoursRoutes,
   registerAuthRoutes,
+  registerAppLinkRoutes,
+  registerChallengeRoutes,
+  registerMfaRoutes,
   registerUserRoutes,
   registerCityRoutes,
   registerRoutingRoutes,

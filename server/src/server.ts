@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
+import { loadCities } from './cities/load-cities.js';
 import type { Config } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createDependencies, type Dependencies, type DependencyOverrides } from './dependencies.js';
@@ -19,7 +20,7 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-/** Migrates the database, listens and starts the periodic jobs. */
+/** Migrates the database, loads the cities once, listens and starts the periodic jobs. */
 export async function startServer(
   config: Config,
   overrides?: DependencyOverrides,
@@ -29,6 +30,7 @@ export async function startServer(
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   try {
     await migrateDatabase(database);
+    await loadCities(database);
     await once(server.listen({ port: config.port, host: config.host }), 'listening');
   } catch (error) {
     await database.destroy();

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { loadCities } from '../cities/load-cities.js';
 import { migrateDatabase } from '../database/migrate.js';
 import { reportFatalError } from '../fatal-error.js';
 import { registerAccountCommands } from './account-commands.js';
@@ -17,10 +18,11 @@ const commandRegistrars: ((program: Command) => void)[] = [
 const program = new Command('admin').description('Vernimap operator commands');
 program
   .command('migrate')
-  .description('apply pending database migrations')
+  .description('apply pending database migrations and load the city table')
   .action(() =>
     runWithContext(async ({ database }) => {
       const names = await migrateDatabase(database);
+      await loadCities(database);
       console.log(
         names.length > 0 ? `Applied ${names.join(', ')}.` : 'The database is up to date.',
       );
