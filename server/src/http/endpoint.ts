@@ -23,6 +23,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Documents a multipart body, which the handler reads itself after authorising the caller. */
   multipartBody?: z.ZodObject;
+  /** Limits that no schema expresses. They reach the app through the document's `x-limits`. */
+  limits?: Record<string, number>;
   /** Successful responses by status. Every error response is a Problem. */
   responses: Record<number, ResponseDefinition>;
 }

@@ -75,5 +75,6 @@ export function createOpenApiDocument(endpoints: Endpoint[]): ReturnType<typeof 
     info: { title: 'Vernimap API', version: '1.0.0' },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
+    'x-limits': Object.fromEntries(endpoints.flatMap(({ limits = {} }) => Object.entries(limits))),
   });
 }
