@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '@/libs/adapters/device-adapters';
 
+import { createBookmarkStore } from './bookmark-store';
 import { createConnectivityStore } from './connectivity-store';
 import { createEntranceFixStore } from './entrance-fix-store';
 import { createLocationStore } from './location-store';
@@ -12,6 +13,7 @@ import { createWriteQueueStore } from './write-queue-store';
 
 export function createStores({ location, storage, secureStorage }: DeviceAdapters) {
   return {
+    bookmarks: createBookmarkStore(storage),
     connectivity: createConnectivityStore(),
     entranceFixes: createEntranceFixStore(storage),
     location: createLocationStore(location),

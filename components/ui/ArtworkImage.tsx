@@ -13,12 +13,20 @@ interface ArtworkImageProps {
   color?: string | null;
   /** The width in points at which the image is drawn; it selects the file. */
   displayWidth: number;
+  /** Pass false when a transform enlarges the view beyond its layout size. */
+  allowDownscaling?: boolean;
   /** Must give the view its size. The image is fitted inside, never cropped or stretched. */
   style: StyleProp<ViewStyle>;
 }
 
 /** Decorative: the control or caption beside it names the work. */
-export function ArtworkImage({ imageUrl, color, displayWidth, style }: ArtworkImageProps) {
+export function ArtworkImage({
+  imageUrl,
+  color,
+  displayWidth,
+  allowDownscaling,
+  style,
+}: ArtworkImageProps) {
   const { apiUrl } = useAppServices().adapters;
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
@@ -32,6 +40,7 @@ export function ArtworkImage({ imageUrl, color, displayWidth, style }: ArtworkIm
       <Image
         source={uri === failedUri ? getImageUri(apiUrl, imageUrl, OFFLINE_IMAGE_WIDTH) : uri}
         recyclingKey={imageUrl}
+        allowDownscaling={allowDownscaling}
         contentFit="contain"
         cachePolicy="memory-disk"
         transition={durationsMs.transition}

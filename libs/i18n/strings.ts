@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { bookmarks } from './en/bookmarks';
 import { common } from './en/common';
 import { editorExhibition } from './en/editor-exhibition';
 import { editorVenue } from './en/editor-venue';
@@ -18,6 +19,7 @@ import { wall } from './en/wall';
 /** All text that users see. */
 export const strings = {
   account,
+  bookmarks,
   common,
   editorExhibition,
   editorVenue,

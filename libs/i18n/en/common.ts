@@ -1,3 +1,5 @@
+import { formatCount } from '../format-count';
+
 export const common = {
   appName: 'Vernimap',
   back: 'Back',
@@ -8,6 +10,8 @@ export const common = {
   loading: 'Loading',
   offlineBanner: 'Offline — showing saved data',
   takeMeThere: 'Take me there',
+  visited: 'Visited',
+  thumbsUpCount: (count: number) => formatCount(count, 'thumb up', 'thumbs up'),
   tabs: { map: 'Map', visits: 'My Visits', settings: 'Settings' },
   errorTitle: 'That didn’t load',
   errors: {

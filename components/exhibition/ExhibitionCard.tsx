@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { createStyleHook } from '@/hooks/ui/use-theme';
+
+import { CoverThumbnail, type ExhibitionCover } from './CoverThumbnail';
+
+interface ExhibitionCardProps {
+  exhibition: ExhibitionCover & { title: string };
+  subtitle?: string;
+  /** The third line, for example ExhibitionFacts. */
+  children?: ReactNode;
+  /** Replaces the chevron. It is outside the card's own button, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ExhibitionCard({
+  exhibition,
+  subtitle,
+  children,
+  trailing,
+  onPress,
+}: ExhibitionCardProps) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Pressable
+        role={onPress && 'button'}
+        onPress={onPress}
+        style={({ pressed }) => [styles.main, pressed && onPress && styles.pressed]}>
+        <CoverThumbnail cover={exhibition} />
+        <View style={styles.texts}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {exhibition.title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="small" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+          {Boolean(children) && <View style={styles.facts}>{children}</View>}
+        </View>
+        {onPress && !trailing && <Icon name="chevron-forward" size={sizes.iconSmall} />}
+      </Pressable>
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+  },
+  pressed: { backgroundColor: colors.raised },
+  texts: { flex: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
+    marginTop: spacing.xxs,
+  },
+  trailing: { paddingRight: spacing.xs },
+}));

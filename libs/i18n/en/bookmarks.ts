@@ -1,0 +1,8 @@
+export const bookmarks = {
+  title: 'Saved shows',
+  add: 'Save this show',
+  remove: 'Remove from saved shows',
+  emptyTitle: 'Nothing saved yet',
+  emptyMessage:
+    'Tap the bookmark on a show to keep it here. You can also plan a walk from the shows near you.',
+};
