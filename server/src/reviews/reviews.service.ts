@@ -1,0 +1,71 @@
+import type { Database } from '../database/connection.js';
+import { createNotFoundError, HttpError } from '../http/problem.js';
+import { runWithUserLock } from '../visits/user-lock.js';
+import { selectListedExhibition, selectVisit } from '../visits/visits.repository.js';
+import { insertReport, lockReview } from './review-reports.repository.js';
+import { countPublicReviews, findReviewPage, upsertReview } from './reviews.repository.js';
+import type { ReviewInput } from './reviews.schemas.js';
+
+async function getListedExhibition(database: Database, exhibitionId: string) {
+  const exhibition = await selectListedExhibition(database, exhibitionId)
+    .select('venues.timeZone')
+    .executeTakeFirst();
+  if (!exhibition) throw createNotFoundError('exhibition', exhibitionId);
+  return exhibition;
+}
+
+export function saveReview(
+  database: Database,
+  userId: string,
+  exhibitionId: string,
+  input: ReviewInput,
+  now: Date,
+) {
+  return runWithUserLock(database, userId, async (transaction) => {
+    await getListedExhibition(transaction, exhibitionId);
+    // The lock serialises one user's saves: `reviews` has two unique keys, and an upsert
+    // resolves a race on only one of them.
+    const visit = await selectVisit(transaction, userId, exhibitionId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!visit) {
+      throw new HttpError(
+        403,
+        'visit_required',
+        `The caller has no visit to exhibition ${exhibitionId}`,
+      );
+    }
+    return upsertReview(transaction, visit, input, now);
+  });
+}
+
+export async function listReviews(
+  database: Database,
+  userId: string | undefined,
+  exhibitionId: string,
+  cursor?: string,
+) {
+  const { timeZone } = await getListedExhibition(database, exhibitionId);
+  const filter = { exhibitionId, userId };
+  const [page, count] = await Promise.all([
+    findReviewPage(database, filter, timeZone, cursor),
+    countPublicReviews(database, filter),
+  ]);
+  return { ...page, ...count };
+}
+
+export function reportReview(
+  database: Database,
+  userId: string,
+  reviewId: string,
+  now: Date,
+): Promise<void> {
+  return runWithUserLock(database, userId, async (transaction) => {
+    const review = await lockReview(transaction, reviewId);
+    if (!review) throw createNotFoundError('review', reviewId);
+    if (review.userId === userId) {
+      throw new HttpError(403, 'own_review', `review ${reviewId} is the caller's own`);
+    }
+    await insertReport(transaction, { reviewId, userId, createdAt: now });
+  });
+}

@@ -1,0 +1,58 @@
+import { Command } from 'commander';
+import { afterEach, expect, test, vi } from 'vitest';
+import { registerReviewCommands } from '../../src/cli/review-commands.js';
+import { createTestApp } from '../support/test-app.js';
+
+const { request, factories, config } = await createTestApp();
+
+async function runCommand(...args: string[]): Promise<string> {
+  vi.stubEnv('DATABASE_URL', config.databaseUrl);
+  const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
+  const program = new Command();
+  registerReviewCommands(program);
+  await program.parseAsync(args, { from: 'user' });
+  return String(log.mock.lastCall?.[0]);
+}
+
+async function createReportedReview(text: string) {
+  const review = await factories.createReview({ text });
+  const reporter = await factories.createUser();
+  const sendReport = () =>
+    request.post(`/reviews/${review.id}/report`).set(reporter.headers).expect(204);
+  await sendReport();
+  return { ...review, sendReport };
+}
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.unstubAllEnvs();
+});
+
+test("list-reports counts a member's repeated report once", async () => {
+  const review = await createReportedReview('Spam');
+  await review.sendReport();
+
+  expect(await runCommand('list-reports')).toContain(`${review.id}\n  reports: 1,`);
+});
+
+test('list-reports escapes control characters in the text', async () => {
+  await createReportedReview('Red\u001b[31m');
+
+  expect(await runCommand('list-reports')).toContain('"Red\\u001b[31m"');
+});
+
+test('hide-review removes the review from the tally and from the reports', async () => {
+  const review = await createReportedReview('Spam');
+
+  await runCommand('hide-review', review.id);
+
+  expect((await request.get(`/exhibitions/${review.exhibitionId}`)).body.thumbsUp).toBe(0);
+  expect(await runCommand('list-reports')).not.toContain(review.id);
+});
+
+test.each(['abc', '00000000-0000-4000-8000-000000000000'])(
+  'hide-review names the unknown id %s',
+  async (id) => {
+    await expect(runCommand('hide-review', id)).rejects.toThrow(`REVIEW_ID "${id}"`);
+  },
+);

@@ -1,0 +1,105 @@
+import { expect, test } from 'vitest';
+import { hideReview } from '../../src/reviews/review-reports.repository.js';
+import { TEST_NOW } from '../support/factories.js';
+import { createTestApp } from '../support/test-app.js';
+
+const { request, factories, database } = await createTestApp();
+
+async function createScene(values: Parameters<typeof factories.createExhibition>[0] = {}) {
+  const user = await factories.createUser();
+  const { id: exhibitionId } = await factories.createExhibition(values);
+  const visit = await factories.createVisit({ userId: user.id, exhibitionId });
+  const path = `/exhibitions/${exhibitionId}/review`;
+  return {
+    path,
+    visit,
+    putReview: (body: object) => request.put(path).set(user.headers).send(body),
+    deleteReview: () => request.delete(path).set(user.headers),
+    getExhibition: async () =>
+      (await request.get(`/exhibitions/${exhibitionId}`).set(user.headers)).body,
+  };
+}
+
+test('saves a review with trimmed text and counts it', async () => {
+  const { visit, putReview, getExhibition } = await createScene();
+
+  const response = await putReview({ thumb: 'up', text: '  Go early.\n' });
+
+  expect(response).toMatchObject({ status: 200, body: { visitId: visit.id, text: 'Go early.' } });
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 1, thumbsDown: 0 });
+});
+
+test('saves a thumb without text', async () => {
+  const { putReview } = await createScene();
+
+  expect((await putReview({ thumb: 'down' })).body).toMatchObject({ thumb: 'down', text: '' });
+});
+
+test('replaces the review and moves its thumb in the tally', async () => {
+  const { putReview, getExhibition } = await createScene();
+  const first = await putReview({ thumb: 'up' });
+
+  const second = await putReview({ thumb: 'down' });
+
+  expect(second.body.id).toBe(first.body.id);
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 1 });
+});
+
+test('counts a repeated delete once', async () => {
+  const { putReview, deleteReview, getExhibition } = await createScene();
+  await putReview({ thumb: 'up' });
+
+  const statuses = [(await deleteReview()).status, (await deleteReview()).status];
+
+  expect(statuses).toEqual([204, 204]);
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });
+});
+
+test('refuses a member without a visit', async () => {
+  const { path } = await createScene();
+  const otherUser = await factories.createUser();
+
+  const response = await request.put(path).set(otherUser.headers).send({ thumb: 'up' });
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'visit_required' } });
+});
+
+test.each([
+  ['499 letters and an emoji', `${'a'.repeat(499)}🎨`],
+  ['500 letters between spaces', ` ${'a'.repeat(500)} `],
+])('accepts %s', async (_subject, text) => {
+  const { putReview } = await createScene();
+
+  expect((await putReview({ thumb: 'up', text })).body.text).toBe(text.trim());
+});
+
+test.each([
+  ['501 characters', { thumb: 'up', text: 'a'.repeat(501) }, 'text'],
+  ['a missing thumb', { text: 'Good.' }, 'thumb'],
+])('rejects %s', async (_subject, body, parameter) => {
+  const { putReview } = await createScene();
+
+  expect(await putReview(body)).toMatchObject({ status: 400, body: { errors: [{ parameter }] } });
+});
+
+test('accepts a review of an ended exhibition', async () => {
+  const { putReview } = await createScene({ endDate: '2027-02-05', status: 'archived' });
+
+  expect((await putReview({ thumb: 'up' })).status).toBe(200);
+});
+
+test('answers 404 for a deleted exhibition', async () => {
+  const { putReview } = await createScene({ deletedAt: TEST_NOW });
+
+  expect((await putReview({ thumb: 'up' })).status).toBe(404);
+});
+
+test('keeps a hidden review hidden and uncounted after an edit', async () => {
+  const { putReview, getExhibition } = await createScene();
+  await hideReview(database, (await putReview({ thumb: 'up' })).body.id);
+
+  const response = await putReview({ thumb: 'down' });
+
+  expect(response.body.isHidden).toBe(true);
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });
+});
