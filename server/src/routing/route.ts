@@ -20,7 +20,7 @@ const DIRECT_ROUTE_METERS = 30;
 const MAX_DETOUR_FACTOR = 2;
 const DETOUR_ALLOWANCE_METERS = 6000;
 
-export function getWalkingSeconds(distanceMeters: number): number {
+function getWalkingSeconds(distanceMeters: number): number {
   return Math.round(distanceMeters / WALKING_METERS_PER_SECOND);
 }
 
