@@ -1,7 +1,68 @@
 import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { MapCamera } from '@/libs/adapters/map';
 import type { KeyValueStorage } from '@/libs/adapters/storage';
+import type { Schemas } from '@/libs/api/types';
 
-export function createMapStore(_storage: KeyValueStorage) {
-  return createStore(() => ({}));
+export type MapSheet =
+  | { type: 'venue'; venueId: string }
+  | { type: 'venuesInView' }
+  | { type: 'pressedVenues'; venueIds: string[] };
+
+interface MapState {
+  filter: Schemas['ExhibitionFilter'];
+  isOpenNowOnly: boolean;
+  sheet: MapSheet | null;
+  /** A camera move that the Map screen makes once it is in front. */
+  requestedCamera: MapCamera | null;
+  focusNotice: string | null;
+  /** Once set, the first position fix no longer recentres the map. */
+  hasUserChosenView: boolean;
+  /** Where venues last loaded. Kept across launches, for use offline. */
+  lastCamera: MapCamera | null;
+  /** Flies the map to `camera`, and shows `notice` there until the user moves on. */
+  focusOn: (camera: MapCamera, notice?: string) => void;
+  /** Opens a venue's sheet from another screen. */
+  selectVenue: (venueId: string) => void;
+  openSheet: (sheet: MapSheet) => void;
+  closeSheet: () => void;
+  resetFilters: () => void;
+}
+
+const DEFAULT_FILTERS = { filter: 'all', isOpenNowOnly: false } as const;
+
+export function createMapStore(storage: KeyValueStorage) {
+  return createStore<MapState>()(
+    persist(
+      (set) => ({
+        ...DEFAULT_FILTERS,
+        sheet: null,
+        requestedCamera: null,
+        focusNotice: null,
+        hasUserChosenView: false,
+        lastCamera: null,
+        // Filters are reset for both, because they could hide what the user asked to see.
+        focusOn: (camera, notice) =>
+          set({
+            ...DEFAULT_FILTERS,
+            sheet: null,
+            requestedCamera: camera,
+            focusNotice: notice ?? null,
+            hasUserChosenView: true,
+          }),
+        selectVenue: (venueId) =>
+          set({ ...DEFAULT_FILTERS, sheet: { type: 'venue', venueId }, hasUserChosenView: true }),
+        openSheet: (sheet) => set({ sheet, hasUserChosenView: true }),
+        closeSheet: () => set({ sheet: null }),
+        resetFilters: () => set(DEFAULT_FILTERS),
+      }),
+      {
+        name: 'map',
+        version: 1,
+        storage: createJSONStorage(() => storage),
+        partialize: ({ lastCamera }) => ({ lastCamera }),
+      },
+    ),
+  );
 }

@@ -28,12 +28,16 @@ function NativeMapView({
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera({ lat, lng, zoom }, durationMs) {
-      if (durationMs === 0) cameraRef.current?.jumpTo({ center: [lng, lat], zoom });
-      else cameraRef.current?.flyTo({ center: [lng, lat], zoom, duration: durationMs });
-    },
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera({ lat, lng, zoom }, durationMs) {
+        if (durationMs === 0) cameraRef.current?.jumpTo({ center: [lng, lat], zoom });
+        else cameraRef.current?.flyTo({ center: [lng, lat], zoom, duration: durationMs });
+      },
+    }),
+    [],
+  );
 
   function handleOverlayPress(event: NativeSyntheticEvent<PressEventWithFeatures>) {
     // A source's press bubbles to the map, which would report it again without features.
@@ -82,13 +86,16 @@ function NativeMapView({
   );
 }
 
+// MapLibre reads an archive by byte range, so it must be a file on disk. The path is resolved at
+// each launch because iOS moves the app's container on update.
+async function getFileUrl(assetModule: number): Promise<string> {
+  const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
+  if (!localUri) throw new Error(`Asset ${name} has no localUri after downloadAsync`);
+  return localUri;
+}
+
 export const nativeMapAdapter: MapAdapter = {
   MapView: NativeMapView,
-
-  // MapLibre reads an archive by byte range, so it must be a file on disk. The path is resolved
-  // at each launch because iOS moves the app's container on update.
-  async getArchiveUrl(archiveModule) {
-    const { localUri } = await Asset.fromModule(archiveModule).downloadAsync();
-    return `pmtiles://${localUri}`;
-  },
+  getArchiveUrl: async (archiveModule) => `pmtiles://${await getFileUrl(archiveModule)}`,
+  getFontUrl: getFileUrl,
 };

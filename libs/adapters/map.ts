@@ -28,6 +28,7 @@ export interface MapOverlay {
   isPressable?: boolean;
 }
 
+/** Keeps its identity for as long as the view is mounted. */
 export interface MapViewHandle {
   /** Valid after `onLoad`. A `durationMs` of 0 moves without animation. */
   moveCamera(camera: MapCamera, durationMs: number): void;
@@ -56,4 +57,6 @@ export interface MapAdapter {
   MapView: ComponentType<MapViewProps>;
   /** Resolves a bundled PMTiles module to a URL that a style's source can name. */
   getArchiveUrl(archiveModule: number): Promise<string>;
+  /** Resolves a bundled font module to a URL that a style's `font-faces` can name. */
+  getFontUrl(fontModule: number): Promise<string>;
 }

@@ -50,11 +50,15 @@ function PreviewMapView({ ref, ...props }: MapViewProps) {
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
   const getProps = useEffectEvent(() => props);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera({ lat, lng, zoom }, durationMs) {
-      elementRef.current?.map?.flyTo({ center: [lng, lat], zoom, duration: durationMs });
-    },
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveCamera({ lat, lng, zoom }, durationMs) {
+        elementRef.current?.map?.flyTo({ center: [lng, lat], zoom, duration: durationMs });
+      },
+    }),
+    [],
+  );
 
   useEffect(() => {
     const element = elementRef.current;
@@ -121,6 +125,7 @@ function PreviewMapView({ ref, ...props }: MapViewProps) {
 
 export const previewMapAdapter: MapAdapter = {
   MapView: PreviewMapView,
+  getFontUrl: async (fontModule) => new URL(Asset.fromModule(fontModule).uri, location.href).href,
 
   // Metro does not answer range requests, so the whole archive is read into memory.
   async getArchiveUrl(archiveModule) {

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useAppStore } from '@/hooks/use-app-services';
+import { strings } from '@/libs/i18n/strings';
+
+interface SheetHeaderProps {
+  label: string;
+  title: string;
+  children?: ReactNode;
+}
+
+export function SheetHeader({ label, title, children }: SheetHeaderProps) {
+  const closeSheet = useAppStore('map', (state) => state.closeSheet);
+  useAnnouncement(title);
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <SectionLabel>{label}</SectionLabel>
+          <Text variant="title" role="heading" numberOfLines={3}>
+            {title}
+          </Text>
+        </View>
+        <IconButton icon="close" label={strings.common.close} onPress={closeSheet} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xxs / 2, paddingBottom: spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  titles: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,49 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { useNow } from '@/hooks/use-now';
+import { unwrapResponse } from '@/libs/api/api-client';
+import { mergeAreaVenues, removeEndedExhibitions, type VenuePin } from '@/libs/map/area';
+
+import { getCachedAreas } from './use-area-query';
+
+function findDetails(venues: VenuePin[], venueId: string | null) {
+  return venues.find(({ id }) => id === venueId)?.details;
+}
+
+/** What a venue's sheet shows. It is requested only when `loadedVenues` does not carry it. */
+export function useVenueDetails(venueId: string | null, loadedVenues: VenuePin[]) {
+  const { api } = useAppServices();
+  const queryClient = useQueryClient();
+  const filter = useAppStore('map', (state) => state.filter);
+  const nowMs = useNow();
+  const loadedDetails = findDetails(loadedVenues, venueId);
+
+  const { data, error, refetch } = useQuery({
+    queryKey: ['map-venue', venueId, filter],
+    queryFn:
+      venueId === null || loadedDetails
+        ? skipToken
+        : ({ signal }) =>
+            unwrapResponse(
+              api.GET('/venues/{id}', {
+                params: { path: { id: venueId }, query: { filter } },
+                signal,
+              }),
+            ),
+    staleTime: 0,
+    meta: { persist: true },
+  });
+
+  const cachedDetails = useMemo(() => {
+    if (venueId === null || loadedDetails) return undefined;
+    return findDetails(mergeAreaVenues(getCachedAreas(queryClient, filter)), venueId);
+  }, [venueId, loadedDetails, queryClient, filter]);
+
+  const details = loadedDetails ?? data ?? cachedDetails;
+  const venue = useMemo(() => details && removeEndedExhibitions(details, nowMs), [details, nowMs]);
+  return { venue, error, refetch };
+}
+
+export type VenueDetailsResult = ReturnType<typeof useVenueDetails>;

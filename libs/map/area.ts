@@ -1,0 +1,55 @@
+import type { Schemas } from '@/libs/api/types';
+
+import { containsCoordinate, type Bounds } from './viewport';
+
+export type VenuePin = Schemas['VenuePin'];
+export type VenueDetails = Schemas['VenueDetails'];
+
+/** A response of GET /venues, with the bounds that it answers. */
+export interface Area extends Readonly<Schemas['Viewport']> {
+  bounds: Bounds;
+}
+
+function hasEnded({ endsAt }: { endsAt: string }, nowMs: number): boolean {
+  return Date.parse(endsAt) <= nowMs;
+}
+
+export function removeEndedExhibitions(venue: VenueDetails, nowMs: number): VenueDetails {
+  const exhibitions = venue.exhibitions.filter((exhibition) => !hasEnded(exhibition, nowMs));
+  const venueIds = new Set(exhibitions.map((exhibition) => exhibition.venueId));
+  const exhibitors = venue.exhibitors.filter((exhibitor) => venueIds.has(exhibitor.id));
+  return { ...venue, exhibitions, exhibitors };
+}
+
+/** A stored response can be days old, so what has ended since is taken out of it. */
+export function getCurrentVenues(venues: VenuePin[], nowMs: number): VenuePin[] {
+  return venues
+    .filter((venue) => !hasEnded(venue, nowMs))
+    .map((venue) => {
+      if (!venue.details) return venue;
+      const details = removeEndedExhibitions(venue.details, nowMs);
+      return {
+        ...venue,
+        details,
+        exhibitionCount: details.exhibitions.length,
+        exhibitorCount: details.exhibitors.length,
+        openingSchedule: details.openingSchedule,
+      };
+    });
+}
+
+/** The venues of all `areas`, which run from oldest to newest. The newest word on a venue wins. */
+export function mergeAreaVenues(areas: Area[]): VenuePin[] {
+  const venuesById = new Map<string, VenuePin>();
+  for (const area of areas.filter(({ clusters }) => clusters.length === 0)) {
+    const venues = area.venues.map((venue) => ({
+      ...venue,
+      details: venue.details ?? venuesById.get(venue.id)?.details,
+    }));
+    for (const olderVenue of venuesById.values()) {
+      if (containsCoordinate(area.bounds, olderVenue)) venuesById.delete(olderVenue.id);
+    }
+    venues.forEach((venue) => venuesById.set(venue.id, venue));
+  }
+  return [...venuesById.values()];
+}

@@ -1,0 +1,128 @@
+import type { Point } from 'geojson';
+import Supercluster from 'supercluster';
+
+import type { Coordinate } from '@/libs/geo/coordinates';
+
+import type { CameraTarget } from './camera';
+import { offsetCoordinate } from './mercator';
+import { createPointFeature } from './geojson';
+
+/** From this zoom on, every venue has its own pin. */
+export const SINGLE_PIN_ZOOM = 16;
+
+const CLUSTER_RADIUS = 64;
+const SPREAD_DISTANCE = 56;
+const SPREAD_COLUMN_COUNT = 4;
+/** A flight to zoom 16 can come to rest at 15.999999. */
+const ZOOM_TOLERANCE = 0.01;
+/** The server's grid clusters hide their venues, so opening one zooms in by a fixed amount. */
+const GRID_CLUSTER_ZOOM_STEP = 3;
+
+interface GridCluster extends Coordinate {
+  venueCount: number;
+}
+
+interface PointProperties {
+  /** Null for one of the server's grid clusters. */
+  venueIndex: number | null;
+  venueCount: number;
+}
+
+export interface Cluster extends GridCluster {
+  id: string;
+  /** Where to move the camera so that the cluster splits. */
+  getExpansionTarget(): CameraTarget;
+}
+
+export interface PinIndex<Venue> {
+  /** A venue's `lat` and `lng` in the result are where its pin is drawn. */
+  getPins(zoom: number): { venues: Venue[]; clusters: Cluster[] };
+}
+
+export function showsSinglePins(zoom: number): boolean {
+  return zoom + ZOOM_TOLERANCE >= SINGLE_PIN_ZOOM;
+}
+
+function getCoordinate({ geometry }: { geometry: Point }): Coordinate {
+  const [lng = 0, lat = 0] = geometry.coordinates;
+  return { lat, lng };
+}
+
+/** Lays venues that share a coordinate out in rows around it, so that each pin can be pressed. */
+function spreadCoincidentVenues<Venue extends Coordinate>(venues: Venue[], zoom: number): Venue[] {
+  const groups = new Map<string, Venue[]>();
+  for (const venue of venues) {
+    // Five decimals are about a metre.
+    const key = `${venue.lat.toFixed(5)},${venue.lng.toFixed(5)}`;
+    groups.set(key, [...(groups.get(key) ?? []), venue]);
+  }
+  return [...groups.values()].flatMap((group) => {
+    if (group.length === 1) return group;
+    const columnCount = Math.min(group.length, SPREAD_COLUMN_COUNT);
+    const rowCount = Math.ceil(group.length / columnCount);
+    return group.map((venue, index) => ({
+      ...venue,
+      ...offsetCoordinate(venue, zoom, {
+        right: ((index % columnCount) - (columnCount - 1) / 2) * SPREAD_DISTANCE,
+        down: (Math.floor(index / columnCount) - (rowCount - 1) / 2) * SPREAD_DISTANCE,
+      }),
+    }));
+  });
+}
+
+export function createPinIndex<Venue extends Coordinate>(
+  venues: Venue[],
+  gridClusters: GridCluster[],
+): PinIndex<Venue> {
+  const index = new Supercluster<PointProperties, { venueCount: number }>({
+    radius: CLUSTER_RADIUS,
+    // supercluster clusters at maxZoom inclusive, so 15 splits at zoom 16.
+    maxZoom: SINGLE_PIN_ZOOM - 1,
+    map: ({ venueCount }) => ({ venueCount }),
+    reduce: (total, { venueCount }) => {
+      total.venueCount += venueCount;
+    },
+  }).load([
+    ...venues.map((venue, venueIndex) => createPointFeature(venue, { venueIndex, venueCount: 1 })),
+    ...gridClusters.map((cluster) =>
+      createPointFeature(cluster, { venueIndex: null, venueCount: cluster.venueCount }),
+    ),
+  ]);
+
+  function getExpansionTarget(clusterId: number, zoom: number): CameraTarget {
+    const leaves = index.getLeaves(clusterId, Infinity);
+    const minZoom = index.getClusterExpansionZoom(clusterId);
+    const hasGridCluster = leaves.some((leaf) => leaf.properties.venueIndex === null);
+    return {
+      coordinates: leaves.map(getCoordinate),
+      minZoom,
+      maxZoom: hasGridCluster ? Math.max(minZoom, zoom + GRID_CLUSTER_ZOOM_STEP) : undefined,
+    };
+  }
+
+  return {
+    getPins(zoom) {
+      const singleVenues: Venue[] = [];
+      const clusters: Cluster[] = [];
+      for (const feature of index.getClusters([-180, -90, 180, 90], zoom + ZOOM_TOLERANCE)) {
+        const { properties } = feature;
+        const venue = 'cluster' in properties ? undefined : venues[properties.venueIndex ?? -1];
+        if (venue) {
+          singleVenues.push(venue);
+          continue;
+        }
+        const coordinate = getCoordinate(feature);
+        clusters.push({
+          ...coordinate,
+          id: `cluster-${clusters.length}`,
+          venueCount: properties.venueCount,
+          getExpansionTarget: () =>
+            'cluster' in properties
+              ? getExpansionTarget(properties.cluster_id, zoom)
+              : { ...coordinate, zoom: zoom + GRID_CLUSTER_ZOOM_STEP },
+        });
+      }
+      return { venues: spreadCoincidentVenues(singleVenues, zoom), clusters };
+    },
+  };
+}
