@@ -15,7 +15,7 @@ export function registerExhibitionRoutes(api: Api, { database, getNow }: Depende
     params: idParamsSchema,
     responses: { 200: exhibitionSchema },
   }).handle(async ({ params, user }) => {
-    const exhibition = await getExhibition(database, params.id, getNow());
+    const exhibition = await getExhibition(database, params.id, getNow(), user?.id);
     if (exhibition.status === 'draft' && !user?.editorVenueIds.includes(exhibition.venueId)) {
       throw createNotFoundError('exhibition', params.id);
     }

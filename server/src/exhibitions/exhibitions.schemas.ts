@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { fairSchema } from '../fairs/fairs.schemas.js';
+import { ownReviewSchema } from '../reviews/reviews.schemas.js';
 import { venueSchema } from '../venues/venues.schemas.js';
+import { visitSchema } from '../visits/visits.schemas.js';
 import { wallSchema } from '../works/works.schemas.js';
 import { exhibitionSummarySchema } from './exhibition-summary.schemas.js';
 
@@ -13,6 +15,8 @@ export const exhibitionSchema = z
     venue: venueSchema,
     fair: fairSchema.nullable(),
     walls: z.array(wallSchema),
+    visit: visitSchema.nullable(),
+    review: ownReviewSchema.nullable(),
   })
   .meta({ id: 'Exhibition' });
 

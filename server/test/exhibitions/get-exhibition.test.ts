@@ -110,3 +110,20 @@ test('a deleted exhibition is a 404', async () => {
 
   expect((await request.get(`/exhibitions/${id}`)).status).toBe(404);
 });
+
+test("includes the caller's visit and review and no one else's", async () => {
+  const [reviewer, otherMember] = [await factories.createUser(), await factories.createUser()];
+  const { exhibitionId, visitId } = await factories.createReview({
+    userId: reviewer.id,
+    thumb: 'down',
+  });
+
+  expect(await getExhibition(exhibitionId, reviewer.headers)).toMatchObject({
+    visit: { id: visitId },
+    review: { thumb: 'down' },
+  });
+  expect(await getExhibition(exhibitionId, otherMember.headers)).toMatchObject({
+    visit: null,
+    review: null,
+  });
+});
