@@ -1,1 +1,5 @@
-export const editorExhibition = {};
+import { editorForm } from './editor-form';
+
+export const editorExhibition = {
+  form: editorForm,
+};

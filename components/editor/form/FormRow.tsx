@@ -1,0 +1,33 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+const DEFAULT_MIN_COLUMN_WIDTH = 120;
+
+interface FormRowProps {
+  children: ReactNode;
+  /** At the default text size. Columns stack when they would be narrower. */
+  minColumnWidth?: number;
+}
+
+/** Fields or buttons side by side, in equal columns. */
+export function FormRow({ children, minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH }: FormRowProps) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child) => (
+          <View key={child.key} style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>
+            {child}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

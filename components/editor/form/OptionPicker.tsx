@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { Field } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/libs/i18n/strings';
+
+import { PickerModal } from './PickerModal';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const texts = strings.editorExhibition.form;
+
+export interface SelectOption {
+  value: string;
+  label: string;
+  description?: string;
+}
+
+interface OptionPickerProps {
+  title: string;
+  options: readonly SelectOption[];
+  value?: string;
+  onSelect: (value: string) => void;
+  onClose: () => void;
+}
+
+function toSearchKey(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+}
+
+export function OptionPicker({ title, options, value, onSelect, onClose }: OptionPickerProps) {
+  const [query, setQuery] = useState('');
+  const matches = options.filter(({ label, description = '' }) =>
+    toSearchKey(`${label} ${description}`).includes(toSearchKey(query)),
+  );
+
+  return (
+    <PickerModal title={title} onClose={onClose}>
+      {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+        <Field
+          hideLabel
+          icon="search"
+          label={texts.search}
+          placeholder={texts.search}
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <FlatList
+        data={matches}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<Text color="textSecondary">{texts.noMatches}</Text>}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.label}
+            subtitle={item.description}
+            accessibilityLabel={item.value === value ? texts.selected(item.label) : undefined}
+            trailing={item.value === value && <Icon name="checkmark" color="accentText" />}
+            onPress={() => {
+              onSelect(item.value);
+              onClose();
+            }}
+          />
+        )}
+      />
+    </PickerModal>
+  );
+}

@@ -1,0 +1,26 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+
+import { useConfirm } from '@/hooks/ui/use-overlays';
+import { strings } from '@/libs/i18n/strings';
+
+/**
+ * Asks before a button, a swipe or Android's back button leaves a screen with unsaved changes.
+ * Returns the function that leaves without asking, for use after a save or a deletion.
+ */
+export function useUnsavedChangesGuard(hasChanges: boolean): (navigate: () => void) => void {
+  const confirm = useConfirm();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const disablePrevention = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
+    if (!(await confirm({ ...strings.editorExhibition.form.discard, isDestructive: true }))) return;
+    setIsLeaving(true);
+    repeat();
+  });
+
+  return (navigate) => {
+    setIsLeaving(true);
+    disablePrevention();
+    navigate();
+  };
+}
