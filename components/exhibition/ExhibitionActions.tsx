@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { spacing } from '@/constants/theme';
+import { useLocationPermission } from '@/hooks/location/use-location-permission';
+import type { Schemas } from '@/libs/api/types';
+import { strings } from '@/libs/i18n/strings';
+
+interface ExhibitionActionsProps {
+  exhibition: Schemas['Exhibition'];
+  offersGuidance: boolean;
+}
+
+export function ExhibitionActions({ exhibition, offersGuidance }: ExhibitionActionsProps) {
+  const router = useRouter();
+  const { permission, isGranted, action } = useLocationPermission();
+  const { id, venueId } = exhibition;
+
+  return (
+    <>
+      {offersGuidance && permission && !isGranted && (
+        <Notice
+          icon="location-outline"
+          message={strings.location.neededForGuidance}
+          actions={[action]}
+        />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          size="large"
+          icon="images-outline"
+          label={strings.exhibition.viewWalls}
+          onPress={() => router.navigate(`/exhibitions/${id}/walls`)}
+          style={styles.button}
+        />
+        {offersGuidance && (
+          <Button
+            size="large"
+            variant="primary"
+            icon="navigate"
+            label={strings.common.takeMeThere}
+            disabled={!isGranted}
+            onPress={() =>
+              router.push({ pathname: '/guidance', params: { venueId, exhibitionId: id } })
+            }
+            style={styles.button}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

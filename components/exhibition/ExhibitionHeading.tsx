@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useDistanceLabel } from '@/hooks/location/use-distance-label';
+import type { Schemas } from '@/libs/api/types';
+
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
+export function ExhibitionHeading({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
+  const { title, artistNames, venue } = exhibition;
+  const distanceLabel = useDistanceLabel(venue);
+  return (
+    <View style={styles.heading}>
+      <SectionLabel>{[venue.name, distanceLabel].filter(Boolean).join(' · ')}</SectionLabel>
+      <Text
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        role="heading"
+        style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(artistNames) && (
+        <Text color="textSecondary" numberOfLines={3}>
+          {artistNames}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs },
+  title: { marginTop: spacing.xxs },
+});

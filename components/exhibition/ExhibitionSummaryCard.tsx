@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { useOpeningStatus } from '@/hooks/opening-hours/use-opening-status';
+import { createStyleHook } from '@/hooks/ui/use-theme';
+import { useUses24HourClock } from '@/hooks/use-formats';
+import type { Schemas } from '@/libs/api/types';
+import { formatDateRange } from '@/libs/dates/dates';
+import { getLastDaysLabel } from '@/libs/exhibition/exhibition-dates';
+import { strings } from '@/libs/i18n/strings';
+import { getOpeningWeek } from '@/libs/opening-hours/opening-week';
+
+/** Below this width, in units of the text size, the three cells are stacked. */
+const MIN_ROW_WIDTH = 300;
+
+interface ExhibitionSummaryCardProps {
+  exhibition: Schemas['Exhibition'];
+  now: number;
+}
+
+/** Dates, today's hours and the tally, side by side. */
+export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCardProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const { venue, thumbsUp, thumbsDown } = exhibition;
+  const text = strings.exhibition;
+  const lastDaysLabel = getLastDaysLabel(exhibition, now);
+  const [today] = getOpeningWeek(venue, now, useUses24HourClock());
+  const status = useOpeningStatus(venue.openingSchedule);
+  const hours = today?.hours.replaceAll(', ', '\n') ?? venue.openingHours;
+  const ratingCount = thumbsUp + thumbsDown;
+
+  return (
+    <Card style={width / fontScale >= MIN_ROW_WIDTH && styles.row}>
+      <Cell label={text.dates}>
+        <Text bold>{formatDateRange(exhibition.startDate, exhibition.endDate)}</Text>
+        {lastDaysLabel && (
+          <Text variant="small" color="accentText" bold>
+            {lastDaysLabel}
+          </Text>
+        )}
+      </Cell>
+      {Boolean(hours) && (
+        <Cell label={today ? text.today : text.hours}>
+          <Text bold numberOfLines={3}>
+            {hours}
+          </Text>
+          {status && today?.isOpen && (
+            <Text variant="small" color={status.color} bold>
+              {status.lead}
+            </Text>
+          )}
+        </Cell>
+      )}
+      <Cell label={text.visitors} accessibilityLabel={text.tally(thumbsUp, thumbsDown)}>
+        <View style={styles.tally}>
+          <Icon name="thumbs-up" size={sizes.iconSmall} />
+          <Text bold style={styles.thumbsUp}>
+            {thumbsUp}
+          </Text>
+          <Icon name="thumbs-down-outline" size={sizes.iconSmall} />
+          <Text bold>{thumbsDown}</Text>
+        </View>
+        <Text variant="small" color="textSecondary">
+          {ratingCount > 0 ? text.ratingCount(ratingCount) : text.noRatings}
+        </Text>
+      </Cell>
+    </Card>
+  );
+}
+
+function Cell({
+  label,
+  accessibilityLabel,
+  children,
+}: {
+  label: string;
+  accessibilityLabel?: string;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={accessibilityLabel} style={styles.cell}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row' },
+  // The card clips the last cell's right and bottom borders, which leaves only dividers.
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xxs / 2,
+    marginRight: -1,
+    marginBottom: -1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  tally: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
+  thumbsUp: { marginRight: spacing.xxs },
+}));

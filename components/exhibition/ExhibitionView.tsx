@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { gutter, spacing } from '@/constants/theme';
+import { useLocationTracking } from '@/hooks/location/use-location-tracking';
+import { useNow } from '@/hooks/use-now';
+import type { Schemas } from '@/libs/api/types';
+import { hasEnded } from '@/libs/exhibition/exhibition-dates';
+
+import { ExhibitionActions } from './ExhibitionActions';
+import { ExhibitionHeading } from './ExhibitionHeading';
+import { ExhibitionHero, hasHero } from './ExhibitionHero';
+import { ExhibitionNotice } from './ExhibitionNotice';
+import { ExhibitionSummaryCard } from './ExhibitionSummaryCard';
+import { ExhibitionText } from './ExhibitionText';
+import { ExhibitionTopBar, useTopBarHeight } from './ExhibitionTopBar';
+import { VenueSection } from './VenueSection';
+import { WorkList } from './WorkList';
+
+/** The share of the screen's height that the wall takes below the top bar. */
+export const HERO_HEIGHT_RATIO = 0.26;
+
+interface ExhibitionViewProps {
+  exhibition: Schemas['Exhibition'];
+  hasArrived: boolean;
+}
+
+export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) {
+  const now = useNow();
+  const topBarHeight = useTopBarHeight();
+  const wallHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasWall = hasHero(exhibition);
+  const isOver = hasEnded(exhibition, now);
+  useLocationTracking();
+
+  return (
+    <>
+      <ExhibitionTopBar
+        exhibition={exhibition}
+        isOverWall={hasWall && !isScrolled}
+        showsTitle={isScrolled}
+        showsArrival={hasArrived}
+        canBookmark={exhibition.status !== 'draft' && !isOver}
+      />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > (hasWall ? wallHeight : spacing.xxxl))
+        }>
+        <ExhibitionHero
+          exhibition={exhibition}
+          height={topBarHeight + wallHeight}
+          topInset={topBarHeight}
+        />
+        <View style={styles.body}>
+          <OfflineBanner />
+          <ExhibitionNotice exhibition={exhibition} now={now} />
+          <ExhibitionHeading exhibition={exhibition} />
+          <ExhibitionSummaryCard exhibition={exhibition} now={now} />
+          <ExhibitionText text={exhibition.text} />
+          <WorkList exhibition={exhibition} />
+          <VenueSection exhibition={exhibition} />
+        </View>
+      </ScrollView>
+      <ActionBar>
+        <ExhibitionActions exhibition={exhibition} offersGuidance={!hasArrived && !isOver} />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    gap: spacing.lg,
+    paddingHorizontal: gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+});

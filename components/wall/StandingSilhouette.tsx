@@ -1,0 +1,102 @@
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Text } from '@/components/ui/Text';
+import { durationsMs, spacing } from '@/constants/theme';
+import { useUnitSystem } from '@/hooks/use-formats';
+import { useProjectedStyle, type Projection } from '@/hooks/wall/use-projected-style';
+import { strings } from '@/libs/i18n/strings';
+import { projectRect } from '@/libs/wall/camera';
+import { formatBodyHeight } from '@/libs/wall/lengths';
+import { SILHOUETTE_HEIGHT_CM, SILHOUETTE_WIDTH_CM, type Span } from '@/libs/wall/scene';
+import { positionSilhouette } from '@/libs/wall/silhouette-position';
+
+import { Silhouette } from './Silhouette';
+
+/** The SVG is drawn once at this size and then scaled. */
+const LAYOUT_SIZE = { width: SILHOUETTE_WIDTH_CM * 3, height: SILHOUETTE_HEIGHT_CM * 3 };
+const LABEL_WIDTH = 64;
+
+/** Keeps the silhouette in view: solid between works, and an outline where it has to cover one. */
+export function StandingSilhouette({
+  freeSpans,
+  ...projection
+}: Projection & { freeSpans: Span[] }) {
+  const { camera, viewport } = projection;
+  const heightLabel = formatBodyHeight(SILHOUETTE_HEIGHT_CM, useUnitSystem());
+  const position = useDerivedValue(() => {
+    const { scrollX, pixelsPerCm } = camera.get();
+    const visibleSpan = {
+      startCm: scrollX / pixelsPerCm,
+      endCm: (scrollX + viewport.width) / pixelsPerCm,
+    };
+    return positionSilhouette(freeSpans, visibleSpan);
+  });
+
+  // It fades in at a new position; sliding there would carry it across the works.
+  const opacity = useSharedValue(1);
+  useAnimatedReaction(
+    () => position.get().freeSpan,
+    (current, previous) => {
+      const isSameSpan =
+        current && previous && current.startCm < previous.endCm && previous.startCm < current.endCm;
+      if (!current || isSameSpan) return;
+      opacity.set(
+        withSequence(
+          withTiming(0, { duration: 0 }),
+          withTiming(1, { duration: durationsMs.transition }),
+        ),
+      );
+    },
+  );
+
+  const frameStyle = useProjectedStyle(projection, LAYOUT_SIZE, () => {
+    'worklet';
+    return position.get().rect;
+  });
+  const solidStyle = useAnimatedStyle(() => ({
+    opacity: position.get().freeSpan ? opacity.get() : 0,
+  }));
+  const outlineStyle = useAnimatedStyle(() => ({ opacity: position.get().freeSpan ? 0 : 1 }));
+  const labelStyle = useAnimatedStyle(() => {
+    const { left, top, width } = projectRect(position.get().rect, camera.get(), viewport);
+    return {
+      opacity: position.get().freeSpan ? opacity.get() : 0,
+      transform: [{ translateX: left + (width - LABEL_WIDTH) / 2 }, { translateY: top }],
+    };
+  });
+
+  return (
+    <>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={strings.wall.silhouette(heightLabel)}
+        style={[frameStyle, styles.untouchable]}>
+        <Animated.View style={[StyleSheet.absoluteFill, solidStyle]}>
+          <Silhouette />
+        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, outlineStyle]}>
+          <Silhouette isOutlined />
+        </Animated.View>
+      </Animated.View>
+      <Animated.View aria-hidden style={[styles.label, styles.untouchable, labelStyle]}>
+        <Text variant="caption" color="onWallSecondary" centered allowFontScaling={false}>
+          {heightLabel}
+        </Text>
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  label: { position: 'absolute', left: 0, top: -spacing.lg, width: LABEL_WIDTH },
+});

@@ -1,0 +1,70 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { Projection } from '@/hooks/wall/use-projected-style';
+import type { Schemas } from '@/libs/api/types';
+import { doRectsOverlap, type CameraWindow } from '@/libs/wall/camera-window';
+import { layOutCaptions } from '@/libs/wall/captions';
+import { getRightCm, type Scene } from '@/libs/wall/scene';
+import { findFreeSpans } from '@/libs/wall/silhouette-position';
+
+import { Floor } from './Floor';
+import { HungWork } from './HungWork';
+import { ScaleBar } from './ScaleBar';
+import { StandingSilhouette } from './StandingSilhouette';
+import { getCaptionHeight, WallCaption } from './WallCaption';
+import { WallLighting } from './WallLighting';
+import { WallSurface } from './WallSurface';
+
+export const FLOOR_HEIGHT = 36;
+
+interface WallSceneProps extends Projection {
+  scene: Scene<Schemas['Work']>;
+  cameraWindow: CameraWindow;
+  onWorkPress: (work: Schemas['Work']) => void;
+}
+
+/** Draws the part of `scene` that lies in `cameraWindow`. */
+export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: WallSceneProps) {
+  const { camera } = projection;
+  const { minPixelsPerCm, maxPixelsPerCm } = cameraWindow;
+  const { fontScale } = useWindowDimensions();
+  const walls = scene.walls.filter((wall) => doRectsOverlap(wall, cameraWindow));
+  const works = scene.works.filter((work) => doRectsOverlap(work, cameraWindow));
+  const captions = layOutCaptions(works, minPixelsPerCm, getCaptionHeight(fontScale));
+  const windowSpan = { startCm: cameraWindow.xCm, endCm: getRightCm(cameraWindow) };
+  const floorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: camera.get().scrollY }],
+  }));
+
+  return (
+    <>
+      {walls.map((wall) => (
+        <WallSurface key={wall.xCm} wall={wall} {...projection} />
+      ))}
+      <WallLighting />
+      <Animated.View style={[styles.floor, floorStyle]}>
+        <Floor height={FLOOR_HEIGHT} />
+      </Animated.View>
+      {captions.map((caption) => (
+        <WallCaption key={caption.sceneWork.work.id} caption={caption} {...projection} />
+      ))}
+      {works.map((sceneWork) => (
+        <HungWork
+          key={sceneWork.work.id}
+          sceneWork={sceneWork}
+          maxPixelsPerCm={maxPixelsPerCm}
+          onActivate={onWorkPress}
+          {...projection}
+        />
+      ))}
+      <StandingSilhouette
+        freeSpans={findFreeSpans([...works, ...captions], windowSpan)}
+        {...projection}
+      />
+      <ScaleBar camera={camera} minPixelsPerCm={minPixelsPerCm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ floor: { position: 'absolute', left: 0, right: 0, bottom: 0 } });

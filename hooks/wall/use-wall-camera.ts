@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import {
+  Easing,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { durationsMs } from '@/constants/theme';
+import { clampScroll, getInitialCamera, type Camera, type Viewport } from '@/libs/wall/camera';
+import { getCameraWindow, isSameWindow, type CameraWindow } from '@/libs/wall/camera-window';
+import type { Scene } from '@/libs/wall/scene';
+
+const TIMING = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };
+
+export type WallCamera = ReturnType<typeof useWallCamera>;
+
+/** The camera lives in shared values; React sees only its coarse `cameraWindow`. */
+export function useWallCamera(scene: Scene<unknown>) {
+  const { bounds, walls } = scene;
+  const [viewport, setViewport] = useState<Viewport>({ width: 0, height: 0 });
+  const [cameraWindow, setCameraWindow] = useState<CameraWindow | null>(null);
+  const pixelsPerCm = useSharedValue(1);
+  const scrollX = useSharedValue(0);
+  const scrollY = useSharedValue(0);
+  const camera = useDerivedValue<Camera>(() => ({
+    pixelsPerCm: pixelsPerCm.get(),
+    scrollX: scrollX.get(),
+    scrollY: scrollY.get(),
+  }));
+
+  useAnimatedReaction(
+    () => (viewport.width > 0 ? getCameraWindow(camera.get(), viewport, walls) : null),
+    (current, previous) => {
+      if (current && !(previous && isSameWindow(current, previous))) {
+        scheduleOnRN(setCameraWindow, current);
+      }
+    },
+  );
+
+  /** Also cancels any animation in progress. */
+  function setCamera(target: Camera) {
+    'worklet';
+    pixelsPerCm.set(target.pixelsPerCm);
+    scrollX.set(target.scrollX);
+    scrollY.set(target.scrollY);
+  }
+
+  // All three are linear in time, so the point that a zoom is about stays still.
+  function animateCamera(target: Camera) {
+    const clampedTarget = clampScroll(target, bounds, viewport);
+    pixelsPerCm.set(withTiming(clampedTarget.pixelsPerCm, TIMING));
+    scrollX.set(withTiming(clampedTarget.scrollX, TIMING));
+    scrollY.set(withTiming(clampedTarget.scrollY, TIMING));
+  }
+
+  function resizeViewport(size: Viewport) {
+    // A screen that another covers can be laid out with no size.
+    if (size.width <= 0 || size.height <= 0) return;
+    const target = cameraWindow
+      ? clampScroll(camera.get(), bounds, size)
+      : getInitialCamera(scene, size);
+    setCamera(target);
+    setViewport(size);
+    setCameraWindow(getCameraWindow(target, size, walls));
+  }
+
+  return {
+    camera,
+    cameraWindow,
+    viewport,
+    pixelsPerCm,
+    scrollX,
+    scrollY,
+    setCamera,
+    animateCamera,
+    resizeViewport,
+  };
+}

@@ -1,0 +1,162 @@
+import {
+  getRightCm,
+  getTopCm,
+  SILHOUETTE_CLEARANCE_CM,
+  SILHOUETTE_HEIGHT_CM,
+  type Scene,
+  type SceneBounds,
+  type SceneRect,
+} from './scene';
+
+// A worklet captures only functions that are defined above it, so callees come first in this file.
+
+export const MIN_PIXELS_PER_CM = 0.5;
+export const MAX_PIXELS_PER_CM = 20;
+/** The share of the viewport that a work fills when the camera zooms to it. */
+const FOCUS_FILL_RATIO = 0.8;
+const END_MARGIN_CM = 16;
+const MIN_FRAMED_HEIGHT_CM = 200;
+
+/** The area above the floor band, in pixels. Its bottom edge is the floor line when `scrollY` is 0. */
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+/** One factor for everything drawn, and the pixels scrolled rightwards and upwards. */
+export interface Camera {
+  pixelsPerCm: number;
+  scrollX: number;
+  scrollY: number;
+}
+
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function clampPixelsPerCm(pixelsPerCm: number): number {
+  'worklet';
+  return clamp(pixelsPerCm, MIN_PIXELS_PER_CM, MAX_PIXELS_PER_CM);
+}
+
+export function projectRect(rect: SceneRect, camera: Camera, viewport: Viewport) {
+  'worklet';
+  const { pixelsPerCm, scrollX, scrollY } = camera;
+  return {
+    left: rect.xCm * pixelsPerCm - scrollX,
+    top: viewport.height + scrollY - getTopCm(rect) * pixelsPerCm,
+    width: rect.widthCm * pixelsPerCm,
+    height: rect.heightCm * pixelsPerCm,
+  };
+}
+
+export function unprojectPoint({ x, y }: ScreenPoint, camera: Camera, viewport: Viewport) {
+  'worklet';
+  return {
+    xCm: (x + camera.scrollX) / camera.pixelsPerCm,
+    yCm: (viewport.height + camera.scrollY - y) / camera.pixelsPerCm,
+  };
+}
+
+/** A scene that is narrower than the viewport is centred and does not scroll. */
+export function getScrollLimits(pixelsPerCm: number, bounds: SceneBounds, viewport: Viewport) {
+  'worklet';
+  const minX = bounds.startCm * pixelsPerCm;
+  const maxX = bounds.endCm * pixelsPerCm - viewport.width;
+  const centerX = (minX + maxX) / 2;
+  return {
+    minX: Math.min(minX, centerX),
+    maxX: Math.max(maxX, centerX),
+    maxY: Math.max(bounds.heightCm * pixelsPerCm - viewport.height, 0),
+  };
+}
+
+export function clampScroll(camera: Camera, bounds: SceneBounds, viewport: Viewport): Camera {
+  'worklet';
+  const { minX, maxX, maxY } = getScrollLimits(camera.pixelsPerCm, bounds, viewport);
+  return {
+    pixelsPerCm: camera.pixelsPerCm,
+    scrollX: clamp(camera.scrollX, minX, maxX),
+    scrollY: clamp(camera.scrollY, 0, maxY),
+  };
+}
+
+/** Multiplies the factor by `ratio`, within its limits, and keeps what is under `focus` there. */
+export function zoomCamera(
+  camera: Camera,
+  ratio: number,
+  focus: ScreenPoint,
+  viewport: Viewport,
+): Camera {
+  'worklet';
+  const { xCm, yCm } = unprojectPoint(focus, camera, viewport);
+  const pixelsPerCm = clampPixelsPerCm(camera.pixelsPerCm * ratio);
+  return {
+    pixelsPerCm,
+    scrollX: xCm * pixelsPerCm - focus.x,
+    scrollY: yCm * pixelsPerCm - viewport.height + focus.y,
+  };
+}
+
+export function centerCamera(rect: SceneRect, pixelsPerCm: number, viewport: Viewport): Camera {
+  return {
+    pixelsPerCm,
+    scrollX: (rect.xCm + rect.widthCm / 2) * pixelsPerCm - viewport.width / 2,
+    scrollY: (rect.yCm + rect.heightCm / 2) * pixelsPerCm - viewport.height / 2,
+  };
+}
+
+export function getFocusCamera(rect: SceneRect, viewport: Viewport): Camera {
+  const fit = Math.min(viewport.width / rect.widthCm, viewport.height / rect.heightCm);
+  return centerCamera(rect, clampPixelsPerCm(fit * FOCUS_FILL_RATIO), viewport);
+}
+
+function getFirstViewStartCm({ works, bounds }: Scene<unknown>): number {
+  return works[0] ? works[0].xCm - SILHOUETTE_CLEARANCE_CM : bounds.startCm;
+}
+
+/** Fits the tallest wall to the viewport's height, with the silhouette beside the first work. */
+export function getInitialCamera(scene: Scene<unknown>, viewport: Viewport): Camera {
+  const pixelsPerCm = clampPixelsPerCm(viewport.height / Math.max(...scene.walls.map(getTopCm)));
+  const scrollX = getFirstViewStartCm(scene) * pixelsPerCm;
+  return clampScroll({ pixelsPerCm, scrollX, scrollY: 0 }, scene.bounds, viewport);
+}
+
+/** Shows all of `scene`, however small that makes it. */
+export function getOverviewCamera({ bounds }: Scene<unknown>, viewport: Viewport): Camera {
+  const widthCm = bounds.endCm - bounds.startCm;
+  const pixelsPerCm = Math.min(viewport.width / widthCm, viewport.height / bounds.heightCm);
+  return clampScroll({ pixelsPerCm, scrollX: 0, scrollY: 0 }, bounds, viewport);
+}
+
+/** Shows the silhouette and as many works as fit whole, leaving out the empty wall around them. */
+export function getWorksCamera(scene: Scene<unknown>, viewport: Viewport): Camera {
+  const startCm = getFirstViewStartCm(scene);
+  const maxEndCm = startCm + viewport.width / MIN_PIXELS_PER_CM - END_MARGIN_CM;
+  const works = scene.works.filter((work, index) => index === 0 || getRightCm(work) <= maxEndCm);
+  const endCm = Math.max(startCm + SILHOUETTE_CLEARANCE_CM, ...works.map(getRightCm));
+  const heightCm = Math.max(MIN_FRAMED_HEIGHT_CM, ...works.map(getTopCm));
+  const bounds = { startCm, endCm: endCm + END_MARGIN_CM, heightCm };
+  return getOverviewCamera({ ...scene, bounds }, viewport);
+}
+
+/** Shows all walls in a strip, with the band in which works hang centred vertically. */
+export function getStripCamera(scene: Scene<unknown>, viewport: Viewport): Camera {
+  const { bounds, works } = scene;
+  const bottomCm = Math.min(SILHOUETTE_HEIGHT_CM / 2, ...works.map((work) => work.yCm));
+  const heightCm = Math.max(MIN_FRAMED_HEIGHT_CM, ...works.map(getTopCm)) - bottomCm;
+  const camera = getOverviewCamera(
+    { ...scene, bounds: { ...bounds, heightCm: heightCm * 1.2 } },
+    viewport,
+  );
+  return {
+    ...camera,
+    scrollY: (bottomCm + heightCm / 2) * camera.pixelsPerCm - viewport.height / 2,
+  };
+}
