@@ -2,22 +2,22 @@ import type { Database } from '../database/connection.js';
 import type { Bounds } from '../osm/bounds.js';
 import { BUNDLED_EXTRACT_FILE } from '../osm/bundled-data.js';
 import { readOsmExtract, type ProgressListener } from '../osm/osm-extract.js';
-import type { Segment } from '../osm/rings.js';
+
 import { getCellId, toUnits } from './cell-grid.js';
 import { createWalkingNetwork, isNetworkElement } from './import/walking-network.js';
-import { encodeSegments } from './street-cell.js';
+import { encodeSegments, type StreetSegment } from './street-cell.js';
 import { saveStreetExtract } from './streets.repository.js';
 
 /** Stores each segment in the cells of both of its ends. Returns the number of cells. */
 export async function saveWalkingNetwork(
   database: Database,
   bounds: Bounds,
-  network: Segment[],
+  network: StreetSegment[],
 ): Promise<number> {
-  const segmentsByCellId = new Map<number, Segment[]>();
+  const segmentsByCellId = new Map<number, StreetSegment[]>();
   for (const segment of network) {
     for (const cellId of new Set(
-      segment.map(([lng, lat]) => getCellId(toUnits(lng), toUnits(lat))),
+      segment.ends.map(([lng, lat]) => getCellId(toUnits(lng), toUnits(lat))),
     )) {
       const segments = segmentsByCellId.get(cellId) ?? [];
       segments.push(segment);

@@ -6,6 +6,15 @@ import type { StreetGraph } from './street-graph.js';
 
 export const MAX_SNAP_METERS = 300;
 
+interface SnapPass {
+  radiusMeters: number;
+  isGroundLevelOnly: boolean;
+}
+
+/** A door opens onto the street beside it, even when a tunnel or an elevated path is nearer. */
+const FIRST_PASS: SnapPass = { radiusMeters: 40, isGroundLevelOnly: true };
+const SECOND_PASS: SnapPass = { radiusMeters: MAX_SNAP_METERS, isGroundLevelOnly: false };
+
 /** An end of the segment that a position snapped to, in the cell that contains that end. */
 interface SegmentEnd {
   cell: StreetCell;
@@ -31,8 +40,12 @@ interface Projection {
 }
 
 /** Projects onto each of the cell's segments, in a plane centred on the position. */
-function projectOntoCell(cell: StreetCell, [lng, lat]: LngLat): Projection | undefined {
-  const { lngs, lats, firstEdges, edgeTargets } = cell;
+function projectOntoCell(
+  cell: StreetCell,
+  [lng, lat]: LngLat,
+  isGroundLevelOnly: boolean,
+): Projection | undefined {
+  const { lngs, lats, firstEdges, edgeTargets, isEdgeAtGroundLevel } = cell;
   const lngScale = getLngScale(lat);
   let nearest: Projection | undefined;
   for (let start = 0; start < lngs.length; start++) {
@@ -40,7 +53,7 @@ function projectOntoCell(cell: StreetCell, [lng, lat]: LngLat): Projection | und
     const startY = lats[start]! - lat;
     for (let edge = firstEdges[start]!; edge < firstEdges[start + 1]!; edge++) {
       const end = edgeTargets[edge]!;
-      if (end <= start) continue;
+      if (end <= start || (isGroundLevelOnly && !isEdgeAtGroundLevel[edge])) continue;
       const deltaX = (lngs[end]! - lng) * lngScale - startX;
       const deltaY = lats[end]! - lat - startY;
       const lineFraction = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2);
@@ -56,10 +69,14 @@ function projectOntoCell(cell: StreetCell, [lng, lat]: LngLat): Projection | und
   return nearest;
 }
 
-async function findNearestProjection(graph: StreetGraph, position: LngLat, radiusMeters: number) {
+async function findNearestProjection(
+  graph: StreetGraph,
+  position: LngLat,
+  { radiusMeters, isGroundLevelOnly }: SnapPass,
+) {
   let nearest: Projection | undefined;
   for (const cellId of listCellIdsAround(position, radiusMeters + MAX_SEGMENT_METERS / 2)) {
-    const projection = projectOntoCell(await graph.loadCell(cellId), position);
+    const projection = projectOntoCell(await graph.loadCell(cellId), position, isGroundLevelOnly);
     if (projection && projection.squaredDistance < (nearest?.squaredDistance ?? Infinity)) {
       nearest = projection;
     }
@@ -69,17 +86,14 @@ async function findNearestProjection(graph: StreetGraph, position: LngLat, radiu
     : undefined;
 }
 
-/** Most positions are this close to a street, and the smaller radius spans fewer cells. */
-const FIRST_SNAP_METERS = 40;
-
 /** Returns the nearest point on a street, or undefined if none is within MAX_SNAP_METERS. */
 export async function snapToStreet(
   graph: StreetGraph,
   position: LngLat,
 ): Promise<SnappedPoint | undefined> {
   const projection =
-    (await findNearestProjection(graph, position, FIRST_SNAP_METERS)) ??
-    (await findNearestProjection(graph, position, MAX_SNAP_METERS));
+    (await findNearestProjection(graph, position, FIRST_PASS)) ??
+    (await findNearestProjection(graph, position, SECOND_PASS));
   if (!projection) return undefined;
 
   const { cell, nodes, streetPosition } = projection;

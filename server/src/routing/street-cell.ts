@@ -3,6 +3,12 @@ import type { LngLat } from '../osm/bounds.js';
 import type { Segment } from '../osm/rings.js';
 import { getCellId, toUnits, UNITS_PER_DEGREE } from './cell-grid.js';
 
+export interface StreetSegment {
+  ends: Segment;
+  /** False in a tunnel, indoors or on a bridge, which a position nearby is unlikely to be on. */
+  isAtGroundLevel: boolean;
+}
+
 /**
  * The segments with at least one end in a cell, as a graph. Nodes are identified by position, so
  * separately imported extracts join. A node outside the cell is a copy of its own cell's node.
@@ -18,12 +24,13 @@ export interface StreetCell {
   firstEdges: Uint32Array;
   edgeTargets: Uint32Array;
   edgeMeters: Float32Array;
+  isEdgeAtGroundLevel: Uint8Array;
   /** The nodes of which neighbouring cells hold a copy, by `getPositionKey`. */
   borderNodes: Map<number, number>;
 }
 
-const BYTES_PER_COORDINATE = 4;
-const BYTES_PER_POSITION = 2 * BYTES_PER_COORDINATE;
+const BYTES_PER_VALUE = 4;
+const VALUES_PER_SEGMENT = 5;
 const KEY_MODULUS = 2 ** 24;
 
 /** Unique among positions within 1.6° of each other, which those of one cell always are. */
@@ -44,25 +51,31 @@ export function findOwnedNode(ownerCell: StreetCell, cell: StreetCell, node: num
   return ownerCell.borderNodes.get(getNodeKey(cell, node));
 }
 
-/** Writes each segment as four little-endian 32-bit integers: lng, lat, lng, lat. */
-export function encodeSegments(segments: Segment[]): Buffer {
-  const data = Buffer.alloc(segments.length * 2 * BYTES_PER_POSITION);
-  segments
-    .flat(2)
-    .forEach((degrees, index) => data.writeInt32LE(toUnits(degrees), index * BYTES_PER_COORDINATE));
+/** Writes five little-endian 32-bit integers a segment: lng, lat, lng, lat, isAtGroundLevel. */
+export function encodeSegments(segments: StreetSegment[]): Buffer {
+  const values = segments.flatMap(({ ends, isAtGroundLevel }) => [
+    ...ends.flat().map(toUnits),
+    Number(isAtGroundLevel),
+  ]);
+  const data = Buffer.alloc(values.length * BYTES_PER_VALUE);
+  values.forEach((value, index) => data.writeInt32LE(value, index * BYTES_PER_VALUE));
   return data;
+}
+
+function readValue(data: Buffer, segmentIndex: number, valueIndex: number): number {
+  return data.readInt32LE((segmentIndex * VALUES_PER_SEGMENT + valueIndex) * BYTES_PER_VALUE);
 }
 
 /** Numbers the distinct positions. `segmentEnds` holds two consecutive nodes per segment. */
 function decodeNodes(data: Buffer) {
   const nodesByKey = new Map<number, number>();
-  const segmentEnds = new Uint32Array(data.length / BYTES_PER_POSITION);
+  const segmentEnds = new Uint32Array((data.length / BYTES_PER_VALUE / VALUES_PER_SEGMENT) * 2);
   const lngs: number[] = [];
   const lats: number[] = [];
   const ownerCellIds: number[] = [];
   for (let index = 0; index < segmentEnds.length; index++) {
-    const lngUnits = data.readInt32LE(index * BYTES_PER_POSITION);
-    const latUnits = data.readInt32LE(index * BYTES_PER_POSITION + BYTES_PER_COORDINATE);
+    const lngUnits = readValue(data, Math.floor(index / 2), (index % 2) * 2);
+    const latUnits = readValue(data, Math.floor(index / 2), (index % 2) * 2 + 1);
     const key = getPositionKey(lngUnits, latUnits);
     let node = nodesByKey.get(key);
     if (node === undefined) {
@@ -88,6 +101,7 @@ export function decodeStreetCell(id: number, data: Buffer): StreetCell {
     firstEdges: new Uint32Array(lngs.length + 1),
     edgeTargets: new Uint32Array(segmentEnds.length),
     edgeMeters: new Float32Array(segmentEnds.length),
+    isEdgeAtGroundLevel: new Uint8Array(segmentEnds.length),
     borderNodes: new Map(),
   };
 
@@ -96,17 +110,19 @@ export function decodeStreetCell(id: number, data: Buffer): StreetCell {
     cell.firstEdges[node + 1]! += cell.firstEdges[node]!;
 
   const nextEdges = cell.firstEdges.slice();
-  function addEdge(source: number, target: number, meters: number): void {
+  function addEdge(source: number, target: number, meters: number, isAtGroundLevel: number): void {
     const edge = nextEdges[source]!++;
     cell.edgeTargets[edge] = target;
     cell.edgeMeters[edge] = meters;
+    cell.isEdgeAtGroundLevel[edge] = isAtGroundLevel;
     if (ownerCellIds[target] !== id) cell.borderNodes.set(getNodeKey(cell, source), source);
   }
   for (let index = 0; index < segmentEnds.length; index += 2) {
     const [start, end] = [segmentEnds[index]!, segmentEnds[index + 1]!];
     const meters = getDistanceMeters(getNodePosition(cell, start), getNodePosition(cell, end));
-    addEdge(start, end, meters);
-    addEdge(end, start, meters);
+    const isAtGroundLevel = readValue(data, index / 2, VALUES_PER_SEGMENT - 1);
+    addEdge(start, end, meters, isAtGroundLevel);
+    addEdge(end, start, meters, isAtGroundLevel);
   }
   return cell;
 }
@@ -115,6 +131,6 @@ export function decodeStreetCell(id: number, data: Buffer): StreetCell {
 export function estimateCellBytes(cell: StreetCell): number {
   const overheadBytes = 2000;
   return (
-    overheadBytes + cell.lngs.length * 24 + cell.edgeTargets.length * 8 + cell.borderNodes.size * 48
+    overheadBytes + cell.lngs.length * 24 + cell.edgeTargets.length * 9 + cell.borderNodes.size * 48
   );
 }

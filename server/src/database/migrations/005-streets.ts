@@ -13,7 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table street_cells (
       cell_id integer not null,
       extract_id integer not null references street_extracts on delete cascade,
-      segments bytea not null check (length(segments) % 16 = 0),
+      segments bytea not null check (length(segments) % 20 = 0),
       primary key (cell_id, extract_id)
     );
     create index on street_cells (extract_id);

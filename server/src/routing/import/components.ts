@@ -1,6 +1,6 @@
 import getDistanceMeters from 'haversine-distance';
 import type { LngLat } from '../../osm/bounds.js';
-import type { Segment } from '../../osm/rings.js';
+import type { StreetSegment } from '../street-cell.js';
 
 /** Shorter networks are station passages, courtyards and mapping errors; islands are longer. */
 const MIN_COMPONENT_METERS = 5000;
@@ -9,7 +9,7 @@ const MIN_COMPONENT_METERS = 5000;
  * Drops the small networks that are not connected to the largest, so that no endpoint snaps to
  * one. Segments are connected where they share a position object.
  */
-export function dropSmallComponents(segments: Segment[]): Segment[] {
+export function dropSmallComponents(segments: StreetSegment[]): StreetSegment[] {
   const parents = new Map<LngLat, LngLat>();
   function findRoot(position: LngLat): LngLat {
     let current = position;
@@ -20,17 +20,17 @@ export function dropSmallComponents(segments: Segment[]): Segment[] {
     }
     return current;
   }
-  for (const [start, end] of segments) {
+  for (const [start, end] of segments.map(({ ends }) => ends)) {
     const [startRoot, endRoot] = [findRoot(start), findRoot(end)];
     if (startRoot !== endRoot) parents.set(endRoot, startRoot);
   }
 
   const metersByRoot = new Map<LngLat, number>();
-  for (const [start, end] of segments) {
+  for (const [start, end] of segments.map(({ ends }) => ends)) {
     const root = findRoot(start);
     metersByRoot.set(root, (metersByRoot.get(root) ?? 0) + getDistanceMeters(start, end));
   }
   const largestMeters = metersByRoot.values().reduce((max, meters) => Math.max(max, meters), 0);
   const minMeters = Math.min(MIN_COMPONENT_METERS, largestMeters);
-  return segments.filter(([start]) => (metersByRoot.get(findRoot(start)) ?? 0) >= minMeters);
+  return segments.filter(({ ends }) => (metersByRoot.get(findRoot(ends[0])) ?? 0) >= minMeters);
 }

@@ -34,3 +34,10 @@ export function isClosedBarrier(tags: OsmTags): boolean {
   );
   return isGate && getFootAccess(tags) === false;
 }
+
+export function isAtGroundLevel(tags: OsmTags): boolean {
+  const isEnclosed = tags.tunnel === 'yes' || tags.indoor === 'yes' || tags.highway === 'corridor';
+  const isBridge = tags.bridge !== undefined && tags.bridge !== 'no';
+  const isOnOtherLevel = (tags.level ?? '0') !== '0' || Number(tags.layer) < 0;
+  return !isEnclosed && !isBridge && !isOnOtherLevel;
+}

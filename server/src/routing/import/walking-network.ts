@@ -4,9 +4,10 @@ import type { OsmTags, OsmWay } from '../../osm/osm-elements.js';
 import { getMemberWays, getWayLines, isClosedWay, type OsmExtract } from '../../osm/osm-extract.js';
 import { listSegments, type Segment } from '../../osm/rings.js';
 import { MAX_SEGMENT_METERS } from '../cell-grid.js';
+import type { StreetSegment } from '../street-cell.js';
 import { listAreaCrossings } from './area-crossings.js';
 import { dropSmallComponents } from './components.js';
-import { isClosedBarrier, isWalkableArea, isWalkableWay } from './foot-access.js';
+import { isAtGroundLevel, isClosedBarrier, isWalkableArea, isWalkableWay } from './foot-access.js';
 
 export function isNetworkElement(tags: OsmTags, type: 'node' | 'way' | 'relation'): boolean {
   if (type === 'node') return isClosedBarrier(tags);
@@ -22,34 +23,39 @@ function splitLongSegment([start, end]: Segment): Segment[] {
   return partCount === 0 ? [] : listSegments([start, ...innerPositions, end]);
 }
 
-/** Lists each walkable area as the ways that outline it. */
-function listAreas(extract: OsmExtract): OsmWay[][] {
-  return [
-    ...extract.ways
-      .filter((way) => isClosedWay(way) && isWalkableArea(way.tags ?? {}))
-      .map((way) => [way]),
-    ...extract.relations
-      .filter(({ tags = {} }) => isWalkableArea(tags))
-      .map((relation) => getMemberWays(extract, relation).map(({ way }) => way)),
-  ];
+/** Lists each walkable area with the ways that outline it. */
+function listAreas(extract: OsmExtract): { tags: OsmTags; outline: OsmWay[] }[] {
+  const closedWays = extract.ways
+    .filter(isClosedWay)
+    .map((way) => ({ tags: way.tags ?? {}, outline: [way] }));
+  const multipolygons = extract.relations.map((relation) => ({
+    tags: relation.tags ?? {},
+    outline: getMemberWays(extract, relation).map(({ way }) => way),
+  }));
+  return [...closedWays, ...multipolygons].filter(({ tags }) => isWalkableArea(tags));
+}
+
+function toStreetSegments(segments: Segment[], tags: OsmTags): StreetSegment[] {
+  return segments.map((ends) => ({ ends, isAtGroundLevel: isAtGroundLevel(tags) }));
 }
 
 /** Returns the segments of an extract on which one may walk, in both directions. */
-export function createWalkingNetwork(extract: OsmExtract): Segment[] {
+export function createWalkingNetwork(extract: OsmExtract): StreetSegment[] {
   const listWaySegments = (way: OsmWay) => getWayLines(extract, way).flatMap(listSegments);
   const areas = listAreas(extract);
-  const outlineIds = new Set(areas.flat().map(({ id }) => id));
-  const streetSegments = extract.ways
+  const outlineIds = new Set(areas.flatMap(({ outline }) => outline.map(({ id }) => id)));
+  const waySegments = extract.ways
     .filter(({ id, tags = {} }) => isWalkableWay(tags) && !outlineIds.has(id))
-    .flatMap(listWaySegments);
+    .flatMap((way) => toStreetSegments(listWaySegments(way), way.tags ?? {}));
 
-  const streetPositions = new Set(streetSegments.flat());
-  const areaSegments = areas.flatMap((outline) => {
+  const wayPositions = new Set(waySegments.flatMap(({ ends }) => ends));
+  const areaSegments = areas.flatMap(({ tags, outline }) => {
     const boundary = outline.flatMap(listWaySegments);
-    const entrances = [...new Set(boundary.flat()).intersection(streetPositions)];
+    const entrances = [...new Set(boundary.flat()).intersection(wayPositions)];
     // Which side is inside cannot be told when the extract lacks part of the outline.
     const isComplete = outline.every(({ refs }) => refs.every((id) => extract.positions.has(id)));
-    return isComplete ? [...boundary, ...listAreaCrossings(boundary, entrances)] : boundary;
+    const crossings = isComplete ? listAreaCrossings(boundary, entrances) : [];
+    return toStreetSegments([...boundary, ...crossings], tags);
   });
 
   const barriers = new Set(
@@ -57,8 +63,10 @@ export function createWalkingNetwork(extract: OsmExtract): Segment[] {
       .filter(({ tags = {} }) => isClosedBarrier(tags))
       .map(({ id }) => extract.positions.get(id)),
   );
-  const openSegments = [...streetSegments, ...areaSegments].filter(
-    ([start, end]) => !barriers.has(start) && !barriers.has(end),
+  const openSegments = [...waySegments, ...areaSegments].filter(
+    ({ ends }) => !ends.some((position) => barriers.has(position)),
   );
-  return dropSmallComponents(openSegments).flatMap(splitLongSegment);
+  return dropSmallComponents(openSegments).flatMap((segment) =>
+    splitLongSegment(segment.ends).map((ends) => ({ ...segment, ends })),
+  );
 }
