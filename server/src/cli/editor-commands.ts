@@ -1,1 +1,116 @@
-export function registerEditorCommands(): void {}
+import { type Command, Option } from 'commander';
+import { findNearestCity } from '../cities/cities.repository.js';
+import { loadCities } from '../cities/load-cities.js';
+import type { Database } from '../database/connection.js';
+import { grantEditor, revokeEditor } from '../editors/editors.repository.js';
+import { idSchema, parseDecimal } from '../http/schemas.js';
+import { parseInput } from '../http/validation.js';
+import { findUserId, upsertUser } from '../users/users.repository.js';
+import { emailSchema } from '../users/users.schemas.js';
+import { importVenues } from '../venues/venue-import.js';
+import { findVenuesByName, insertVenues } from '../venues/venues-editing.repository.js';
+import { type VenueInput, venueInputSchema } from '../venues/venues-editing.schemas.js';
+import { findVenueRow } from '../venues/venues.repository.js';
+import { venueKindSchema } from '../venues/venues.schemas.js';
+import { resolveFileArgument, runWithContext } from './context.js';
+
+const venueOptionsSchema = venueInputSchema.required({ lat: true, lng: true });
+
+function parseEmail(argument: string): string {
+  const email = emailSchema.safeParse(argument).data;
+  if (!email) throw new Error(`email ${JSON.stringify(argument)} is not an e-mail address`);
+  return email;
+}
+
+async function runCreateVenue(database: Database, options: unknown): Promise<void> {
+  const venue = parseInput(venueOptionsSchema, options) as VenueInput & {
+    lat: number;
+    lng: number;
+  };
+  await loadCities(database);
+  const city = await findNearestCity(database, venue);
+  const countryCode = venue.countryCode ?? city?.countryCode;
+  if (!countryCode) {
+    throw new Error(`No city is near lat ${venue.lat}, lng ${venue.lng}; pass --country-code`);
+  }
+  const [id] = await insertVenues(database, [{ city: city?.name, ...venue, countryCode }]);
+  console.log(id);
+}
+
+async function runGrantEditor(database: Database, email: string, venueId: string): Promise<void> {
+  const id = idSchema.safeParse(venueId.trim()).data;
+  const venue = id && (await findVenueRow(database, id));
+  if (!venue) throw new Error(`No venue has the id ${JSON.stringify(venueId)}`);
+  await grantEditor(database, await upsertUser(database, email), venue.id);
+  console.log(`${email} can edit ${venue.name}.`);
+}
+
+async function runRevokeEditor(database: Database, email: string): Promise<void> {
+  const userId = await findUserId(database, email);
+  if (!userId) throw new Error(`No user has the email ${JSON.stringify(email)}`);
+  console.log(
+    `Revoked the rights of ${email} to ${await revokeEditor(database, userId)} venue(s).`,
+  );
+}
+
+async function runImportVenues(database: Database, filePath: string): Promise<void> {
+  await loadCities(database);
+  const { addedCount, existingCount, skippedCount } = await importVenues(database, filePath);
+  console.log(
+    `Added ${addedCount} venues; ${existingCount} existed already; skipped ${skippedCount} with no position or country.`,
+  );
+}
+
+async function runFindVenues(database: Database, text: string): Promise<void> {
+  for (const { id, name, address, city } of await findVenuesByName(database, text)) {
+    console.log([id, name, address, city].join('\t'));
+  }
+}
+
+export function registerEditorCommands(program: Command): void {
+  program
+    .command('create-venue')
+    .description('create a venue and print its id')
+    .requiredOption('--name <name>')
+    .requiredOption('--lat <degrees>', 'latitude of the entrance', parseDecimal)
+    .requiredOption('--lng <degrees>', 'longitude of the entrance', parseDecimal)
+    .addOption(new Option('--kind <kind>').choices(venueKindSchema.options).default('gallery'))
+    .option('--address <address>')
+    .option('--city <city>', 'default: the nearest city')
+    .option('--country-code <code>', 'default: that of the nearest city')
+    .option('--opening-hours <hours>')
+    .action((options: unknown) =>
+      runWithContext(({ database }) => runCreateVenue(database, options)),
+    );
+
+  program
+    .command('find-venues')
+    .description('print the id, name, address and city of the venues whose name contains a text')
+    .argument('<text>')
+    .action((text: string) => runWithContext(({ database }) => runFindVenues(database, text)));
+
+  program
+    .command('grant-editor')
+    .description('let a user edit a venue; the account is created if there is none')
+    .argument('<email>')
+    .argument('<venue-id>')
+    .action((email: string, venueId: string) =>
+      runWithContext(({ database }) => runGrantEditor(database, parseEmail(email), venueId)),
+    );
+
+  program
+    .command('revoke-editor')
+    .description("remove all of a user's editor rights")
+    .argument('<email>')
+    .action((email: string) =>
+      runWithContext(({ database }) => runRevokeEditor(database, parseEmail(email))),
+    );
+
+  program
+    .command('import-venues')
+    .description('add the galleries, museums and art spaces of an OpenStreetMap extract')
+    .argument('<file>', 'an .osm.pbf file')
+    .action((file: string) =>
+      runWithContext(({ database }) => runImportVenues(database, resolveFileArgument(file))),
+    );
+}

@@ -15,7 +15,7 @@ export interface LayoutWork {
   heightCm: number | null;
 }
 
-interface Position {
+export interface Position {
   xCm: number;
   yCm: number;
 }
@@ -60,7 +60,7 @@ export function layOutEvenly<Work extends LayoutWork>(
   });
 }
 
-export function sortLeftToRight<Work extends Position>(works: readonly Work[]): Work[] {
+function sortLeftToRight<Work extends Position>(works: readonly Work[]): Work[] {
   return works.toSorted((first, second) => first.xCm - second.xCm);
 }
 

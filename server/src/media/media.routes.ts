@@ -19,6 +19,7 @@ export function registerMediaRoutes(api: Api, dependencies: Dependencies): void 
     summary: 'Upload a JPEG or PNG image of at most 15 MB and 100 megapixels',
     authentication: 'required',
     multipartBody: fileBodySchema,
+    limits: { maxImageBytes: MAX_IMAGE_BYTES },
     responses: { 201: uploadedImageSchema },
   }).handle(async ({ user, request, response }) => {
     assertIsEditor(user);

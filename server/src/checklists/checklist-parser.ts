@@ -1,0 +1,106 @@
+import { HttpError } from '../http/problem.js';
+import { assertWorkCount } from '../works/capacity.js';
+import { workCaptionSchema } from '../works/works-editing.schemas.js';
+import type { ChecklistField } from './checklist-columns.js';
+import { type ChecklistTable, createRowError, readChecklistTable } from './checklist-table.js';
+import { parseArtist, parseYear } from './checklist-values.js';
+import type { ChecklistPreview, ChecklistRow } from './checklists.schemas.js';
+import { parseDimensions, parseSides } from './dimensions.js';
+import { type LengthUnit, normalizeText, parseUnit } from './measurements.js';
+
+const DEFAULT_TITLE = 'Untitled';
+const MAX_QUOTED_LENGTH = 120;
+const MAX_SKIPPED_ROW_COUNT = 100;
+const TOTAL_LABEL = /^(grand |sub-?)?(total|sum|summe|gesamt)\b/i;
+
+type Row = ChecklistTable['rows'][number];
+
+function readField({ columns }: ChecklistTable, { cells }: Row, field: ChecklistField) {
+  const column = columns.find((candidate) => candidate.field === field);
+  return { ...column, text: (column && cells[column.index]) ?? '' };
+}
+
+/** False for a room heading, a total, a note, or the header repeated on a new page. */
+function isWorkRow(table: ChecklistTable, row: Row): boolean {
+  const read = (field: ChecklistField) => readField(table, row, field).text;
+  if (table.columns.every(({ field, header }) => read(field) === header)) return false;
+  const hasSize = read('dimensions') !== '' || read('height') !== '';
+  if (!read('title') && !read('artist') && !hasSize) return false;
+
+  const filledCells = row.cells.filter(Boolean);
+  const isLoneFirstCell = filledCells.length === 1 && row.cells[0] !== '';
+  if (isLoneFirstCell && table.headers.length > 1) return false;
+  const filledTextCount = (['title', 'artist', 'medium'] as const).filter(read).length;
+  return !(TOTAL_LABEL.test(filledCells[0] ?? '') && filledTextCount <= 1 && !read('dimensions'));
+}
+
+function readSize(table: ChecklistTable, row: Row, defaultUnit: LengthUnit | undefined) {
+  const rowUnit = parseUnit(normalizeText(readField(table, row, 'unit').text).replace(/\.$/, ''));
+  const readCell = (field: ChecklistField) => {
+    const cell = readField(table, row, field);
+    return { ...cell, unit: cell.unit ?? rowUnit ?? defaultUnit };
+  };
+  const [height, width, combined] = [readCell('height'), readCell('width'), readCell('dimensions')];
+  const sides = {
+    ...parseSides(height, width),
+    text: [height.text, width.text].filter(Boolean).join(' × '),
+  };
+  if (sides.issue === null || combined.text === '') return sides;
+  return { ...parseDimensions(combined.text, combined), text: combined.text };
+}
+
+function toChecklistRow(
+  table: ChecklistTable,
+  row: Row,
+  defaultUnit: LengthUnit | undefined,
+): ChecklistRow {
+  const { rowNumber, cells } = row;
+  // An unquoted delimiter shifts the cells after it, which would be read as the wrong fields.
+  if (cells.slice(table.headers.length).some(Boolean)) {
+    const reason = `has ${cells.length} cells, but the header has ${table.headers.length}`;
+    throw createRowError('checklist_row_too_wide', rowNumber, reason);
+  }
+  const read = (field: ChecklistField) => readField(table, row, field).text;
+  const { heightCm, widthCm, issue, text } = readSize(table, row, defaultUnit);
+  const fullName = `${read('artistFirstName')} ${read('artistLastName')}`.trim();
+  const work = {
+    artist: parseArtist(read('artist')) || fullName,
+    title: read('title') || DEFAULT_TITLE,
+    year: parseYear(read('year')),
+    medium: read('medium'),
+    heightCm,
+    widthCm,
+  };
+  const [error] = workCaptionSchema.safeParse(work).error?.issues ?? [];
+  if (error) {
+    throw createRowError(
+      'checklist_cell_too_long',
+      rowNumber,
+      `${error.path.join()}: ${error.message}`,
+    );
+  }
+  const dimensionsText = text.slice(0, MAX_QUOTED_LENGTH);
+  return { rowNumber, work, dimensionsText, dimensionsIssue: issue };
+}
+
+/** Reads a gallery's CSV checklist. A size that is unreadable flags its row and is left out. */
+export function parseChecklist(file: Uint8Array, defaultUnit?: LengthUnit): ChecklistPreview {
+  const table = readChecklistTable(file);
+  const { workRows = [], otherRows = [] } = Object.groupBy(table.rows, (row) =>
+    isWorkRow(table, row) ? 'workRows' : 'otherRows',
+  );
+  assertWorkCount(workRows.length);
+  if (workRows.length === 0) {
+    throw new HttpError(422, 'checklist_empty', 'file has no works below its header row');
+  }
+  const usedIndexes = new Set(table.columns.map(({ index }) => index));
+  return {
+    columns: table.columns,
+    ignoredHeaders: table.headers.filter((header, index) => header && !usedIndexes.has(index)),
+    rows: workRows.map((row) => toChecklistRow(table, row, defaultUnit)),
+    skippedRows: otherRows.slice(0, MAX_SKIPPED_ROW_COUNT).map(({ rowNumber, cells }) => ({
+      rowNumber,
+      text: cells.filter(Boolean).join(', ').slice(0, MAX_QUOTED_LENGTH),
+    })),
+  };
+}

@@ -1,0 +1,80 @@
+import { isUtf8 } from 'node:buffer';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { HttpError } from '../http/problem.js';
+import { matchColumns, type ChecklistColumn } from './checklist-columns.js';
+import { cleanCell } from './checklist-values.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_COLUMN_COUNT = 200;
+const MAX_HEADER_LENGTH = 100;
+
+export interface ChecklistTable {
+  headers: string[];
+  columns: ChecklistColumn[];
+  /** The rows below the header that hold any text. `rowNumber` is the one a spreadsheet shows. */
+  rows: { rowNumber: number; cells: string[] }[];
+}
+
+/** `errors[0].parameter` is `rows.<rowNumber>`, from which the app words its own message. */
+export function createRowError(code: string, rowNumber: number, reason: string): HttpError {
+  const message = `row ${rowNumber} ${reason}`;
+  return new HttpError(422, code, message, {
+    errors: [{ parameter: `rows.${rowNumber}`, message }],
+  });
+}
+
+function decodeText(file: Uint8Array): string {
+  if (isUtf8(file) && !file.includes(0)) return new TextDecoder().decode(file);
+  throw new HttpError(422, 'checklist_not_utf8', 'file is not UTF-8 text; save it as CSV UTF-8');
+}
+
+function parseRecords(text: string, delimiter: string, options: Options): string[][] {
+  return parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    ...options,
+  });
+}
+
+/** The header is the row, under whichever delimiter, that names the most known columns. */
+function findHeader(text: string) {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    parseRecords(text, delimiter, { to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true }).map(
+      (cells, rowIndex) => {
+        const headers = cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+        const columns = matchColumns(headers.map((cell) => cell.slice(0, MAX_HEADER_LENGTH)));
+        return { delimiter, rowIndex, headers, columns };
+      },
+    ),
+  );
+  const [header] = candidates
+    .filter(({ columns }) => columns.some(({ field }) => field === 'title'))
+    .sort((first, second) => second.columns.length - first.columns.length);
+  if (header) return header;
+  throw new HttpError(
+    422,
+    'checklist_header_missing',
+    `none of the first ${MAX_HEADER_ROW_NUMBER} rows is a header with a title column`,
+  );
+}
+
+/** Splits a CSV file into its header and rows, whatever its delimiter and line endings. */
+export function readChecklistTable(file: Uint8Array): ChecklistTable {
+  const text = decodeText(file);
+  const { delimiter, rowIndex, headers, columns } = findHeader(text);
+  try {
+    const rows = parseRecords(text, delimiter, {})
+      .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
+      .slice(rowIndex + 1)
+      .filter(({ cells }) => cells.some(Boolean));
+    return { headers, columns, rows };
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const rowNumber = Number(error.records) + 1;
+    throw createRowError('checklist_quote_unclosed', rowNumber, 'has an unmatched quotation mark');
+  }
+}

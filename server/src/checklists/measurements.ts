@@ -1,0 +1,136 @@
+export const CENTIMETRES_PER_UNIT = { mm: 0.1, cm: 1, m: 100, in: 2.54, ft: 30.48 } as const;
+
+export type LengthUnit = keyof typeof CENTIMETRES_PER_UNIT;
+export type Axis = 'height' | 'width' | 'depth';
+
+/** One length as written, such as `H 6' 6 3/4"`. */
+export interface Length {
+  /** The number as written, which shows how many decimals it had. */
+  digits: string;
+  value: number;
+  unit: LengthUnit | undefined;
+  axis: Axis | undefined;
+}
+
+/** A run of lengths that belong together, such as `100 x 200 x 15 cm`. */
+export interface Measurement {
+  lengths: Length[];
+  /** The text between the previous measurement and this one, such as `frame:`. */
+  precedingText: string;
+  /** Whether it starts or ends within a range or a spaced number: `100-120 x 80`, `900 x 1 200`. */
+  hasSplitNumber: boolean;
+}
+
+const UNIT_PATTERNS: Record<LengthUnit, string> = {
+  mm: 'mm|millimet(?:er|re)s?',
+  cm: 'cms?|[cz]entimet(?:er|re)s?',
+  m: 'm|met(?:er|re)s?',
+  in: 'in(?! (?:a |the )?(?:frame|total|all|parts)\\b)|ins|inch|inches|zoll|"',
+  ft: "ft|feet|foot|'",
+};
+
+const AXIS_PATTERNS: Record<Axis, string> = {
+  height: 'h|ht|height|high|hohe|hauteur|alto|altura|altezza|hoogte',
+  width: 'w|wd|width|wide|b|breite|largeur|ancho|largura|larghezza|breedte',
+  depth: 'd|depth|deep|t|tiefe|p|profondeur|diam|diameter|l|length',
+};
+
+// "x" may follow a unit or an axis label without a space, as in "80cmx60cm".
+const WORD_END = '(?![a-wyz])';
+const FRACTION = String.raw`\d+/\d+`;
+const NUMBER = String.raw`\d+[ -]${FRACTION}|${FRACTION}|\d+(?:[.,]\d+)*|(?<![a-z])\.\d+`;
+const UNIT = `(?:${Object.values(UNIT_PATTERNS).join('|')})${WORD_END}`;
+const AXIS = `(?:${Object.values(AXIS_PATTERNS).join('|')})${WORD_END}`;
+
+const LENGTH_PATTERN = new RegExp(
+  String.raw`(?:(?<![a-wyz])(?<leadingAxis>${AXIS})[.:= ]*)?` +
+    String.raw`(?:(?<feet>\d+) ?(?:ft\.?|')[ -]?(?=(?:${NUMBER}) ?(?:in|")))?` +
+    String.raw`(?<digits>${NUMBER})(?: ?(?<unit>${UNIT})\.?)?` +
+    String.raw`(?: ?\(?(?<trailingAxis>${AXIS})(?![.:= ]*\d| ?x ?${AXIS})\)?(?: ?(?<lateUnit>${UNIT}))?)?`,
+  'g',
+);
+
+/** Lowercases `text` and reduces its typographic variants to ASCII. */
+export function normalizeText(text: string): string {
+  return (
+    text
+      // NFKD would otherwise turn 11½ into 111/2.
+      .replace(/[¼-¾⅐-⅞]/g, ' $&')
+      .normalize('NFKD')
+      .replace(/\p{M}|\p{Cf}/gu, '')
+      .toLowerCase()
+      .replace(/[′’‘]/g, "'")
+      .replace(/''|[“”]/g, '"')
+      .replace(/[×✕✖*х]|\bby\b/g, 'x')
+      .replace(/⁄/g, '/')
+      .replace(/[\p{Pd}−]/gu, '-')
+      .replace(/\s+/g, ' ')
+      .trim()
+  );
+}
+
+function findKey<Key extends string>(patterns: Record<Key, string>, word: string | undefined) {
+  if (word === undefined) return undefined;
+  const keys = Object.keys(patterns) as Key[];
+  return keys.find((key) => new RegExp(`^(?:${patterns[key]})$`).test(word));
+}
+
+export const parseUnit = (word: string | undefined) => findKey(UNIT_PATTERNS, word);
+export const parseAxis = (word: string | undefined) => findKey(AXIS_PATTERNS, word);
+
+function parseNumber(digits: string): number {
+  return digits.split(/[ -]/).reduce((sum, term) => {
+    const [numerator = '', denominator = '1'] = term.split('/');
+    const value = Number(numerator.replace(',', '.')) / Number(denominator);
+    // An improper fraction such as 50/70 is two sides or an edition number, not one length.
+    return term.includes('/') && value >= 1 ? NaN : sum + value;
+  }, 0);
+}
+
+function toLength(groups: Partial<Record<string, string>>): Length {
+  const digits = groups.digits ?? '';
+  return {
+    digits,
+    value: parseNumber(digits) + 12 * Number(groups.feet ?? 0),
+    unit: parseUnit(groups.unit ?? groups.lateUnit),
+    axis: parseAxis(groups.leadingAxis ?? groups.trailingAxis),
+  };
+}
+
+/** Finds every run of lengths in normalized text, in order. */
+export function findMeasurements(text: string): Measurement[] {
+  const measurements: Measurement[] = [];
+  let endIndex = 0;
+  for (const match of text.matchAll(LENGTH_PATTERN)) {
+    const length = toLength(match.groups ?? {});
+    const separator = text.slice(endIndex, match.index).trim();
+    const current = measurements.at(-1);
+    const continuesLabelledRun =
+      /^[,;/]?$/.test(separator) &&
+      length.axis !== undefined &&
+      current?.lengths.every(({ axis }) => axis !== undefined && axis !== length.axis);
+    if (current && (separator === 'x' || continuesLabelledRun)) {
+      current.lengths.push(length);
+    } else {
+      const previousUnit = current?.lengths.at(-1)?.unit;
+      const continuesNumber =
+        current !== undefined &&
+        (previousUnit === undefined || current.lengths.length === 1) &&
+        /^(-|to|or|\/|')?$/.test(separator);
+      if (current && continuesNumber) current.hasSplitNumber = true;
+      measurements.push({
+        lengths: [length],
+        precedingText: separator,
+        hasSplitNumber: continuesNumber,
+      });
+    }
+    endIndex = match.index + match[0].length;
+  }
+  return measurements;
+}
+
+/** Reads an axis legend such as `(W x H x D)` from normalized text. */
+export function findAxisOrder(text: string): Axis[] | undefined {
+  const legend = new RegExp(`(?<![a-z])${AXIS}(?: ?[x/] ?${AXIS}){1,2}`).exec(text);
+  return legend?.[0].split(/ ?[x/] ?/).flatMap((word) => parseAxis(word) ?? []);
+}
