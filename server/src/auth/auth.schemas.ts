@@ -14,6 +14,6 @@ export const sessionSchema = z
   .object({ sessionToken: z.string(), user: userSchema })
   .meta({ id: 'Session' });
 
-export const challengeSchema = z.object({ challengeToken: tokenSchema }).meta({ id: 'Challenge' });
+export const challengeSchema = z.object({ challengeToken: z.string() }).meta({ id: 'Challenge' });
 
 export const verificationSchema = z.union([sessionSchema, challengeSchema]);

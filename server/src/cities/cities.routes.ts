@@ -6,6 +6,8 @@ import {
   cityListSchema,
   citySearchQuerySchema,
   geoIdParamsSchema,
+  MAX_QUERY_LENGTH,
+  MIN_QUERY_LENGTH,
   positionQuerySchema,
 } from './cities.schemas.js';
 import { type Caller, createCityService } from './cities.service.js';
@@ -26,6 +28,7 @@ export function registerCityRoutes(api: Api, dependencies: Dependencies): void {
     summary: 'Find up to ten cities by name, optionally followed by a region or country',
     authentication: 'optional',
     query: citySearchQuerySchema,
+    limits: { minCityQueryLength: MIN_QUERY_LENGTH, maxCityQueryLength: MAX_QUERY_LENGTH },
     responses: { 200: cityListSchema },
   }).handle(async ({ user, query }) => ({
     status: 200,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createNumberParameter, latitudeSchema, longitudeSchema } from '../http/schemas.js';
 
 export const MIN_QUERY_LENGTH = 2;
-const MAX_QUERY_LENGTH = 100;
+export const MAX_QUERY_LENGTH = 100;
 
 /** The caller's position, which decides the cities that a guest may pick. */
 export const positionQuerySchema = z

@@ -6,7 +6,7 @@ import { getClientAddress } from '../http/rate-limits.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
 import { createChallengeService } from './challenges.service.js';
 import { findPhoneNumber, saveReauthentication } from './mfa.repository.js';
-import { codeSubmissionSchema } from './mfa.schemas.js';
+import { codeSubmissionSchema, resendRequestSchema } from './mfa.schemas.js';
 
 /** The code step, at sign-in and before a sensitive change. */
 export function registerChallengeRoutes(api: Api, dependencies: Dependencies): void {
@@ -32,7 +32,7 @@ export function registerChallengeRoutes(api: Api, dependencies: Dependencies): v
     operationId: 'resendCode',
     summary: 'Text a new code for any challenge, replacing its earlier code',
     authentication: 'none',
-    body: challengeSchema,
+    body: resendRequestSchema,
     responses: { 202: null },
   }).handle(async ({ body, request }) => {
     await challenges.resendCode(body.challengeToken, getClientAddress(request));

@@ -25,4 +25,6 @@ export const codeSubmissionSchema = z
   })
   .meta({ id: 'CodeSubmission' });
 
+export const resendRequestSchema = z.object({ challengeToken: tokenSchema });
+
 export type CodeSubmission = z.infer<typeof codeSubmissionSchema>;
