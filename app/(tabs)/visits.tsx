@@ -1,5 +1,5 @@
-import { Screen } from '@/components/ui/Screen';
+import { VisitsScreen } from '@/components/visits/VisitsScreen';
 
 export default function VisitsRoute() {
-  return <Screen>{null}</Screen>;
+  return <VisitsScreen />;
 }

@@ -1,6 +1,7 @@
 import { pageQuerySchema } from '../database/pagination.js';
 import type { Dependencies } from '../dependencies.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
+import { visitLimits } from './visit-limits.js';
 import { countVisits, findVisitedIds, findVisitPage } from './visits.repository.js';
 import {
   visitedIdsSchema,
@@ -18,6 +19,7 @@ export function registerVisitRoutes(api: Api, { database, getNow }: Dependencies
     summary: 'Record a visit, or return the existing one',
     authentication: 'required',
     body: visitInputSchema,
+    limits: visitLimits,
     responses: { 200: visitSchema, 201: visitSchema },
   }).handle(async ({ body, user }) => {
     const { visit, isNew } = await recordVisit(database, user.id, body, getNow());
