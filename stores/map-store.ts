@@ -5,27 +5,28 @@ import type { MapCamera } from '@/libs/adapters/map';
 import type { KeyValueStorage } from '@/libs/adapters/storage';
 import type { Schemas } from '@/libs/api/types';
 
-export type MapSheet =
+export type SheetContent =
   | { type: 'venue'; venueId: string }
-  | { type: 'venuesInView' }
+  | { type: 'venuesInView'; venueIds?: never }
   | { type: 'pressedVenues'; venueIds: string[] };
 
 interface MapState {
   filter: Schemas['ExhibitionFilter'];
   isOpenNowOnly: boolean;
-  sheet: MapSheet | null;
+  sheet: SheetContent | null;
   /** A camera move that the Map screen makes once it is in front. */
   requestedCamera: MapCamera | null;
   focusNotice: string | null;
   /** Once set, the first position fix no longer recentres the map. */
   hasUserChosenView: boolean;
+  isLocationPromptDismissed: boolean;
   /** Where venues last loaded. Kept across launches, for use offline. */
   lastCamera: MapCamera | null;
   /** Flies the map to `camera`, and shows `notice` there until the user moves on. */
   focusOn: (camera: MapCamera, notice?: string) => void;
   /** Opens a venue's sheet from another screen. */
   selectVenue: (venueId: string) => void;
-  openSheet: (sheet: MapSheet) => void;
+  openSheet: (sheet: SheetContent) => void;
   closeSheet: () => void;
   resetFilters: () => void;
 }
@@ -41,6 +42,7 @@ export function createMapStore(storage: KeyValueStorage) {
         requestedCamera: null,
         focusNotice: null,
         hasUserChosenView: false,
+        isLocationPromptDismissed: false,
         lastCamera: null,
         // Filters are reset for both, because they could hide what the user asked to see.
         focusOn: (camera, notice) =>

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function MapRoute() {
-  return <Screen>{null}</Screen>;
-}
+export { MapScreen as default } from '@/components/map/MapScreen';

@@ -10,6 +10,7 @@ import type { MapOverlay, MapViewProps } from '@/libs/adapters/map';
 import {
   MAX_ZOOM,
   resolveCamera,
+  type BaseMapHandle,
   type CameraTarget,
   type MapPadding,
   type ViewSize,
@@ -24,9 +25,7 @@ import { MapAttribution } from './MapAttribution';
 const HIT_SLOP = 8;
 const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 
-export interface BaseMapHandle {
-  showTarget(target: CameraTarget, options?: { isAnimated?: boolean }): void;
-}
+export type { BaseMapHandle };
 
 interface BaseMapProps {
   ref?: Ref<BaseMapHandle>;

@@ -45,7 +45,7 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
         </Pressable>
         <IconButton
           icon="bookmark-outline"
-          label={strings.map.bookmarks}
+          label={strings.bookmarks.title}
           onPress={() => router.push('/bookmarks')}
           style={[styles.bookmarks, styles.floating]}
         />

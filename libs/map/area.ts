@@ -1,4 +1,6 @@
 import type { Schemas } from '@/libs/api/types';
+import { hasEnded } from '@/libs/exhibition/exhibition-dates';
+import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
 
 import { containsCoordinate, type Bounds } from './viewport';
 
@@ -8,10 +10,6 @@ export type VenueDetails = Schemas['VenueDetails'];
 /** A response of GET /venues, with the bounds that it answers. */
 export interface Area extends Readonly<Schemas['Viewport']> {
   bounds: Bounds;
-}
-
-function hasEnded({ endsAt }: { endsAt: string }, nowMs: number): boolean {
-  return Date.parse(endsAt) <= nowMs;
 }
 
 export function removeEndedExhibitions(venue: VenueDetails, nowMs: number): VenueDetails {
@@ -52,4 +50,13 @@ export function mergeAreaVenues(areas: Area[]): VenuePin[] {
     venues.forEach((venue) => venuesById.set(venue.id, venue));
   }
   return [...venuesById.values()];
+}
+
+/** Nearest to `position` first, or by name without one. */
+export function sortVenues(venues: VenuePin[], position: Coordinate | null): VenuePin[] {
+  if (!position) return [...venues].sort((first, second) => first.name.localeCompare(second.name));
+  return venues
+    .map((venue) => ({ venue, distanceMeters: getDistanceMeters(position, venue) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .map(({ venue }) => venue);
 }

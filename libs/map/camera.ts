@@ -38,6 +38,10 @@ interface FitTarget {
 /** A coordinate to centre in the uncovered part of the map, or coordinates to fit into it. */
 export type CameraTarget = MapCamera | FitTarget;
 
+export interface BaseMapHandle {
+  showTarget(target: CameraTarget, options?: { isAnimated?: boolean }): void;
+}
+
 function getExtent(values: number[]): { center: number; span: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));

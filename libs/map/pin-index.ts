@@ -28,15 +28,20 @@ interface PointProperties {
   venueCount: number;
 }
 
-export interface Cluster extends GridCluster {
+interface Cluster extends GridCluster {
   id: string;
   /** Where to move the camera so that the cluster splits. */
   getExpansionTarget(): CameraTarget;
 }
 
-export interface PinIndex<Venue> {
+export interface Pins<Venue> {
+  venues: Venue[];
+  clusters: Cluster[];
+}
+
+interface PinIndex<Venue> {
   /** A venue's `lat` and `lng` in the result are where its pin is drawn. */
-  getPins(zoom: number): { venues: Venue[]; clusters: Cluster[] };
+  getPins(zoom: number): Pins<Venue>;
 }
 
 export function showsSinglePins(zoom: number): boolean {

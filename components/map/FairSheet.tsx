@@ -1,0 +1,104 @@
+import { BottomSheetTextInput, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useVenueLabel } from '@/hooks/map/use-venue-label';
+import { formatDateRange } from '@/libs/dates/dates';
+import { strings } from '@/libs/i18n/strings';
+import type { VenueDetails } from '@/libs/map/area';
+import { filterFairEntries, getFairEntries, type FairEntry } from '@/libs/map/fair-exhibitions';
+
+import { NoExhibitionsNotice } from './NoExhibitionsNotice';
+import { SheetExhibitionCard } from './SheetExhibitionCard';
+import { SheetHeader } from './SheetHeader';
+import { SheetList } from './SheetList';
+import { TakeMeThereButton } from './TakeMeThereButton';
+
+const text = strings.map.sheet;
+const MAX_QUERY_LENGTH = 100;
+
+function renderEntry({ exhibition, exhibitor }: FairEntry) {
+  return (
+    <SheetExhibitionCard
+      exhibition={exhibition}
+      subtitle={exhibitor.name}
+      location={exhibitor.parentFairId ? exhibitor.address : text.inTown(exhibitor.address)}
+    />
+  );
+}
+
+export function FairSheet({ venue }: { venue: VenueDetails }) {
+  const { expand } = useBottomSheet();
+  const [query, setQuery] = useState('');
+  const entries = useMemo(() => getFairEntries(venue), [venue]);
+  const label = useVenueLabel(venue);
+  const { fair } = venue;
+
+  const header = (
+    <View style={styles.header}>
+      <SheetHeader label={label} title={fair?.name ?? venue.name}>
+        {fair && (
+          <Text color="textSecondary">
+            {formatDateRange(fair.startDate, fair.endDate)}
+            {' · '}
+            {strings.map.exhibitorCount(venue.exhibitors.length)}
+          </Text>
+        )}
+        <OpeningStatus venue={venue} suffix={fair ? venue.name : venue.address} />
+      </SheetHeader>
+      <TakeMeThereButton venue={venue} />
+      {entries.length > 0 && (
+        <Field
+          hideLabel
+          icon="search"
+          label={text.findExhibitor}
+          placeholder={text.findExhibitor}
+          value={query}
+          maxLength={MAX_QUERY_LENGTH}
+          autoCorrect={false}
+          autoCapitalize="none"
+          returnKeyType="search"
+          inputComponent={BottomSheetTextInput}
+          onChangeText={setQuery}
+          onFocus={() => expand()}
+          trailing={
+            query !== '' && (
+              <IconButton
+                plain
+                icon="close-circle"
+                label={strings.common.clear}
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <SheetList
+      items={filterFairEntries(entries, query)}
+      getKey={({ exhibition }) => exhibition.id}
+      renderItem={renderEntry}
+      header={header}
+      empty={
+        entries.length > 0 ? (
+          <Notice icon="search" message={text.noExhibitor(query.trim())} />
+        ) : (
+          <NoExhibitionsNotice />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+});

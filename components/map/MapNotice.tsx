@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { gutter, outlineWidth, spacing } from '@/constants/theme';
+import { useLocationPrompt } from '@/hooks/map/use-location-prompt';
+import type { MapVenues } from '@/hooks/map/use-map-venues';
+import { createStyleHook } from '@/hooks/ui/use-theme';
+import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { getErrorMessage } from '@/libs/i18n/error-message';
+import { strings } from '@/libs/i18n/strings';
+
+const text = strings.map;
+
+/** The one notice that matters most right now, if any. */
+export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut: () => void }) {
+  const styles = useStyles();
+  const router = useRouter();
+  const mapStore = useAppServices().stores.map;
+  const focusNotice = useAppStore('map', (state) => state.focusNotice);
+  const isFiltered = useAppStore('map', (state) => state.filter !== 'all' || state.isOpenNowOnly);
+  const isPromptDismissed = useAppStore('map', (state) => state.isLocationPromptDismissed);
+  const isOffline = useAppStore('connectivity', (state) => state.isOffline);
+  const locationPrompt = useLocationPrompt();
+  const zoomOutAction = { label: text.zoomOut, onPress: onZoomOut };
+  const searchAction = { label: text.search, onPress: () => router.push('/search') };
+
+  // Offline, the banner is enough as long as the cache has something for this view.
+  if (venues.error && !(isOffline && venues.coversViewport)) {
+    return (
+      <Notice
+        tone="error"
+        title={text.loadFailed}
+        message={getErrorMessage(venues.error)}
+        actions={[{ label: strings.common.retry, onPress: () => void venues.refetch() }]}
+        style={styles.notice}
+      />
+    );
+  }
+
+  if (focusNotice) {
+    return (
+      <Notice message={focusNotice} actions={[zoomOutAction, searchAction]} style={styles.notice} />
+    );
+  }
+
+  if (locationPrompt && !isPromptDismissed) {
+    const dismiss = () => mapStore.setState({ isLocationPromptDismissed: true });
+    return (
+      <Notice
+        {...locationPrompt}
+        icon="navigate-outline"
+        trailing={
+          <IconButton
+            plain
+            icon="close"
+            label={text.dismiss}
+            onPress={dismiss}
+            style={styles.dismiss}
+          />
+        }
+        style={styles.notice}
+      />
+    );
+  }
+
+  if (!venues.isLoaded || venues.venueCountInView > 0) return null;
+  const showAllAction = { label: text.showAll, onPress: mapStore.getState().resetFilters };
+  return (
+    <Notice
+      icon="image-outline"
+      title={isFiltered ? text.emptyArea.filteredTitle : text.emptyArea.title}
+      message={isFiltered ? text.emptyArea.filteredMessage : text.emptyArea.message}
+      actions={isFiltered ? [showAllAction, zoomOutAction] : [zoomOutAction, searchAction]}
+      style={styles.notice}
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  notice: {
+    marginHorizontal: gutter,
+    marginBottom: spacing.xs,
+    borderWidth: outlineWidth,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  dismiss: { margin: -spacing.sm, marginLeft: -spacing.xs },
+}));

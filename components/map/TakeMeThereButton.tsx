@@ -1,0 +1,65 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLocationPermission } from '@/hooks/location/use-location-permission';
+import { useShowDialog } from '@/hooks/ui/use-overlays';
+import { strings } from '@/libs/i18n/strings';
+import type { VenueDetails } from '@/libs/map/area';
+
+export function TakeMeThereButton({ venue }: { venue: VenueDetails }) {
+  const router = useRouter();
+  const showDialog = useShowDialog();
+  const { isGranted, action } = useLocationPermission();
+  const isFair = venue.kind === 'fair';
+
+  async function chooseExhibition() {
+    const { exhibitions } = venue;
+    if (exhibitions.length === 1) return exhibitions[0];
+    const index = await showDialog({
+      title: strings.map.sheet.chooseExhibition,
+      actions: exhibitions.map(({ title }) => ({ label: title })),
+    });
+    return index === null ? undefined : exhibitions[index];
+  }
+
+  async function startGuidance() {
+    // Guidance to a fair leads to its entrance, not to one exhibitor.
+    if (isFair) return router.push({ pathname: '/guidance', params: { venueId: venue.id } });
+    const exhibition = await chooseExhibition();
+    if (!exhibition) return;
+    router.push({
+      pathname: '/guidance',
+      params: { venueId: venue.id, exhibitionId: exhibition.id },
+    });
+  }
+
+  return (
+    <View style={styles.container}>
+      {!isGranted && (
+        <View style={styles.explanation}>
+          <Text variant="small" color="textSecondary" style={styles.text}>
+            {strings.location.neededForGuidance}
+          </Text>
+          <Button size="small" {...action} />
+        </View>
+      )}
+      <Button
+        variant="primary"
+        size={isFair ? 'medium' : 'large'}
+        icon="navigate"
+        label={strings.common.takeMeThere}
+        disabled={!isGranted}
+        onPress={() => void startGuidance()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  explanation: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { ExhibitionCard } from '@/components/exhibition/ExhibitionCard';
+import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
+import { Tag } from '@/components/ui/Tag';
+import { useVenueLabel } from '@/hooks/map/use-venue-label';
+import { useAppStore } from '@/hooks/use-app-services';
+import { useVisitedIds } from '@/hooks/visits/use-visited-ids';
+import { strings } from '@/libs/i18n/strings';
+import type { VenuePin } from '@/libs/map/area';
+
+const NO_COVER = { coverImageUrl: null, coverImageAspectRatio: null, coverImageColor: null };
+
+/** A venue in a list, under the cover of one of its exhibitions. */
+export function VenueCard({ venue }: { venue: VenuePin }) {
+  const openSheet = useAppStore('map', (state) => state.openSheet);
+  const { venueIds: visitedIds } = useVisitedIds();
+  const label = useVenueLabel(venue);
+  const cover = venue.details?.exhibitions.find(({ coverImageUrl }) => coverImageUrl) ?? NO_COVER;
+  const count =
+    venue.kind === 'fair'
+      ? strings.map.exhibitorCount(venue.exhibitorCount)
+      : strings.map.exhibitionCount(venue.exhibitionCount);
+
+  return (
+    <ExhibitionCard
+      exhibition={{ ...cover, title: venue.details?.fair?.name ?? venue.name }}
+      subtitle={`${label} · ${count}`}
+      onPress={() => openSheet({ type: 'venue', venueId: venue.id })}>
+      <OpeningStatus venue={venue} variant="caption" />
+      {visitedIds.has(venue.id) && <Tag label={strings.common.visited} />}
+    </ExhibitionCard>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { MapVenues } from '@/hooks/map/use-map-venues';
+import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { strings } from '@/libs/i18n/strings';
+import { sortVenues } from '@/libs/map/area';
+
+import { SheetHeader } from './SheetHeader';
+import { SheetList } from './SheetList';
+import { VenueCard } from './VenueCard';
+
+const text = strings.map.list;
+
+interface VenueListSheetProps {
+  venues: MapVenues;
+  /** The pins that one press hit. Without it, the sheet lists the venues in view. */
+  venueIds?: string[];
+  onZoomOut: () => void;
+}
+
+export function VenueListSheet({ venues, venueIds, onZoomOut }: VenueListSheetProps) {
+  const locationStore = useAppServices().stores.location;
+  const hasFix = useAppStore('location', (state) => state.fix !== null);
+  const { venuesInView, shownVenues, venueCountInView } = venues;
+
+  // The position is read once per list, so that rows do not reorder under a walking user's finger.
+  const listedVenues = useMemo(() => {
+    const listed = venueIds ? shownVenues.filter(({ id }) => venueIds.includes(id)) : venuesInView;
+    return sortVenues(listed, hasFix ? locationStore.getState().fix : null);
+  }, [venueIds, shownVenues, venuesInView, hasFix, locationStore]);
+
+  const inViewLabel = hasFix ? text.nearestFirst : text.inView;
+  return (
+    <SheetList
+      items={listedVenues}
+      getKey={({ id }) => id}
+      renderItem={(venue) => <VenueCard venue={venue} />}
+      header={
+        <SheetHeader
+          label={venueIds ? text.pressed : inViewLabel}
+          title={strings.map.venueCount(venueIds ? listedVenues.length : venueCountInView)}
+        />
+      }
+      empty={
+        venues.gridClusters.length > 0 ? (
+          <EmptyState icon="earth-outline" message={text.tooMany} />
+        ) : (
+          <EmptyState
+            icon="map-outline"
+            message={text.empty}
+            action={{ label: strings.map.zoomOut, onPress: onZoomOut }}
+          />
+        )
+      }
+    />
+  );
+}

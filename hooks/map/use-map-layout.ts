@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useInsets } from '@/hooks/ui/use-insets';
+
+const TOP_CONTROLS_HEIGHT = sizes.field + sizes.buttonSmall + 2 * spacing.xs;
+/** What a sheet leaves of the map, at least, for the selected pin and its name. */
+const MIN_MAP_HEIGHT = 130;
+const LIST_HEIGHT_FRACTION = 0.58;
+/** A venue with one exhibition, until its content has been measured. */
+const ESTIMATED_CONTENT_HEIGHT = 320;
+const SHORT_SCREEN_HEIGHT = 700;
+
+/** Shares the screen's height among the controls, the sheet and the uncovered map. */
+export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
+  const insets = useInsets();
+  const screenHeight = useSafeAreaFrame().height;
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+
+  const topControlsFitWithSheet = screenHeight >= SHORT_SCREEN_HEIGHT;
+  const topWithSheet = insets.top + (topControlsFitWithSheet ? TOP_CONTROLS_HEIGHT : 0);
+  const maxSheetHeight = screenHeight - topWithSheet - MIN_MAP_HEIGHT;
+  const listHeight = topControlsFitWithSheet ? screenHeight * LIST_HEIGHT_FRACTION : maxSheetHeight;
+  const sheetHeight = Math.round(
+    Math.min(isListSheet ? listHeight : contentHeight, maxSheetHeight),
+  );
+
+  return {
+    insets,
+    isListSheet,
+    sheetHeight,
+    setContentHeight,
+    showsTopControls: !isSheetOpen || topControlsFitWithSheet,
+    mapPadding: isSheetOpen
+      ? { top: topWithSheet, bottom: sheetHeight }
+      : { top: insets.top + TOP_CONTROLS_HEIGHT, bottom: insets.aboveTabBar - spacing.xxs },
+  };
+}
+
+export type MapLayout = ReturnType<typeof useMapLayout>;

@@ -1,0 +1,50 @@
+import { useEffect, useMemo } from 'react';
+
+import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { useNow } from '@/hooks/use-now';
+import type { Coordinate } from '@/libs/geo/coordinates';
+import { getCurrentVenues } from '@/libs/map/area';
+import { STREET_MIN_ZOOM } from '@/libs/map/map-style';
+import { containsCoordinate, type Viewport } from '@/libs/map/viewport';
+import { isOpenAt } from '@/libs/opening-hours/opening-status';
+
+import { useAreaQuery } from './use-area-query';
+
+/** The loaded venues that are still current, narrowed by the "Open now" toggle and the viewport. */
+export function useMapVenues(viewport: Viewport | null) {
+  const mapStore = useAppServices().stores.map;
+  const filter = useAppStore('map', (state) => state.filter);
+  const isOpenNowOnly = useAppStore('map', (state) => state.isOpenNowOnly);
+  const nowMs = useNow();
+  const { venues: loadedVenues, clusters, ...status } = useAreaQuery(viewport, filter);
+
+  const loadedCamera = status.isLoaded ? viewport?.camera : undefined;
+  useEffect(() => {
+    if (loadedCamera && loadedCamera.zoom >= STREET_MIN_ZOOM) {
+      mapStore.setState({ lastCamera: loadedCamera });
+    }
+  }, [loadedCamera, mapStore]);
+
+  const currentVenues = useMemo(() => getCurrentVenues(loadedVenues, nowMs), [loadedVenues, nowMs]);
+  const shownVenues = useMemo(
+    () =>
+      isOpenNowOnly
+        ? currentVenues.filter((venue) => isOpenAt(venue.openingSchedule, nowMs))
+        : currentVenues,
+    [currentVenues, isOpenNowOnly, nowMs],
+  );
+
+  const inView = useMemo(() => {
+    const isInView = (coordinate: Coordinate) =>
+      viewport !== null && containsCoordinate(viewport.bounds, coordinate);
+    const venuesInView = shownVenues.filter(isInView);
+    const venueCountInView = clusters
+      .filter(isInView)
+      .reduce((total, cluster) => total + cluster.venueCount, venuesInView.length);
+    return { venuesInView, venueCountInView };
+  }, [shownVenues, clusters, viewport]);
+
+  return { ...status, ...inView, currentVenues, shownVenues, gridClusters: clusters };
+}
+
+export type MapVenues = ReturnType<typeof useMapVenues>;
