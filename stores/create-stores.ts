@@ -3,6 +3,7 @@ import type { DeviceAdapters } from '@/libs/adapters/device-adapters';
 import { createBookmarkStore } from './bookmark-store';
 import { createConnectivityStore } from './connectivity-store';
 import { createEntranceFixStore } from './entrance-fix-store';
+import { createItineraryStore } from './itinerary-store';
 import { createLocationStore } from './location-store';
 import { createMapStore } from './map-store';
 import { createOverlayStore } from './overlay-store';
@@ -16,6 +17,7 @@ export function createStores({ location, storage, secureStorage }: DeviceAdapter
     bookmarks: createBookmarkStore(storage),
     connectivity: createConnectivityStore(),
     entranceFixes: createEntranceFixStore(storage),
+    itinerary: createItineraryStore(storage),
     location: createLocationStore(location),
     map: createMapStore(storage),
     overlay: createOverlayStore(),

@@ -42,6 +42,12 @@ export function formatWeekday(isoDate: string): string {
   return `${formats.shortWeekdays[new Date(isoDate).getUTCDay()]}`;
 }
 
+/** "Today", "Tomorrow", or else "Sat". */
+export function formatRelativeDay(isoDate: string, today: string): string {
+  if (isoDate === today) return formats.today;
+  return isoDate === addDays(today, 1) ? formats.tomorrow : formatWeekday(isoDate);
+}
+
 /** "January 2027", from YYYY-MM or YYYY-MM-DD. */
 export function formatMonthAndYear(isoDate: string): string {
   return `${formats.months[Number(isoDate.slice(5, 7)) - 1]} ${isoDate.slice(0, 4)}`;

@@ -1,1 +1,59 @@
-export const itinerary = {};
+import { formatCount } from '../format-count';
+
+export const itinerary = {
+  planWalk: 'Plan a walk',
+  choose: (maxCount: number) =>
+    `Choose up to ${maxCount} shows. Vernimap puts them in the order that fits their opening hours.`,
+  limitReached: (maxCount: number) => `A walk has up to ${maxCount} shows.`,
+  nearby: 'Nearby',
+  noCandidates: 'No shows are saved or nearby. Find some on the map and tap their bookmark.',
+  start: 'Start from',
+  startHere: 'Here',
+  startAtFirstWaypoint: 'The first stop',
+  when: 'When',
+  now: 'Now',
+  earlier: 'Half an hour earlier',
+  later: 'Half an hour later',
+  timePerExhibition: 'Time at each show',
+  submit: (count: number) =>
+    count === 0 ? 'Choose some shows' : `Plan a walk to ${formatCount(count, 'show')}`,
+  title: 'Your walk',
+  summary: (count: number, distance: string) => `${formatCount(count, 'show')} · ${distance}`,
+  timeSpan: (day: string, start: string, end: string, walking: string) =>
+    `${day}, ${start} – ${end} · ${walking} on foot`,
+  leg: (duration: string, distance: string) => `${duration} · ${distance}`,
+  estimatedLeg: (duration: string, distance: string) =>
+    `About ${duration} · ${distance} in a straight line`,
+  waiting: (duration: string) => `Wait ${duration} until it opens`,
+  unknownHours: 'Hours unknown',
+  skippedTitle: 'Didn’t fit',
+  unlistedTitle: 'A show you chose',
+  skipReasons: {
+    not_listed: 'No longer listed',
+    ended: 'Has ended by then',
+    not_started: 'Hasn’t opened yet',
+    closed: 'Closed for the rest of that day',
+    too_far: 'Too far to walk',
+    not_enough_time: 'Closes before there is time to see it',
+  },
+  nothingFitsTitle: 'Nothing fits',
+  nothingFitsMessage:
+    'None of these shows can be seen at that time. Try another day or an earlier start.',
+  changePlan: 'Change the plan',
+  startWalk: 'Start the walk',
+  continueWalk: 'Continue the walk',
+  endWalk: 'End the walk',
+  endWalkTitle: 'End this walk?',
+  endWalkMessage: 'The remaining stops are dropped. Your saved shows stay.',
+  replaceTitle: 'Replace the walk you’re on?',
+  replace: 'Start the new walk',
+  progress: (number: number, count: number) => `Stop ${number} of ${count}`,
+  skip: 'Skip this stop',
+  showPlan: 'All stops',
+  alsoHere: 'Also at this stop',
+  next: (venueName: string) => `Next: ${venueName}`,
+  lastWaypoint: 'That was the last stop',
+  finish: 'Finish the walk',
+  finished: 'That’s the end of your walk.',
+  noWalk: 'There’s no walk under way.',
+};

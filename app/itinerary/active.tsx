@@ -1,0 +1,1 @@
+export { ActiveItineraryScreen as default } from '@/components/itinerary/ActiveItineraryScreen';

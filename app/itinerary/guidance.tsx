@@ -1,0 +1,1 @@
+export { ItineraryGuidanceScreen as default } from '@/components/itinerary/ItineraryGuidanceScreen';

@@ -1,0 +1,1 @@
+export { PlanItineraryScreen as default } from '@/components/itinerary/PlanItineraryScreen';

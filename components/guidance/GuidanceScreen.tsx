@@ -1,0 +1,45 @@
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { gutter } from '@/constants/theme';
+import { useDestination } from '@/hooks/guidance/use-destination';
+import { useOpenDestination } from '@/hooks/guidance/use-open-destination';
+import { hasStatus } from '@/libs/api/api-error';
+
+import { GuidanceView } from './GuidanceView';
+
+export function GuidanceScreen({
+  venueId,
+  exhibitionId,
+}: {
+  venueId: string;
+  exhibitionId?: string;
+}) {
+  const { destination, error, refetch } = useDestination(venueId, exhibitionId);
+  const openDestination = useOpenDestination();
+
+  if (destination) {
+    return (
+      <GuidanceView
+        {...destination}
+        onOpen={(hasArrived) => openDestination(venueId, exhibitionId, hasArrived)}
+      />
+    );
+  }
+  if (hasStatus(error, 400) || hasStatus(error, 404)) return <NotFoundScreen />;
+  return (
+    <Screen>
+      <ScreenHeader />
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <PlaceholderGroup style={{ paddingHorizontal: gutter }}>
+          <Placeholder height={320} />
+          <Placeholder height={132} />
+        </PlaceholderGroup>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { useArrival } from '@/hooks/guidance/use-arrival';
+import { useGuidance } from '@/hooks/guidance/use-guidance';
+import { useLocationPermission } from '@/hooks/location/use-location-permission';
+import { useRecordArrival } from '@/hooks/visits/use-record-arrival';
+import type { Schemas } from '@/libs/api/types';
+import type { Route } from '@/libs/guidance/route-progress';
+import { strings } from '@/libs/i18n/strings';
+
+import { GuidanceAdvice } from './GuidanceAdvice';
+import { GuidanceHeader } from './GuidanceHeader';
+import { GuidanceMap } from './GuidanceMap';
+import { GuidanceReadout } from './GuidanceReadout';
+import { MapPanel } from './MapPanel';
+
+interface GuidanceViewProps {
+  venue: Schemas['Venue'];
+  /** Absent on the way to a fair's entrance. */
+  exhibition?: Schemas['ExhibitionSummary'];
+  /** Set on a leg of an itinerary. */
+  leg?: { label: string; plannedRoute?: Route; controls: ReactNode };
+  /** Opens the destination. `hasArrived` is false when no fix proved the arrival. */
+  onOpen: (hasArrived: boolean) => void;
+}
+
+export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewProps) {
+  const { permission, isGranted, action } = useLocationPermission();
+  const guidance = useGuidance(venue, leg?.plannedRoute);
+  const recordArrival = useRecordArrival();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const { confirmArrival } = useArrival({
+    fix: guidance.fix,
+    entrance: venue,
+    confirmsWhenAlreadyThere: leg !== undefined,
+    onArrive(fix) {
+      recordArrival({ venue, exhibition, fix });
+      onOpen(true);
+    },
+  });
+  const text = strings.guidance;
+
+  if (permission && !isGranted) {
+    return (
+      <Screen>
+        <ScreenHeader title={exhibition?.title ?? venue.name} />
+        <EmptyState
+          icon="navigate-outline"
+          title={text.locationTitle}
+          message={strings.location.neededForGuidance}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <GuidanceMap
+        destination={venue}
+        guidance={guidance}
+        padding={{ top: headerHeight, bottom: panelHeight }}
+      />
+      <GuidanceHeader
+        title={exhibition?.title ?? venue.name}
+        subtitle={[leg?.label, exhibition && venue.name, venue.address].filter(Boolean).join(' · ')}
+        onHeightChange={setHeaderHeight}
+      />
+      <MapPanel onHeightChange={setPanelHeight}>
+        <GuidanceReadout venue={venue} guidance={guidance} />
+        {confirmArrival ? (
+          <>
+            <Text color="textSecondary">{text.alreadyHere}</Text>
+            <Button
+              variant="primary"
+              size="large"
+              icon="enter-outline"
+              label={text.confirmArrival}
+              onPress={confirmArrival}
+            />
+          </>
+        ) : (
+          <GuidanceAdvice
+            venue={venue}
+            guidance={guidance}
+            opensExhibitors={!exhibition}
+            onOpenWithoutVisit={() => onOpen(false)}
+          />
+        )}
+        {leg?.controls}
+      </MapPanel>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { Button } from '@/components/ui/Button';
+import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
+import { useAppStore } from '@/hooks/use-app-services';
+import { strings } from '@/libs/i18n/strings';
+
+import { ItineraryView } from './ItineraryView';
+import { NoItineraryScreen } from './NoItineraryScreen';
+
+export function ActiveItineraryScreen() {
+  const active = useAppStore('itinerary', (state) => state.active);
+  const { continueItinerary, finishItinerary, cancelItinerary } = useItineraryActions();
+  const text = strings.itinerary;
+  if (!active) return <NoItineraryScreen />;
+
+  const { itinerary, nextWaypointIndex } = active;
+  const actions =
+    nextWaypointIndex < itinerary.waypoints.length ? (
+      <>
+        <Button
+          variant="primary"
+          size="large"
+          icon="navigate"
+          label={text.continueWalk}
+          onPress={continueItinerary}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={text.endWalk}
+          onPress={() => void cancelItinerary()}
+        />
+      </>
+    ) : (
+      <Button
+        variant="primary"
+        size="large"
+        icon="flag"
+        label={text.finish}
+        onPress={finishItinerary}
+      />
+    );
+  return <ItineraryView itinerary={itinerary} passedCount={nextWaypointIndex} actions={actions} />;
+}

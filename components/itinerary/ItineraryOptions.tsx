@@ -1,0 +1,118 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { ItineraryForm } from '@/hooks/itinerary/use-itinerary-form';
+import { useUses24HourClock } from '@/hooks/use-formats';
+import { useNow } from '@/hooks/use-now';
+import { addDays, formatRelativeDay, formatTime, toIsoDate } from '@/libs/dates/dates';
+import { strings } from '@/libs/i18n/strings';
+import {
+  getDefaultStartTime,
+  getEarliestStartMinute,
+  LAST_START_MINUTE,
+  START_TIME_STEP_MINUTES,
+  toTimestamp,
+} from '@/libs/itinerary/start-time';
+
+const text = strings.itinerary;
+
+const DURATION_OPTIONS = [10, 20, 30, 45].map((value) => ({
+  value,
+  label: strings.formats.minutes(value),
+}));
+
+const ORIGIN_OPTIONS = [
+  { value: true, label: text.startHere },
+  { value: false, label: text.startAtFirstWaypoint },
+];
+
+function StartTimePicker({ form }: { form: ItineraryForm }) {
+  const { startTime, setStartTime, utcOffsetMinutes } = form;
+  const now = useNow();
+  const uses24HourClock = useUses24HourClock();
+  const today = toIsoDate(now, utcOffsetMinutes);
+  const dayOptions = Array.from({ length: 7 }, (_, index) => addDays(today, index)).map((date) => ({
+    value: date,
+    label: formatRelativeDay(date, today),
+  }));
+  const shiftBy = (minutes: number) =>
+    startTime && setStartTime({ ...startTime, minuteOfDay: startTime.minuteOfDay + minutes });
+
+  return (
+    <>
+      <ChipGroup<string | null>
+        label={text.when}
+        options={[{ value: null, label: text.now }, ...dayOptions]}
+        value={startTime?.date ?? null}
+        onChange={(date) =>
+          setStartTime(date === null ? null : getDefaultStartTime(date, now, utcOffsetMinutes))
+        }
+      />
+      {startTime && (
+        <View style={styles.stepper}>
+          <IconButton
+            icon="remove"
+            label={text.earlier}
+            disabled={
+              startTime.minuteOfDay <= getEarliestStartMinute(startTime.date, now, utcOffsetMinutes)
+            }
+            onPress={() => shiftBy(-START_TIME_STEP_MINUTES)}
+          />
+          <Text variant="title" aria-live="polite">
+            {formatTime(
+              toTimestamp(startTime, utcOffsetMinutes),
+              uses24HourClock,
+              utcOffsetMinutes,
+            )}
+          </Text>
+          <IconButton
+            icon="add"
+            label={text.later}
+            disabled={startTime.minuteOfDay >= LAST_START_MINUTE}
+            onPress={() => shiftBy(START_TIME_STEP_MINUTES)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function ItineraryOptions({ form }: { form: ItineraryForm }) {
+  return (
+    <>
+      {form.canStartHere && (
+        <View style={styles.section}>
+          <SectionLabel>{text.start}</SectionLabel>
+          <ChipGroup
+            label={text.start}
+            options={ORIGIN_OPTIONS}
+            value={form.startsHere}
+            onChange={form.setStartsHere}
+          />
+        </View>
+      )}
+      <View style={styles.section}>
+        <SectionLabel>{text.when}</SectionLabel>
+        <StartTimePicker form={form} />
+      </View>
+      <View style={styles.section}>
+        <SectionLabel>{text.timePerExhibition}</SectionLabel>
+        <ChipGroup
+          label={text.timePerExhibition}
+          options={DURATION_OPTIONS}
+          value={form.minutesPerExhibition}
+          onChange={form.setMinutesPerExhibition}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

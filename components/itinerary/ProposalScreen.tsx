@@ -1,0 +1,53 @@
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useAppStore } from '@/hooks/use-app-services';
+import { strings } from '@/libs/i18n/strings';
+
+import { ItineraryView } from './ItineraryView';
+import { NoItineraryScreen } from './NoItineraryScreen';
+import { SkippedExhibitions } from './SkippedExhibitions';
+
+export function ProposalScreen() {
+  const proposal = useAppStore('itinerary', (state) => state.proposal);
+  const { startItinerary } = useItineraryActions();
+  const goBack = useGoBack();
+  const text = strings.itinerary;
+  if (!proposal) return <NoItineraryScreen />;
+
+  if (proposal.waypoints.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader title={text.title} />
+        <ScrollBody>
+          <EmptyState
+            icon="time-outline"
+            title={text.nothingFitsTitle}
+            message={text.nothingFitsMessage}
+            action={{ label: text.changePlan, onPress: goBack }}
+          />
+          <SkippedExhibitions skipped={proposal.skipped} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  return (
+    <ItineraryView
+      itinerary={proposal}
+      actions={
+        <Button
+          variant="primary"
+          size="large"
+          icon="navigate"
+          label={text.startWalk}
+          onPress={() => void startItinerary(proposal)}
+        />
+      }
+    />
+  );
+}

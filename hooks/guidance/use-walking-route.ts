@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+
+import { useAppServices } from '@/hooks/use-app-services';
+import type { LocationFix } from '@/libs/adapters/location';
+import { unwrapResponse } from '@/libs/api/api-client';
+import { hasStatus } from '@/libs/api/api-error';
+import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
+import { getRouteProgress, OFF_ROUTE_METERS, type Route } from '@/libs/guidance/route-progress';
+
+const REROUTE_INTERVAL_MS = 15_000;
+
+function formatCoordinate({ lat, lng }: Coordinate): string {
+  return `${lat.toFixed(6)},${lng.toFixed(6)}`;
+}
+
+interface WalkingRouteOptions {
+  fix: LocationFix | null;
+  destination: Coordinate;
+  isEnabled: boolean;
+  /** A route that is known already; it is used for as long as the walker is on it. */
+  plannedRoute?: Route;
+}
+
+/** Follows the walker along a route, and requests a new one, at most every 15 s, while there is none to follow. */
+export function useWalkingRoute({
+  fix,
+  destination,
+  isEnabled,
+  plannedRoute,
+}: WalkingRouteOptions) {
+  const { api } = useAppServices();
+  const [route, setRoute] = useState(plannedRoute);
+  // Kept here because a mutation clears its own error on each new attempt, which would flicker.
+  const [error, setError] = useState<Error | null>(null);
+  const {
+    mutate: requestRoute,
+    variables: lastOrigin,
+    submittedAt,
+    isPending,
+  } = useMutation({
+    mutationFn: (origin: Coordinate) =>
+      unwrapResponse(
+        api.GET('/route', {
+          params: { query: { from: formatCoordinate(origin), to: formatCoordinate(destination) } },
+        }),
+      ),
+    onSuccess: (nextRoute) => {
+      setRoute(nextRoute);
+      setError(null);
+    },
+    onError: setError,
+  });
+
+  const progress = useMemo(
+    () => (route && fix ? getRouteProgress(route, fix) : null),
+    [route, fix],
+  );
+  const isRefused = hasStatus(error, 404) || hasStatus(error, 422);
+
+  useEffect(() => {
+    if (!isEnabled || !fix || progress || isPending) return;
+    // The same origin would be refused again.
+    if (isRefused && lastOrigin && getDistanceMeters(lastOrigin, fix) <= OFF_ROUTE_METERS) return;
+    const delayMs = Math.max(0, submittedAt + REROUTE_INTERVAL_MS - Date.now());
+    const timer = setTimeout(() => requestRoute(fix), delayMs);
+    return () => clearTimeout(timer);
+  }, [isEnabled, fix, progress, isPending, isRefused, lastOrigin, submittedAt, requestRoute]);
+
+  return {
+    progress,
+    error: progress ? null : error,
+    retry: fix && !isRefused ? () => requestRoute(fix) : null,
+  };
+}

@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+
+import { getExhibitionQueryOptions } from '@/hooks/exhibition/use-exhibition-query';
+import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
+import { useAppServices } from '@/hooks/use-app-services';
+import type { Schemas } from '@/libs/api/types';
+import { strings } from '@/libs/i18n/strings';
+
+export function useItineraryActions() {
+  const { api, stores } = useAppServices();
+  const queryClient = useQueryClient();
+  const router = useRouter();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const text = strings.itinerary;
+
+  /** Guidance sits directly on the map, so that the stack does not grow with each waypoint. */
+  function continueItinerary() {
+    router.dismissTo('/');
+    router.push('/itinerary/guidance');
+  }
+
+  async function startItinerary(itinerary: Schemas['Itinerary']) {
+    const { active, start } = stores.itinerary.getState();
+    const hasWaypointsLeft = active && active.nextWaypointIndex < active.itinerary.waypoints.length;
+    if (
+      hasWaypointsLeft &&
+      !(await confirm({ title: text.replaceTitle, confirmLabel: text.replace }))
+    )
+      return;
+    start(itinerary);
+    // Once started, an itinerary needs no network.
+    for (const { id } of itinerary.waypoints.flatMap((waypoint) => waypoint.exhibitions)) {
+      void queryClient.prefetchQuery(getExhibitionQueryOptions(api, id));
+    }
+    continueItinerary();
+  }
+
+  function finishItinerary() {
+    router.dismissTo('/');
+    stores.itinerary.getState().end();
+    showToast(text.finished);
+  }
+
+  async function cancelItinerary() {
+    const options = {
+      title: text.endWalkTitle,
+      message: text.endWalkMessage,
+      confirmLabel: text.endWalk,
+      isDestructive: true,
+    };
+    if (await confirm(options)) finishItinerary();
+  }
+
+  return { startItinerary, continueItinerary, finishItinerary, cancelItinerary };
+}
