@@ -3,6 +3,8 @@ const preset = require('jest-expo/jest-preset');
 const ES_MODULE_PACKAGES = [
   'supercluster',
   'kdbush',
+  'fast-check',
+  'pure-rand',
   '@shopify/flash-list',
   '@maplibre',
   '@gorhom',

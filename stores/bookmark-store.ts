@@ -20,7 +20,10 @@ export function createBookmarkStore(storage: KeyValueStorage) {
         // Bookmarks outlive a sign-out, so the copy holds nothing of the member's.
         putBookmark: (exhibition) =>
           set(({ exhibitions }) => ({
-            exhibitions: { ...exhibitions, [exhibition.id]: { ...exhibition } },
+            exhibitions: {
+              ...exhibitions,
+              [exhibition.id]: { ...exhibition, visit: null, review: null },
+            },
           })),
         removeBookmark: (exhibitionId) =>
           set(({ exhibitions }) => ({

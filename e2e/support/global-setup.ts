@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -9,6 +9,7 @@ import { promisify } from 'node:util';
 
 import express from 'express';
 
+import { startApiProcess } from '../../dev/child-process';
 import { startFakeMail } from '../../dev/fake-mail/server';
 import { startFakeSms } from '../../dev/fake-sms/server';
 import { waitForUrl } from '../../dev/wait-for-url';
@@ -48,24 +49,16 @@ async function servePreview(directory: string) {
   return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, server };
 }
 
-/** Starts the server's dev entry, which creates and seeds the database that `env` names. */
 async function startApi(env: Record<string, string>) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: 'server',
-    env: { ...process.env, ...env, PORT: String(port), PUBLIC_URL: url },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const { exited, stop } = startApiProcess(
+    { ...env, PORT: String(port), PUBLIC_URL: url },
+    'ignore',
+  );
   const exitController = new AbortController();
-  const exited = once(child, 'exit').then(() => exitController.abort('The API exited'));
-  process.once('exit', () => child.kill());
+  void exited.then(() => exitController.abort('The API exited'));
   await waitForUrl(`${url}/health`, exitController.signal);
-
-  async function stop() {
-    child.kill();
-    await exited;
-  }
   return { url, stop };
 }
 

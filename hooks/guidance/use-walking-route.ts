@@ -39,12 +39,11 @@ export function useWalkingRoute({
     submittedAt,
     isPending,
   } = useMutation({
-    mutationFn: (origin: Coordinate) =>
-      unwrapResponse(
-        api.GET('/route', {
-          params: { query: { from: formatCoordinate(origin), to: formatCoordinate(destination) } },
-        }),
-      ),
+    mutationFn(origin: Coordinate) {
+      const query = { from: formatCoordinate(origin), to: formatCoordinate(destination) };
+      // openapi-fetch widens the [lng, lat] tuples to arrays.
+      return unwrapResponse(api.GET('/route', { params: { query } })) as Promise<Route>;
+    },
     onSuccess: (nextRoute) => {
       setRoute(nextRoute);
       setError(null);

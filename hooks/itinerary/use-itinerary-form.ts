@@ -6,6 +6,7 @@ import { useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import { bounds } from '@/libs/api/generated/limits';
+import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
 import type { Candidate } from '@/libs/itinerary/candidates';
 import { toTimestamp, type StartTime } from '@/libs/itinerary/start-time';
@@ -49,7 +50,8 @@ export function useItineraryForm(initialSelection: Candidate[]) {
           : undefined,
         minutesPerExhibition,
       };
-      return unwrapResponse(api.POST('/itineraries', { body }));
+      // openapi-fetch widens the [lng, lat] tuples to arrays.
+      return unwrapResponse(api.POST('/itineraries', { body })) as Promise<Schemas['Itinerary']>;
     },
     onSuccess: (proposal) => stores.itinerary.setState({ proposal }),
   });
