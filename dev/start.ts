@@ -80,6 +80,7 @@ async function startDevelopment(): Promise<void> {
   const children = [
     startApiProcess(
       {
+        LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
         PORT: String(PORTS.api),
         PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${lanHost}:${PORTS.api}`,
         SMTP_URL: mail.smtpUrl,

@@ -1,8 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { getExhibitionQueryOptions } from '@/hooks/exhibition/use-exhibition-query';
 import { useVenueDetails } from '@/hooks/map/use-venue-details';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import type { Schemas } from '@/libs/api/types';
+
+/** Positioning fails inside a hall, so the way to a booth ends at the fair's entrance. */
+function getVenueAtEntrance({ venue, fair }: Schemas['Exhibition']): Schemas['Venue'] {
+  return venue.parentFairId && fair ? { ...venue, lat: fair.lat, lng: fair.lng } : venue;
+}
 
 /**
  * Where Guidance leads. Loading the exhibition also caches it for an arrival without a network;
@@ -18,7 +25,11 @@ export function useDestination(venueId: string, exhibitionId: string | undefined
   const loadedExhibition = exhibitionQuery.data ?? bookmark;
   const venueDetails = useVenueDetails(loadedExhibition ? null : venueId, []);
 
-  const venue = loadedExhibition?.venue ?? venueDetails.venue;
+  const exhibitionVenue = useMemo(
+    () => loadedExhibition && getVenueAtEntrance(loadedExhibition),
+    [loadedExhibition],
+  );
+  const venue = exhibitionVenue ?? venueDetails.venue;
   const exhibition =
     loadedExhibition ?? venueDetails.venue?.exhibitions.find(({ id }) => id === exhibitionId);
   const isComplete = exhibitionId === undefined || exhibition !== undefined;
