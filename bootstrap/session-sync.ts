@@ -3,6 +3,7 @@ import { QueryObserver, type QueryClient } from '@tanstack/react-query';
 import { CURRENT_USER_QUERY_KEY } from '@/hooks/account/use-current-user';
 import type { AppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
+import { strings } from '@/libs/i18n/strings';
 
 /** Sends the device's units if they changed, and takes the account's state. */
 async function syncUser({ api, stores }: AppServices, signal: AbortSignal) {
@@ -25,7 +26,7 @@ async function syncUser({ api, stores }: AppServices, signal: AbortSignal) {
  * app returns to the foreground and when the server is reachable again.
  */
 export function startSessionSync(services: AppServices, queryClient: QueryClient): () => void {
-  const { session, settings, recentSearches } = services.stores;
+  const { session, settings, recentSearches, overlay } = services.stores;
   let stopObserving: (() => void) | undefined;
 
   function observeUser() {
@@ -45,6 +46,7 @@ export function startSessionSync(services: AppServices, queryClient: QueryClient
   const unsubscribe = session.subscribe(({ token, user }, previous) => {
     if (token === previous.token) return;
     if (previous.user && previous.user.id !== user?.id) recentSearches.getState().clearCities();
+    if (!user) overlay.getState().showToast(strings.account.signedOut);
     // An account that has no preference takes the one that the guest chose.
     if (user?.unitsPref === 'auto' && settings.getState().units !== 'auto') {
       session.setState({ hasUnsyncedUnits: true });

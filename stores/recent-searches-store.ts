@@ -2,17 +2,14 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { KeyValueStorage } from '@/libs/adapters/storage';
-import type { Schemas } from '@/libs/api/types';
+import type { CitySummary } from '@/libs/search/city-params';
 
 const MAX_RECENT_CITY_COUNT = 5;
 
-/** What stays true of a result; its count and its lock do not. */
-export type RecentCity = Pick<Schemas['CityResult'], 'geoId' | 'name' | 'region' | 'country'>;
-
 interface RecentSearchesState {
   /** Newest first. */
-  cities: RecentCity[];
-  addCity: (city: RecentCity) => void;
+  cities: CitySummary[];
+  addCity: (city: CitySummary) => void;
   clearCities: () => void;
 }
 

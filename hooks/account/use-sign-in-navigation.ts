@@ -1,6 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
+import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useAppServices } from '@/hooks/use-app-services';
 
 export function useOpenSignInReturningTo(): (returnPath: string) => void {
@@ -22,10 +23,12 @@ export function useOpenSignIn(): () => void {
 /** Closes every sign-in screen and shows the route that opened the first of them. */
 export function useLeaveSignIn(): () => void {
   const router = useRouter();
+  const goBack = useGoBack();
   const { session } = useAppServices().stores;
   return useCallback(() => {
     const { returnPath } = session.getState();
     session.setState({ returnPath: null });
-    router.dismissTo(returnPath ?? '/');
-  }, [router, session]);
+    if (returnPath) router.dismissTo(returnPath);
+    else goBack();
+  }, [goBack, router, session]);
 }

@@ -1,0 +1,1 @@
+export { PhoneEnrollmentScreen as default } from '@/components/account/PhoneEnrollmentScreen';

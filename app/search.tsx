@@ -1,0 +1,1 @@
+export { CitySearchScreen as default } from '@/components/search/CitySearchScreen';

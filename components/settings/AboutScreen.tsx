@@ -1,0 +1,61 @@
+import Constants from 'expo-constants';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { sizes } from '@/constants/theme';
+import { useShowToast } from '@/hooks/ui/use-overlays';
+import { useAppServices } from '@/hooks/use-app-services';
+import { strings } from '@/libs/i18n/strings';
+
+export function AboutScreen() {
+  const texts = strings.settings.about;
+  const { system } = useAppServices().adapters;
+  const showToast = useShowToast();
+  const version = Constants.expoConfig?.version;
+
+  return (
+    <Screen>
+      <ScreenHeader title={texts.title} />
+      <ScrollBody>
+        <View>
+          <Text variant="display" role="heading">
+            {strings.common.appName}
+          </Text>
+          <Text color="textSecondary">{texts.tagline}</Text>
+        </View>
+        <Section label={texts.storedLabel}>
+          <ListGroup>
+            {texts.stored.map(({ title, text }) => (
+              <ListRow key={title} title={title} subtitle={text} />
+            ))}
+          </ListGroup>
+        </Section>
+        <Section label={texts.creditsLabel}>
+          <ListGroup>
+            {texts.credits.map(({ title, text, url }) => (
+              <ListRow
+                key={title}
+                title={title}
+                subtitle={text}
+                trailing={<Icon name="open-outline" size={sizes.iconSmall} color="textSecondary" />}
+                onPress={() => system.openUrl(url).catch(() => showToast(texts.linkFailed(url)))}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+        {version ? (
+          <Text variant="caption" color="textSecondary" centered>
+            {texts.version(version)}
+          </Text>
+        ) : null}
+      </ScrollBody>
+    </Screen>
+  );
+}
