@@ -11,7 +11,9 @@ import { type LengthUnit, normalizeText, parseUnit } from './measurements.js';
 const DEFAULT_TITLE = 'Untitled';
 const MAX_QUOTED_LENGTH = 120;
 const MAX_SKIPPED_ROW_COUNT = 100;
-const TOTAL_LABEL = /^(grand |sub-?)?(total|sum|summe|gesamt)\b/i;
+const TOTAL_LABEL = /^(grand |sub-?)?(totals?|sum|summe|gesamt)( works| value)?(:.*)?$/i;
+const HEADING_LABEL =
+  /^((room|wall|gallery|hall|section|raum|saal|wand) \w{1,2}\b|(notes?|source):|#)/i;
 
 type Row = ChecklistTable['rows'][number];
 
@@ -27,11 +29,9 @@ function isWorkRow(table: ChecklistTable, row: Row): boolean {
   const hasSize = read('dimensions') !== '' || read('height') !== '';
   if (!read('title') && !read('artist') && !hasSize) return false;
 
-  const filledCells = row.cells.filter(Boolean);
-  const isLoneFirstCell = filledCells.length === 1 && row.cells[0] !== '';
-  if (isLoneFirstCell && table.headers.length > 1) return false;
-  const filledTextCount = (['title', 'artist', 'medium'] as const).filter(read).length;
-  return !(TOTAL_LABEL.test(filledCells[0] ?? '') && filledTextCount <= 1 && !read('dimensions'));
+  const [firstText = '', ...otherTexts] = row.cells.filter(Boolean);
+  if (TOTAL_LABEL.test(firstText) && !/\p{L}{4}|\d ?[x×]/u.test(otherTexts.join())) return false;
+  return otherTexts.length > 0 || (read('title') !== '' && !HEADING_LABEL.test(firstText));
 }
 
 function readSize(table: ChecklistTable, row: Row, defaultUnit: LengthUnit | undefined) {

@@ -30,7 +30,8 @@ function decodeText(file: Uint8Array): string {
 }
 
 function parseRecords(text: string, delimiter: string, options: Options): string[][] {
-  return parse(text, {
+  // The option rtrim would drop spaces after a closing quote too, but rejects `"Winter" show`.
+  return parse(text.replace(/" +(?=[,;\t|\r\n]|$)/g, '"'), {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,

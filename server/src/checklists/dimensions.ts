@@ -5,6 +5,7 @@ import {
   findAxisOrder,
   findMeasurements,
   normalizeText,
+  parseSingleLength,
   type Axis,
   type Length,
   type LengthUnit,
@@ -131,10 +132,8 @@ export function parseSides(height: SideCell, width: SideCell): Dimensions {
 
   const lengths: Length[] = [];
   for (const [index, cell] of [height, width].entries()) {
-    const [measurement, surplus] = findMeasurements(texts[index] ?? '');
-    const [length, surplusLength] = measurement?.lengths ?? [];
-    const hasQualifierOnly = /^(ca?\.?|approx\.?|~|'|)$/.test(measurement?.precedingText ?? '');
-    if (!length || surplus || surplusLength || !hasQualifierOnly) return reject('unreadable');
+    const length = parseSingleLength(texts[index] ?? '');
+    if (!length) return reject('unreadable');
     const unit = length.unit ?? cell.unit;
     if (!unit) return reject('unit_missing');
     lengths.push({ ...length, unit, axis: CATALOGUE_AXIS_ORDER[index] });

@@ -134,3 +134,13 @@ export function findAxisOrder(text: string): Axis[] | undefined {
   const legend = new RegExp(`(?<![a-z])${AXIS}(?: ?[x/] ?${AXIS}){1,2}`).exec(text);
   return legend?.[0].split(/ ?[x/] ?/).flatMap((word) => parseAxis(word) ?? []);
 }
+
+const SINGLE_LENGTH_PATTERN = new RegExp(
+  String.raw`^(?:ca?\.?|approx\.?|~|')? ?${LENGTH_PATTERN.source} ?(?:\(.*\))?$`,
+);
+
+/** Reads normalized text that is one length and nothing else, such as `ca. 30 cm (framed)`. */
+export function parseSingleLength(text: string): Length | undefined {
+  const groups = SINGLE_LENGTH_PATTERN.exec(text)?.groups;
+  return groups && toLength(groups);
+}

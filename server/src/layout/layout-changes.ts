@@ -21,6 +21,8 @@ export function removeFromLayout(wall: WallSize, works: PlacedWork[], id: string
 }
 
 function keepCentre(wall: WallSize, previous: PlacedWork & WallSize, work: PlacedWork & WallSize) {
+  const fields = ['widthCm', 'heightCm', 'displayType'] as const;
+  if (fields.every((field) => previous[field] === work[field])) return previous;
   const xCm = previous.xCm + (previous.widthCm - work.widthCm) / 2;
   const yCm =
     previous.displayType === work.displayType

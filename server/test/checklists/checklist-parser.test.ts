@@ -1,0 +1,127 @@
+import { describe, expect, test } from 'vitest';
+import { parseChecklist } from '../../src/checklists/checklist-parser.js';
+import { parseArtist, parseYear } from '../../src/checklists/checklist-values.js';
+
+const HEADER = 'Artist,Title,Year,Medium,Dimensions';
+const ROW = 'Aino Läine,"Harbour, Night",1998,Oil,50.5 x 70 cm';
+const expectedWork = {
+  artist: 'Aino Läine',
+  title: 'Harbour, Night',
+  year: 1998,
+  medium: 'Oil',
+  heightCm: 50.5,
+  widthCm: 70,
+};
+
+const parseText = (text: string, unit?: 'cm') => parseChecklist(Buffer.from(text), unit);
+
+describe('parseChecklist', () => {
+  test.each([
+    ['commas', `${HEADER}\n${ROW}\n`],
+    ['a byte-order mark and CRLF', `\uFEFF${HEADER}\r\n${ROW}\r\n`],
+    ['empty rows', `\n${HEADER}\n,,,,\n\n${ROW}\n,,,,`],
+    ['a title above the header', `"Winter" show, checklist\n\n${HEADER}\n${ROW}`],
+    [
+      'a heading, a repeated header and a total',
+      `${HEADER}\nRoom 1,,,,\n${ROW}\n${HEADER}\nTotal,1,,,`,
+    ],
+    [
+      'spaces around cells',
+      `Artist, Title, Year, Medium, Size\nAino Läine , "Harbour, Night" , 1998, Oil, 50.5 x 70 cm`,
+    ],
+    ['decomposed accents', `${HEADER}\n${ROW}`.normalize('NFD')],
+    [
+      'semicolons and German headers',
+      'sep=;\nKünstler;Titel;Jahr;Technik;Maße\nAino Läine;Harbour, Night;1998;Oil;50,5 x 70 cm',
+    ],
+    [
+      'tabs and another order',
+      'SIZE (cm)\tTITLE\tARTIST\tDATE\tMATERIALS\n50.5 x 70\tHarbour, Night\tAino Läine\t1998\tOil',
+    ],
+    [
+      'height and width columns',
+      'artist,title,year,medium,widthCm,Height in mm\nAino Läine,"Harbour, Night",1998,Oil,70,505',
+    ],
+    [
+      'a unit column',
+      'artist,title,year,medium,H,W,Unit\nAino Läine,"Harbour, Night",1998,Oil,50.5,70,cm',
+    ],
+    [
+      'a header that puts width first',
+      'Artist;Title;Year;Medium;Dimensions (WxH, cm)\nAino Läine;Harbour, Night;1998;Oil;70 x 50.5',
+    ],
+    [
+      'first and last names',
+      'Last name,First name,Title,Year,Medium,Size\nLäine,Aino,"Harbour, Night",1998,Oil,50.5x70cm',
+    ],
+  ])('reads a file with %s', (_name, text) => {
+    expect(parseText(text).rows.map(({ work }) => work)).toEqual([expectedWork]);
+  });
+
+  test('reports skipped rows and ignored columns with spreadsheet row numbers', () => {
+    expect(parseText(`${HEADER},Price\n\nRoom 1\n${ROW},900`)).toMatchObject({
+      ignoredHeaders: ['Price'],
+      skippedRows: [{ rowNumber: 3, text: 'Room 1' }],
+      rows: [{ rowNumber: 4 }],
+    });
+  });
+
+  test('keeps a work that has only a title', () => {
+    expect(parseText('Title,Artist\nTotal Eclipse,').rows).toMatchObject([
+      { work: { title: 'Total Eclipse' }, dimensionsIssue: 'missing' },
+    ]);
+  });
+
+  test('flags a size without a unit until the editor names one', () => {
+    const text = 'Title,Size\nHarbour,50 x 70';
+
+    expect(parseText(text).rows).toMatchObject([
+      { dimensionsIssue: 'unit_missing', dimensionsText: '50 x 70', work: { heightCm: null } },
+    ]);
+    expect(parseText(text, 'cm').rows).toMatchObject([{ work: { heightCm: 50 } }]);
+  });
+
+  test.each([
+    ['checklist_not_utf8', Buffer.from(`${HEADER}\n${ROW}`, 'latin1')],
+    ['checklist_not_utf8', Buffer.from(HEADER, 'utf16le')],
+    ['checklist_header_missing', Buffer.from(ROW)],
+    ['checklist_header_missing', Buffer.alloc(0)],
+    ['checklist_empty', Buffer.from(HEADER)],
+    ['too_many_works', Buffer.from(HEADER + `\n${ROW}`.repeat(1001))],
+  ])('rejects a file with %s', (code, file) => {
+    expect(() => parseChecklist(file)).toThrow(expect.objectContaining({ code }));
+  });
+
+  test.each([
+    ['an unquoted delimiter', 'A,B,1998,Oil,50,5 x 70 cm', 'row 3 has 6 cells'],
+    ['an unclosed quotation mark', 'A,"B,1998,Oil,', 'row 3 has an unmatched quotation mark'],
+    ['an overlong title', `A,${'b'.repeat(301)},,,`, 'row 3 title'],
+  ])('names the row with %s', (_name, row, message) => {
+    expect(() => parseText(`${HEADER}\n${ROW}\n${row}`)).toThrow(message);
+  });
+});
+
+test.each([
+  ['c. 1788', 1788],
+  ['1792–93', 1792],
+  ['late 1790s', 1790],
+  ['12.03.2019', 2019],
+  ['1,788', 1788],
+  ['1788.0', 1788],
+  ['c. 850', 850],
+  ['500 BCE', -500],
+  ['19th century', null],
+  ['n.d.', null],
+  ['43831', null],
+])('parseYear reads %j as %s', (text, expected) => {
+  expect(parseYear(text)).toBe(expected);
+});
+
+test.each([
+  ['artist: Aino Laine; publisher: Otava', 'Aino Laine'],
+  ['Aino Laine; Publisher: Otava', 'Aino Laine'],
+  ['Aino Laine; Eero Salo', 'Aino Laine; Eero Salo'],
+  ['Publisher: Otava', 'Publisher: Otava'],
+])('parseArtist reads %j as %j', (text, expected) => {
+  expect(parseArtist(text)).toBe(expected);
+});

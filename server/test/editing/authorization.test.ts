@@ -1,0 +1,150 @@
+import { describe, expect, test } from 'vitest';
+import { createApi } from '../../src/api.js';
+import { createTestApp } from '../support/test-app.js';
+
+const { request, factories, database, dependencies } = await createTestApp();
+
+const dates = { startDate: '2027-03-01', endDate: '2027-03-31' };
+const size = { widthCm: 100, heightCm: 100 };
+
+async function createRecords(status: 'draft' | 'published') {
+  const venue = await factories.createVenue();
+  const fair = await factories.createFair();
+  const exhibition = await factories.createExhibition({ venueId: venue.id, status });
+  const wall = await factories.createWall({ exhibitionId: exhibition.id });
+  const work = await factories.createWork({ wallId: wall.id });
+  return { venue, fair, exhibition, wall, work };
+}
+
+type Records = Awaited<ReturnType<typeof createRecords>>;
+type Call = [method: 'get' | 'post' | 'patch' | 'delete', path: string, body?: object];
+
+function listVenueCalls({ venue, fair }: Records): Call[] {
+  return [
+    ['patch', '/venues/:id', { name: 'Renamed' }],
+    ['delete', '/venues/:id'],
+    ['post', '/fairs', { venueId: fair.venueId, name: 'Spring', ...dates }],
+    ['patch', '/fairs/:id', { name: 'Renamed' }],
+    ['delete', '/fairs/:id'],
+    ['post', '/exhibitions', { venueId: venue.id, title: 'Spring', ...dates }],
+  ];
+}
+
+const exhibitionCalls: Call[] = [
+  ['get', '/editor/exhibitions/:id'],
+  ['patch', '/exhibitions/:id', { title: 'Renamed' }],
+  ['delete', '/exhibitions/:id'],
+  ['post', '/exhibitions/:id/walls', size],
+  ['post', '/exhibitions/:id/checklist/preview'],
+  [
+    'post',
+    '/exhibitions/:id/checklist',
+    { wallWidthCm: 800, wallHeightCm: 300, works: [{ title: 'A' }] },
+  ],
+  ['patch', '/walls/:id', size],
+  ['post', '/walls/:id/layout'],
+  ['delete', '/walls/:id'],
+  ['post', '/walls/:id/works', { title: 'Spring' }],
+  ['get', '/editor/works/:id'],
+  ['patch', '/works/:id', { title: 'Renamed' }],
+  ['delete', '/works/:id'],
+];
+
+const anyEditorCalls: Call[] = [
+  ['get', '/editor/listings'],
+  ['get', '/editor/city-suggestion?lat=60&lng=25'],
+  ['post', '/media'],
+  ['post', '/venues', { name: 'Spring', kind: 'gallery', lat: 60, lng: 25, countryCode: 'FI' }],
+];
+
+function send([method, path, body]: Call, records: Records, headers: Record<string, string>) {
+  const url = path.replace(
+    /(\w+)s\/:id/,
+    (_match, recordType: keyof Records) => `${recordType}s/${records[recordType].id}`,
+  );
+  return request[method](url).set(headers).send(body);
+}
+
+function readListings() {
+  const tables = ['venues', 'fairs', 'exhibitions', 'walls', 'works'] as const;
+  return Promise.all(
+    tables.map((table) => database.selectFrom(table).selectAll().orderBy('id').execute()),
+  );
+}
+
+async function expectRefusal(
+  call: Call,
+  records: Records,
+  headers: Record<string, string>,
+  status: number,
+) {
+  const listingsBefore = await readListings();
+
+  expect((await send(call, records, headers)).status).toBe(status);
+  expect(await readListings()).toEqual(listingsBefore);
+}
+
+const published = await createRecords('published');
+const draft = await createRecords('draft');
+const member = await factories.createUser();
+const otherVenue = await factories.createVenue({ kind: 'fair' });
+const otherGallery = await factories.createVenue();
+const otherEditor = await factories.createEditor(otherVenue.id, otherGallery.id);
+const recordCalls = [...listVenueCalls(published), ...exhibitionCalls];
+const allCalls = [...recordCalls, ...anyEditorCalls];
+
+test('covers every write endpoint for listings and media', () => {
+  const writeEndpoints = createApi(dependencies)
+    .endpoints.filter(({ method }) => method !== 'get')
+    .filter(({ path }) => /^\/(venues|fairs|exhibitions|walls|works|media)/.test(path))
+    .filter(({ path }) => !path.includes('/review'))
+    .map(({ method, path }) => `${method} ${path}`);
+
+  expect(allCalls.map(([method, path]) => `${method} ${path}`)).toEqual(
+    expect.arrayContaining(writeEndpoints),
+  );
+});
+
+test.for(allCalls)('answers a guest with 401: %s %s', (call) =>
+  expectRefusal(call, published, {}, 401),
+);
+
+test.for(allCalls)('answers a member with 403: %s %s', (call) =>
+  expectRefusal(call, published, member.headers, 403),
+);
+
+test.for(recordCalls)("answers another venue's editor with 403: %s %s", (call) =>
+  expectRefusal(call, published, otherEditor.headers, 403),
+);
+
+test.for(exhibitionCalls)("answers 404 for another editor's draft: %s %s", (call) =>
+  expectRefusal(call, draft, otherEditor.headers, 404),
+);
+
+describe("with rights to one venue and the ids of another's records", async () => {
+  const own = await createRecords('published');
+  const { headers } = await factories.createEditor(own.venue.id, own.fair.venueId);
+  const { venue, fair, exhibition, wall, work } = published;
+
+  test.for<Call>([
+    ['patch', '/venues/:id', { parentFairId: fair.id }],
+    ['patch', '/fairs/:id', { venueId: fair.venueId }],
+    ['patch', '/exhibitions/:id', { venueId: venue.id }],
+    ['patch', '/walls/:id', { exhibitionId: exhibition.id }],
+    ['patch', '/works/:id', { wallId: wall.id }],
+  ])('refuses to change a parent id: %s %s', (call) => expectRefusal(call, own, headers, 403));
+
+  test.for<Call>([
+    ['post', '/venues', { ...venue, name: 'Taken' }],
+    ['post', '/fairs', { id: fair.id, venueId: own.fair.venueId, name: 'Taken', ...dates }],
+    [
+      'post',
+      '/exhibitions',
+      { id: exhibition.id, venueId: own.venue.id, title: 'Taken', ...dates },
+    ],
+    ['post', '/exhibitions/:id/walls', { id: wall.id, ...size }],
+    ['post', '/walls/:id/works', { id: work.id, title: 'Taken' }],
+  ])('refuses to create a record with a taken id: %s %s', (call) =>
+    expectRefusal(call, own, headers, 403),
+  );
+});

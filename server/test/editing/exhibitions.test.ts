@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { archiveEndedExhibitions } from '../../src/exhibitions/exhibitions-editing.repository.js';
+import { createTestApp } from '../support/test-app.js';
+import { createEditorClient } from './editor-client.js';
+
+const app = await createTestApp();
+const { factories, request, database } = app;
+
+const ended = { startDate: '2027-01-01', endDate: '2027-02-09' };
+
+async function setUp(venueValues?: Parameters<typeof createEditorClient>[1]) {
+  const client = await createEditorClient(app, venueValues);
+  const venueId = client.venue.id;
+  const input = { venueId, title: 'Blue', startDate: '2027-02-01', endDate: '2027-02-28' };
+  return { client, venueId, input };
+}
+
+describe('creating and updating', () => {
+  test('lists an exhibition at its venue only once it is published', async () => {
+    const { client, venueId, input } = await setUp();
+    const { body } = await client.post('/exhibitions', input).expect(201);
+    expect((await request.get(`/venues/${venueId}`)).body.exhibitions).toEqual([]);
+
+    await client.patch(`/exhibitions/${body.id}`, { status: 'published' }).expect(200);
+
+    expect((await request.get(`/venues/${venueId}`)).body.exhibitions).toMatchObject([
+      { id: body.id },
+    ]);
+  });
+
+  test('creates one exhibition for concurrent requests with one id', async () => {
+    const { client, input } = await setUp();
+    const id = randomUUID();
+
+    await Promise.all(
+      [1, 2, 3].map(() => client.post('/exhibitions', { ...input, id }).expect(201)),
+    );
+
+    expect((await client.get('/editor/listings')).body.exhibitions).toHaveLength(1);
+  });
+
+  test.each([
+    ['endDate', '2027-01-03'],
+    ['startDate', '2027-02-30'],
+    ['text', 'a'.repeat(5001)],
+    ['fairId', randomUUID()],
+    ['coverImageUrl', 'https://example.test/cover.jpg'],
+    ['coverImageUrl', '/media/unknown.jpg'],
+  ])('rejects an invalid %s and saves nothing', async (parameter, value) => {
+    const { client, input } = await setUp();
+
+    const { body } = await client.post('/exhibitions', { ...input, [parameter]: value });
+
+    expect(body).toMatchObject({ status: 400, errors: [{ parameter }] });
+    expect((await client.get('/editor/listings')).body.exhibitions).toEqual([]);
+  });
+
+  test('keeps the fields that a patch omits', async () => {
+    const { client, input } = await setUp();
+    const coverImageUrl = `/media/${(await factories.createImage()).name}`;
+    const fields = { text: 'Oil.', artistNames: 'Aino Laine', coverImageUrl, status: 'published' };
+    const { body } = await client.post('/exhibitions', { ...input, ...fields });
+
+    expect((await client.patch(`/exhibitions/${body.id}`, {})).body).toMatchObject(fields);
+  });
+
+  test("gives a booth's exhibition the booth's fair", async () => {
+    const fair = await factories.createFair();
+    const { client, input } = await setUp({ parentFairId: fair.id });
+
+    expect((await client.post('/exhibitions', input)).body.fairId).toBe(fair.id);
+  });
+
+  test('rejects an exhibition at a fair venue outside its editions', async () => {
+    const { client, input } = await setUp({ kind: 'fair' });
+
+    expect((await client.post('/exhibitions', input)).body.errors).toMatchObject([
+      { parameter: 'fairId' },
+    ]);
+  });
+
+  test('publishes an archived exhibition again when endDate moves to today', async () => {
+    const { client, venueId } = await setUp();
+    const { id } = await factories.createExhibition({ venueId, ...ended, status: 'archived' });
+
+    const { body } = await client.patch(`/exhibitions/${id}`, { endDate: '2027-02-10' });
+
+    expect(body).toMatchObject({ status: 'published', phase: 'current' });
+  });
+});
+
+test('deleting an exhibition removes its walls and works and hides its reviews', async () => {
+  const { client, venueId } = await setUp();
+  const { id: exhibitionId } = await factories.createExhibition({ venueId });
+  const work = await factories.createWork({
+    wallId: (await factories.createWall({ exhibitionId })).id,
+  });
+  const review = await factories.createReview({ exhibitionId });
+
+  await client.delete(`/exhibitions/${exhibitionId}`).expect(204);
+
+  await client.get(`/exhibitions/${exhibitionId}`).expect(404);
+  expect(await database.selectFrom('works').where('id', '=', work.id).execute()).toEqual([]);
+  expect(
+    await database.selectFrom('reviews').select('hiddenAt').where('id', '=', review.id).execute(),
+  ).toEqual([{ hiddenAt: app.getNow() }]);
+});
+
+describe('GET /editor/listings', () => {
+  test('gives each exhibition its phase', async () => {
+    const { client, venueId } = await setUp();
+    await factories.createExhibition({ venueId, endDate: '2027-04-30', status: 'draft' });
+    await factories.createExhibition({ venueId, startDate: '2027-02-11', endDate: '2027-03-31' });
+    await factories.createExhibition({ venueId });
+    await factories.createExhibition({ venueId, ...ended });
+
+    const { exhibitions } = (await client.get('/editor/listings')).body;
+
+    expect(exhibitions).toMatchObject(
+      ['draft', 'upcoming', 'current', 'archived'].map((phase) => ({ phase })),
+    );
+  });
+
+  test('counts the works that lack dimensions or an image, except unscaled ones', async () => {
+    const { client, venueId } = await setUp();
+    const { id: exhibitionId } = await factories.createExhibition({ venueId });
+    const { id: wallId } = await factories.createWall({ exhibitionId });
+    await factories.createWork({ wallId, widthCm: null });
+    await factories.createWork({ wallId });
+    await factories.createWork({ wallId, widthCm: null, displayType: 'unscaled' });
+
+    expect((await client.get('/editor/listings')).body.exhibitions).toMatchObject([
+      { workCount: 3, missingDimensionsCount: 1, missingImageCount: 2 },
+    ]);
+  });
+});
+
+test("archives each ended exhibition once, by its venue's clock, from two processes", async () => {
+  const isolated = await createTestApp();
+  const auckland = await isolated.factories.createVenue({ lat: -36.85, lng: 174.76 });
+  const lastDay = { endDate: '2027-02-10' };
+  await isolated.factories.createExhibition({
+    ...lastDay,
+    title: 'Auckland',
+    venueId: auckland.id,
+  });
+  await isolated.factories.createExhibition({ ...lastDay, title: 'Helsinki' });
+  await isolated.factories.createExhibition({ ...ended, title: 'Draft', status: 'draft' });
+
+  const counts = await Promise.all(
+    [1, 2].map(() => archiveEndedExhibitions(isolated.database, isolated.getNow())),
+  );
+
+  const archived = isolated.database.selectFrom('exhibitions').where('status', '=', 'archived');
+  expect(counts.toSorted()).toEqual([0, 1]);
+  expect(await archived.select('title').execute()).toEqual([{ title: 'Auckland' }]);
+});
