@@ -1,5 +1,1 @@
-import { Screen } from '@/components/ui/Screen';
-
-export default function SettingsRoute() {
-  return <Screen>{null}</Screen>;
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
