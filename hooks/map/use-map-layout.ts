@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
@@ -15,7 +15,7 @@ const SHORT_SCREEN_HEIGHT = 700;
 /** Shares the screen's height among the controls, the sheet and the uncovered map. */
 export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
   const insets = useInsets();
-  const screenHeight = useSafeAreaFrame().height;
+  const screenHeight = useWindowDimensions().height;
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
   const topControlsFitWithSheet = screenHeight >= SHORT_SCREEN_HEIGHT;

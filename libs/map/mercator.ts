@@ -7,7 +7,6 @@ interface WorldPoint {
 }
 
 const TILE_SIZE = 512;
-const EQUATOR_METERS = 40_075_017;
 const MAX_LATITUDE = 85.0511;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -18,10 +17,6 @@ export function clamp(value: number, min: number, max: number): number {
 /** The side of the world square, in points. */
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
-}
-
-export function getMetersPerPoint(lat: number, zoom: number): number {
-  return (EQUATOR_METERS * Math.cos(lat * RADIANS_PER_DEGREE)) / getWorldSize(zoom);
 }
 
 export function projectCoordinate({ lat, lng }: Coordinate): WorldPoint {

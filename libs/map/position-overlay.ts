@@ -2,40 +2,25 @@ import { pinColors } from '@/constants/map-colors';
 import type { LocationFix } from '@/libs/adapters/location';
 import type { MapOverlay, OverlayLayer } from '@/libs/adapters/map';
 
-import { MAX_ZOOM } from './camera';
-import { getMetersPerPoint } from './mercator';
 import { createFeatureCollection, createPointFeature } from './geojson';
 
-/** Also the stand-in for an unknown accuracy, which JSON cannot carry as Infinity. */
-const MAX_ACCURACY_METERS = 5000;
+/** A coarser fix is drawn as a wide disc without a dot, because a dot would name a street. */
+const MAX_DOT_ACCURACY_METERS = 500;
 
 const layers: OverlayLayer[] = [
   {
-    id: 'position-accuracy',
+    id: 'position-halo',
     type: 'circle',
     paint: {
       'circle-color': pinColors.position,
-      'circle-opacity': 0.1,
-      // The radius doubles with each zoom level, so the circle keeps its size on the ground.
-      'circle-radius': [
-        'interpolate',
-        ['exponential', 2],
-        ['zoom'],
-        0,
-        ['get', 'radiusAtZoomZero'],
-        MAX_ZOOM,
-        ['*', ['get', 'radiusAtZoomZero'], 2 ** MAX_ZOOM],
-      ],
+      'circle-opacity': 0.18,
+      'circle-radius': ['case', ['get', 'hasDot'], 17, 56],
     },
-  },
-  {
-    id: 'position-halo',
-    type: 'circle',
-    paint: { 'circle-color': pinColors.position, 'circle-opacity': 0.16, 'circle-radius': 17 },
   },
   {
     id: 'position-dot',
     type: 'circle',
+    filter: ['==', ['get', 'hasDot'], true],
     paint: {
       'circle-color': pinColors.position,
       'circle-radius': 6,
@@ -45,14 +30,9 @@ const layers: OverlayLayer[] = [
   },
 ];
 
-function createPositionFeature(fix: LocationFix) {
-  const accuracyMeters = Math.min(fix.accuracyM, MAX_ACCURACY_METERS);
-  return createPointFeature(fix, {
-    radiusAtZoomZero: accuracyMeters / getMetersPerPoint(fix.lat, 0),
-  });
-}
-
 export function createPositionOverlay(fix: LocationFix | null): MapOverlay {
-  const features = fix ? [createPositionFeature(fix)] : [];
+  const features = fix
+    ? [createPointFeature(fix, { hasDot: fix.accuracyM <= MAX_DOT_ACCURACY_METERS })]
+    : [];
   return { id: 'position', data: createFeatureCollection(features), layers };
 }

@@ -1,4 +1,4 @@
-import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { FillLayerSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { layers, LIGHT, type Flavor } from '@protomaps/basemaps';
 
 import type { MapColors } from '@/constants/map-colors';
@@ -25,16 +25,20 @@ function createFlavor(colors: MapColors): Flavor {
   return { ...LIGHT, ...Object.fromEntries(colorEntries), pois: undefined, landcover: undefined };
 }
 
-/** Antialiasing draws a seam wherever two water polygons meet at a tile's edge. */
-function disableWaterAntialiasing(layer: LayerSpecification): LayerSpecification {
-  return layer.id === 'water' && layer.type === 'fill'
-    ? { ...layer, paint: { ...layer.paint, 'fill-antialias': false } }
-    : layer;
+const fillPaintByLayerId: Record<string, FillLayerSpecification['paint']> = {
+  // Antialiasing draws a seam wherever two water polygons meet at a tile's edge.
+  water: { 'fill-antialias': false },
+  buildings: { 'fill-opacity': 0.7 },
+};
+
+function overrideFillPaint(layer: LayerSpecification): LayerSpecification {
+  if (layer.type !== 'fill') return layer;
+  return { ...layer, paint: { ...layer.paint, ...fillPaintByLayerId[layer.id] } };
 }
 
 /** The Protomaps base layers without their background, labels and points of interest. */
 export function createStreetLayers(source: string, colors: MapColors): LayerSpecification[] {
   return layers(source, createFlavor(colors))
     .filter((layer) => layer.type !== 'background')
-    .map(disableWaterAntialiasing);
+    .map(overrideFillPaint);
 }
