@@ -32,9 +32,7 @@ export const previewLocationAdapter: LocationAdapter = {
     }
     reportFix();
     const timer = setInterval(reportFix, FIX_INTERVAL_MS);
-    const unsubscribe = deviceStore.subscribe((state, previous) => {
-      if (state.heading === previous.heading) reportFix();
-    });
+    const unsubscribe = deviceStore.subscribe(reportFix);
     return () => {
       clearInterval(timer);
       unsubscribe();
