@@ -33,6 +33,12 @@ export function ReviewSection({ exhibition }: { exhibition: Schemas['Exhibition'
   const reviewCount = pages ? (pages[0]?.reviewCount ?? 0) + (ownReview?.text ? 1 : 0) : 0;
   const hasFailed = (query.isLoadingError || query.isFetchNextPageError) && !query.isFetching;
   const loadPage = () => void (pages ? query.fetchNextPage() : query.refetch());
+  const hasCollapsedReviews = shownReviews.length < reviews.length;
+
+  function showMore() {
+    setIsExpanded(true);
+    if (!hasCollapsedReviews) loadPage();
+  }
 
   return (
     <View style={styles.section}>
@@ -54,11 +60,11 @@ export function ReviewSection({ exhibition }: { exhibition: Schemas['Exhibition'
           actions={[{ label: strings.common.retry, onPress: loadPage }]}
         />
       )}
-      {!hasFailed && (shownReviews.length < reviews.length || query.hasNextPage) && (
+      {!hasFailed && (hasCollapsedReviews || query.hasNextPage) && (
         <Button
           label={strings.reviews.showMore}
           loading={query.isFetchingNextPage}
-          onPress={isExpanded ? loadPage : () => setIsExpanded(true)}
+          onPress={showMore}
         />
       )}
     </View>

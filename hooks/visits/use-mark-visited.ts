@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
@@ -17,6 +18,7 @@ import { useRecordArrival } from './use-record-arrival';
 /** "Mark as visited": submits today's entrance fix, or else samples the position. */
 export function useMarkVisited(exhibition: Schemas['Exhibition']) {
   const { location } = useAppServices().stores;
+  const navigation = useNavigation<{ setParams: (params: { arrived: string }) => void }>();
   const unitSystem = useUnitSystem();
   const entranceFix = useEntranceFix(exhibition);
   const recordArrival = useRecordArrival();
@@ -30,6 +32,7 @@ export function useMarkVisited(exhibition: Schemas['Exhibition']) {
     if (dateFailure) return setFailureMessage(strings.visits.refusalReasons[dateFailure]);
     playSuccessHaptic();
     recordArrival({ venue: exhibition.venue, exhibition, fix });
+    navigation.setParams({ arrived: '1' });
   }
 
   function handleSamplingResult(result: SamplingResult) {

@@ -27,9 +27,9 @@ export function limitReviewEdit(previousText: string, nextText: string): string 
     next.slice(prefixLength).reverse(),
   );
   const suffixStart = next.length - suffixLength;
-  const excessCount = countReviewCharacters(nextText) - MAX_REVIEW_LENGTH;
-  const insertionEnd = Math.max(prefixLength, suffixStart - excessCount);
-  const shortenedText = [...next.slice(0, insertionEnd), ...next.slice(suffixStart)].join('');
-  // Whitespace at the cut was not counted, so the result can still be too long.
-  return shortenedText === nextText ? previousText : limitReviewEdit(previousText, shortenedText);
+  const prefix = next.slice(0, prefixLength).join('');
+  const suffix = next.slice(suffixStart).join('');
+  const freeCount = MAX_REVIEW_LENGTH - Array.from(prefix.trimStart() + suffix.trimEnd()).length;
+  const insertion = next.slice(prefixLength, suffixStart).slice(0, Math.max(0, freeCount));
+  return prefix + insertion.join('') + suffix;
 }

@@ -15,7 +15,7 @@ export const visits = {
   waitingToSend: 'Waiting to send',
   moreFailed: 'Earlier visits didn’t load.',
 
-  guestPrompt: 'Going? Sign in to keep your visit and review the show.',
+  guestPrompt: 'Sign in to keep your visits and review the shows you see.',
   markVisited: 'Mark as visited',
   checkingPosition: 'Checking where you are…',
   markHint: 'Only people who came in person can review a show.',
