@@ -13,13 +13,18 @@ function getImageUrls({ coverImageUrl, walls }: Schemas['Exhibition']): string[]
   return [...new Set([coverImageUrl, ...workUrls])].filter((url) => url !== null);
 }
 
-async function prefetchInBatches(uris: string[], signal: AbortSignal): Promise<void> {
-  for (let index = 0; index < uris.length && !signal.aborted; index += BATCH_SIZE) {
+/** Stores the exhibition's images in expo-image's disk cache, where ArtworkImage finds them offline. */
+export async function prefetchExhibitionImages(
+  apiUrl: string,
+  exhibition: Schemas['Exhibition'],
+  signal?: AbortSignal,
+): Promise<void> {
+  const uris = getImageUrls(exhibition).map((url) => getImageUri(apiUrl, url, OFFLINE_IMAGE_WIDTH));
+  for (let index = 0; index < uris.length && !signal?.aborted; index += BATCH_SIZE) {
     await Image.prefetch(uris.slice(index, index + BATCH_SIZE), 'disk');
   }
 }
 
-/** Stores the exhibition's images in expo-image's disk cache, where ArtworkImage finds them offline. */
 export function usePrefetchExhibitionImages(exhibition: Schemas['Exhibition']): void {
   const { apiUrl } = useAppServices().adapters;
   const isOffline = useAppStore('connectivity', (state) => state.isOffline);
@@ -27,10 +32,7 @@ export function usePrefetchExhibitionImages(exhibition: Schemas['Exhibition']): 
   useEffect(() => {
     if (isOffline) return;
     const controller = new AbortController();
-    const uris = getImageUrls(exhibition).map((url) =>
-      getImageUri(apiUrl, url, OFFLINE_IMAGE_WIDTH),
-    );
-    void prefetchInBatches(uris, controller.signal);
+    void prefetchExhibitionImages(apiUrl, exhibition, controller.signal);
     return () => controller.abort();
   }, [apiUrl, exhibition, isOffline]);
 }

@@ -62,6 +62,8 @@ it('loads the next page at the end of the list', async () => {
     },
   });
 
+  await fireEvent(await screen.findByText('Counterweight'), 'endReached');
+
   expect(await screen.findByText('Silver Rain')).toBeOnTheScreen();
 });
 
