@@ -2,8 +2,9 @@ import { writeFile } from 'node:fs/promises';
 import { feature, mesh, type Topology } from 'topojson-client';
 import type { LngLat } from '../../src/osm/bounds.js';
 import { createArchive, createFeature } from '../../src/tiles/build/create-archive.js';
+import { findLabelAnchor } from '../../src/tiles/build/label-anchor.js';
 import { readPackageFile } from './read-package-file.js';
-import { findLabelAnchor, listPlanarPolygons, unwrapLine } from './world-geometry.js';
+import { listPlanarPolygons, unwrapLine } from './world-geometry.js';
 
 const OUTPUT_FILE = new URL('../../../assets/map/world.pmtiles', import.meta.url);
 
@@ -56,7 +57,7 @@ function createCountryLabels(topology: Topology) {
   return feature(topology, topology.objects.countries).features.flatMap(
     ({ geometry, properties }) => {
       const { position, clearanceDegrees } = listPlanarPolygons(geometry)
-        .map(([outerRing = []]) => findLabelAnchor(outerRing))
+        .map(([outerRing = []]) => findLabelAnchor([outerRing]))
         .reduce((best, next) => (next.clearanceDegrees > best.clearanceDegrees ? next : best));
       const ranking = COUNTRY_RANKS.find((row) => clearanceDegrees >= row.minClearanceDegrees);
       if (!ranking) return [];

@@ -1,6 +1,5 @@
 import type { MultiPolygon, Polygon } from 'geojson';
 import { getBoundsOf, type LngLat } from '../../src/osm/bounds.js';
-import { isInsideBoundary, listSegments } from '../../src/osm/rings.js';
 
 /** Removes the 360° jumps of a line that crosses the antimeridian, starting near `referenceLng`. */
 export function unwrapLine(line: LngLat[], referenceLng = 0): LngLat[] {
@@ -27,32 +26,4 @@ function closeAroundSouthPole(ring: LngLat[]): LngLat[] {
   const [first, last] = [ring[0], ring.at(-1)];
   if (!first || !last || Math.abs(first[0] - last[0]) < 180) return ring;
   return [...ring, [last[0], -90], [first[0], -90], first];
-}
-
-interface LabelAnchor {
-  position: LngLat;
-  clearanceDegrees: number;
-}
-
-const LABEL_GRID_SIZE = 24;
-
-/** Returns the sampled point inside `ring` that is farthest from its outline, and that distance. */
-export function findLabelAnchor(ring: LngLat[]): LabelAnchor {
-  const { west, south, east, north } = getBoundsOf(ring);
-  const boundary = listSegments(ring);
-  let best: LabelAnchor = { position: [west, south], clearanceDegrees: 0 };
-  for (let column = 1; column < LABEL_GRID_SIZE; column++) {
-    for (let row = 1; row < LABEL_GRID_SIZE; row++) {
-      const lng = west + ((east - west) * column) / LABEL_GRID_SIZE;
-      const lat = south + ((north - south) * row) / LABEL_GRID_SIZE;
-      if (!isInsideBoundary([lng, lat], boundary)) continue;
-      const lngScale = Math.cos((lat * Math.PI) / 180);
-      const clearanceDegrees = Math.min(
-        ...ring.map((vertex) => Math.hypot((vertex[0] - lng) * lngScale, vertex[1] - lat)),
-      );
-      if (clearanceDegrees > best.clearanceDegrees)
-        best = { position: [lng, lat], clearanceDegrees };
-    }
-  }
-  return best;
 }

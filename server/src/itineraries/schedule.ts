@@ -6,7 +6,7 @@ export interface TimeWindow {
 
 export interface SchedulingProblem {
   /** Each window list is in chronological order. */
-  exhibitions: { waypointIndex: number; windows: TimeWindow[] }[];
+  exhibitions: { waypointIndex: number; windows: readonly TimeWindow[] }[];
   viewingSeconds: number;
   /** `from` is undefined for the start. Infinity means that the leg cannot be walked. */
   getWalkingSeconds: (from: number | undefined, to: number) => number;

@@ -8,6 +8,14 @@ export interface Bounds {
   north: number;
 }
 
+/** The length of a degree of latitude on the sphere that haversine-distance uses. */
+export const METERS_PER_DEGREE = (6_378_137 * Math.PI) / 180;
+
+/** Returns the length of a degree of longitude at `lat`, relative to one of latitude. */
+export function getLngScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
 export function getBoundsOf(positions: Iterable<LngLat>): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const [lng, lat] of positions) {

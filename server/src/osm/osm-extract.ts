@@ -29,7 +29,7 @@ interface ReadOptions {
   onProgress?: ProgressListener;
 }
 
-const DEFAULT_MAX_MEGABYTES = 250;
+const DEFAULT_MAX_MEGABYTES = 150;
 const NANODEGREES_PER_DEGREE = 1e9;
 
 async function readSelectedElements(filePath: string, isSelected: ReadOptions['isSelected']) {

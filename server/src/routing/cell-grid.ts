@@ -1,9 +1,7 @@
-import type { LngLat } from '../osm/bounds.js';
+import { getLngScale, METERS_PER_DEGREE, type LngLat } from '../osm/bounds.js';
 
 /** Stored coordinates are integers in OpenStreetMap's own unit, 10⁻⁷ degrees. */
 export const UNITS_PER_DEGREE = 1e7;
-/** The length of a degree of latitude on the sphere that haversine-distance uses. */
-export const METERS_PER_DEGREE = (6_378_137 * Math.PI) / 180;
 /** Import splits longer segments, so a segment near a point also has an end near that point. */
 export const MAX_SEGMENT_METERS = 100;
 
@@ -12,11 +10,6 @@ const COLUMN_COUNT = 36_001;
 
 export function toUnits(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
-}
-
-/** Returns the length of a degree of longitude at `lat`, relative to one of latitude. */
-export function getLngScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
 }
 
 function getColumn(lngUnits: number): number {

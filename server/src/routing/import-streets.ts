@@ -2,7 +2,6 @@ import type { Database } from '../database/connection.js';
 import type { Bounds } from '../osm/bounds.js';
 import { BUNDLED_EXTRACT_FILE } from '../osm/bundled-data.js';
 import { readOsmExtract, type ProgressListener } from '../osm/osm-extract.js';
-
 import { getCellId, toUnits } from './cell-grid.js';
 import { createWalkingNetwork, isNetworkElement } from './import/walking-network.js';
 import { encodeSegments, type StreetSegment } from './street-cell.js';

@@ -1,7 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import FlatQueue from 'flatqueue';
-import type { LngLat } from '../osm/bounds.js';
-import { getLngScale, METERS_PER_DEGREE } from './cell-grid.js';
+import { getLngScale, METERS_PER_DEGREE, type LngLat } from '../osm/bounds.js';
 import type { SnappedPoint } from './snap-to-street.js';
 import { findOwnedNode, getNodePosition, type StreetCell } from './street-cell.js';
 import type { StreetGraph } from './street-graph.js';
@@ -21,8 +20,9 @@ const NO_NODE = -1;
 /** With these two limits an unreachable target costs bounded time and memory. */
 const MAX_CELL_COUNT = 1000;
 const MAX_NODE_COUNT = 2_000_000;
+const BATCH_SIZE = 64;
 /** About a millisecond of work, after which other requests get their turn. */
-const STEPS_PER_TIME_SLICE = 10_000;
+const BATCHES_PER_TIME_SLICE = 100;
 /** No path strays further from its target's latitude, so the estimate never exceeds the truth. */
 const LATITUDE_MARGIN_DEGREES = 0.2;
 
@@ -32,7 +32,7 @@ export class PathSearch {
   private readonly statesByCellId = new Map<number, CellState>();
   private queue = new FlatQueue<number>();
   private nodeCount = 0;
-  private stepCount = 0;
+  private batchCount = 0;
   private goal = { lng: 0, lat: 0, lngScale: 1 };
 
   constructor(
@@ -47,40 +47,39 @@ export class PathSearch {
   /** Returns the nodes of the shortest path, or undefined if none is within `maxMeters`. */
   async findPath(target: SnappedPoint, maxMeters: number): Promise<LngLat[] | undefined> {
     this.setGoal(target.streetPosition);
-    const exits = target.ends.map((end) => ({ ...end, state: this.getState(end.cell) }));
-    let bestMeters = maxMeters;
-    let bestNodeId = NO_NODE;
-    const updateBest = () => {
-      for (const { state, node, meters } of exits) {
-        if (state.meters[node]! + meters >= bestMeters) continue;
-        bestMeters = state.meters[node]! + meters;
-        bestNodeId = state.firstNodeId + node;
-      }
-      return bestMeters;
-    };
-
     for (;;) {
-      const missingCellId = this.runTimeSlice(updateBest);
-      if (this.isFinished(updateBest())) break;
+      const exit = this.findBestExit(target);
+      const boundMeters = Math.min(exit.meters, maxMeters);
+      if (!this.hasNodeWithin(boundMeters)) {
+        return exit.meters <= maxMeters ? this.tracePath(exit.nodeId) : undefined;
+      }
       if (this.states.length >= MAX_CELL_COUNT || this.nodeCount >= MAX_NODE_COUNT)
         return undefined;
+
+      const missingCellId = this.settleBatch(boundMeters);
       if (missingCellId !== undefined) this.getState(await this.graph.loadCell(missingCellId));
-      if (this.stepCount >= STEPS_PER_TIME_SLICE) {
-        this.stepCount = 0;
-        await yieldToEventLoop();
-      }
+      if (++this.batchCount % BATCHES_PER_TIME_SLICE === 0) await yieldToEventLoop();
     }
-    return bestNodeId === NO_NODE ? undefined : this.tracePath(bestNodeId);
   }
 
-  private isFinished(bestMeters: number): boolean {
-    return (this.queue.peekValue() ?? Infinity) >= bestMeters;
+  /** Returns the end of the target's segment through which the target is nearest so far. */
+  private findBestExit(target: SnappedPoint): { nodeId: number; meters: number } {
+    let best = { nodeId: NO_NODE, meters: Infinity };
+    for (const end of target.ends) {
+      const state = this.getState(end.cell);
+      const meters = state.meters[end.node]! + end.meters;
+      if (meters < best.meters) best = { nodeId: state.firstNodeId + end.node, meters };
+    }
+    return best;
   }
 
-  /** Settles nodes until the search is finished, the slice ends or a cell is needed, whose id it returns. */
-  private runTimeSlice(getBestMeters: () => number): number | undefined {
-    for (; this.stepCount < STEPS_PER_TIME_SLICE; this.stepCount++) {
-      if (this.isFinished(getBestMeters())) break;
+  private hasNodeWithin(boundMeters: number): boolean {
+    return this.queue.length > 0 && this.queue.values[0]! < boundMeters;
+  }
+
+  /** Settles up to BATCH_SIZE nodes. Stops at a cell that is not loaded, and returns its id. */
+  private settleBatch(boundMeters: number): number | undefined {
+    for (let step = 0; step < BATCH_SIZE && this.hasNodeWithin(boundMeters); step++) {
       const nodeId = this.queue.peek()!;
       const state = this.states[nodeId >> NODE_INDEX_BITS]!;
       const node = nodeId & NODE_INDEX_MASK;
@@ -103,16 +102,29 @@ export class PathSearch {
     return undefined;
   }
 
-  private relaxEdges(state: CellState, node: number): void {
-    const { firstEdges, edgeTargets, edgeMeters } = state.cell;
-    const meters = state.meters[node]!;
-    for (let edge = firstEdges[node]!; edge < firstEdges[node + 1]!; edge++) {
-      this.relaxNode(
-        state,
-        edgeTargets[edge]!,
-        meters + edgeMeters[edge]!,
-        state.firstNodeId + node,
-      );
+  /** Most nodes only shape a street, so each edge is followed to the next junction without queueing. */
+  private relaxEdges(state: CellState, source: number): void {
+    const { id, firstEdges, edgeTargets, edgeMeters, ownerCellIds } = state.cell;
+    const { meters: nodeMeters, previousNodeIds, firstNodeId } = state;
+    for (let firstEdge = firstEdges[source]!; firstEdge < firstEdges[source + 1]!; firstEdge++) {
+      let previous = source;
+      let edge = firstEdge;
+      for (;;) {
+        const node = edgeTargets[edge]!;
+        const meters = nodeMeters[previous]! + edgeMeters[edge]!;
+        if (meters >= nodeMeters[node]!) break;
+        nodeMeters[node] = meters;
+        previousNodeIds[node] = firstNodeId + previous;
+
+        edge = firstEdges[node]!;
+        const degree = firstEdges[node + 1]! - edge;
+        if (degree > 2 || ownerCellIds[node] !== id) {
+          this.enqueueNode(state, node);
+          break;
+        }
+        if (degree === 2 && edgeTargets[edge] === previous) edge++;
+        previous = node;
+      }
     }
   }
 

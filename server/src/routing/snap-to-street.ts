@@ -1,6 +1,6 @@
 import getDistanceMeters from 'haversine-distance';
-import type { LngLat } from '../osm/bounds.js';
-import { getLngScale, listCellIdsAround, MAX_SEGMENT_METERS } from './cell-grid.js';
+import { getLngScale, type LngLat } from '../osm/bounds.js';
+import { listCellIdsAround, MAX_SEGMENT_METERS } from './cell-grid.js';
 import { findOwnedNode, getNodePosition, type StreetCell } from './street-cell.js';
 import type { StreetGraph } from './street-graph.js';
 

@@ -21,8 +21,8 @@ export interface StreetCell {
   /** The cell that contains each node. */
   ownerCellIds: Int32Array;
   /** The edges of node `n` are those from `firstEdges[n]` up to `firstEdges[n + 1]`. */
-  firstEdges: Uint32Array;
-  edgeTargets: Uint32Array;
+  firstEdges: Int32Array;
+  edgeTargets: Int32Array;
   edgeMeters: Float32Array;
   isEdgeAtGroundLevel: Uint8Array;
   /** The nodes of which neighbouring cells hold a copy, by `getPositionKey`. */
@@ -69,7 +69,7 @@ function readValue(data: Buffer, segmentIndex: number, valueIndex: number): numb
 /** Numbers the distinct positions. `segmentEnds` holds two consecutive nodes per segment. */
 function decodeNodes(data: Buffer) {
   const nodesByKey = new Map<number, number>();
-  const segmentEnds = new Uint32Array((data.length / BYTES_PER_VALUE / VALUES_PER_SEGMENT) * 2);
+  const segmentEnds = new Int32Array((data.length / BYTES_PER_VALUE / VALUES_PER_SEGMENT) * 2);
   const lngs: number[] = [];
   const lats: number[] = [];
   const ownerCellIds: number[] = [];
@@ -98,8 +98,8 @@ export function decodeStreetCell(id: number, data: Buffer): StreetCell {
     lngs: new Float64Array(lngs),
     lats: new Float64Array(lats),
     ownerCellIds: new Int32Array(ownerCellIds),
-    firstEdges: new Uint32Array(lngs.length + 1),
-    edgeTargets: new Uint32Array(segmentEnds.length),
+    firstEdges: new Int32Array(lngs.length + 1),
+    edgeTargets: new Int32Array(segmentEnds.length),
     edgeMeters: new Float32Array(segmentEnds.length),
     isEdgeAtGroundLevel: new Uint8Array(segmentEnds.length),
     borderNodes: new Map(),

@@ -79,8 +79,8 @@ const problemArbitrary = fc
       legs[(from ?? MAX_EXHIBITION_COUNT) * MAX_EXHIBITION_COUNT + to]!,
   }));
 
-it('equals brute force for up to 7 waypoints', () => {
-  fc.assert(
+it('equals brute force for up to 7 waypoints', async () => {
+  await fc.assert(
     fc.property(problemArbitrary, (problem) => {
       const [expectedScore] = listScores(problem).sort(
         (first, second) =>

@@ -1,8 +1,7 @@
 import type { Database } from '../../src/database/connection.js';
-import { getBoundsOf, type LngLat } from '../../src/osm/bounds.js';
+import { getBoundsOf, METERS_PER_DEGREE, type LngLat } from '../../src/osm/bounds.js';
 import type { OsmTags } from '../../src/osm/osm-elements.js';
 import type { OsmExtract } from '../../src/osm/osm-extract.js';
-import { METERS_PER_DEGREE } from '../../src/routing/cell-grid.js';
 import { saveWalkingNetwork } from '../../src/routing/import-streets.js';
 import { createWalkingNetwork } from '../../src/routing/import/walking-network.js';
 

@@ -75,6 +75,8 @@ function isUnderground(tags: OsmTags): boolean {
 function getNames(tags: OsmTags): Record<string, string> {
   return {
     ...(tags.name && { name: tags.name }),
+    // The style shows the English name where the schema marks the local one as not Latin.
+    ...(tags.name && !/\p{Script=Latin}/u.test(tags.name) && { script: 'Generic' }),
     ...(tags['name:en'] && { 'name:en': tags['name:en'] }),
   };
 }
@@ -123,7 +125,7 @@ export function classifyArea(tags: OsmTags): Classification | undefined {
     return { layer: 'buildings', properties: { kind: 'building', min_zoom: 14 } };
   }
   if (tags.natural === 'water' || tags.waterway === 'riverbank' || tags.waterway === 'dock') {
-    return { layer: 'water', properties: { kind: 'water', min_zoom: 9 } };
+    return { layer: 'water', properties: { kind: 'water', min_zoom: 9, ...getNames(tags) } };
   }
   if (tags.highway === 'pedestrian' && (tags.area === 'yes' || tags.type === 'multipolygon')) {
     if (isUnderground(tags)) return undefined;

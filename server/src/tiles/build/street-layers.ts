@@ -19,6 +19,7 @@ import {
 } from './classify-tags.js';
 import { closeRing, createSeaPolygons, listCorners } from './coastline.js';
 import { createFeature, type TileFeature } from './create-archive.js';
+import { createWaterLabel } from './water-labels.js';
 
 function isCoastline(tags: OsmTags | undefined): boolean {
   return tags?.natural === 'coastline';
@@ -104,5 +105,6 @@ export function createStreetLayers(extract: OsmExtract): Record<LayerName, TileF
     const geometry = assembleMultipolygon(extract, relation);
     if (area && geometry) addClipped(area, geometry);
   }
+  layers.water.push(...layers.water.flatMap(createWaterLabel));
   return layers;
 }
