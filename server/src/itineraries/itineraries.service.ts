@@ -83,7 +83,7 @@ export async function planItinerary(
 
   const venues = [...new Set(candidates.map(({ entranceVenue }) => entranceVenue))];
   const getLeg = await findLegs(dependencies, venues, start);
-  const viewings = findBestSchedule({
+  const viewings = await findBestSchedule({
     exhibitions: candidates.map(({ entranceVenue, windows }) => ({
       waypointIndex: venues.indexOf(entranceVenue),
       windows,

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 /** Times are in seconds from the start of the itinerary. */
 export interface TimeWindow {
   opensAt: number;
@@ -80,12 +82,13 @@ function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<number, La
  * This is the Held-Karp algorithm with time windows. It is exact because waiting is allowed, so
  * arriving earlier is never worse.
  */
-export function findBestSchedule(problem: SchedulingProblem): Viewing[] {
+export async function findBestSchedule(problem: SchedulingProblem): Promise<Viewing[]> {
   let labelsBySet = new Map<number, Label[]>([[0, [{ endsAt: 0, walkingSeconds: 0 }]]]);
   for (;;) {
     const extended = extendSchedules(problem, labelsBySet);
     if (extended.size === 0) break;
     labelsBySet = extended;
+    await yieldToEventLoop();
   }
   const [best] = [...labelsBySet.values()]
     .flat()

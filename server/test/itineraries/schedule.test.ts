@@ -81,14 +81,14 @@ const problemArbitrary = fc
 
 it('equals brute force for up to 7 waypoints', async () => {
   await fc.assert(
-    fc.property(problemArbitrary, (problem) => {
+    fc.asyncProperty(problemArbitrary, async (problem) => {
       const [expectedScore] = listScores(problem).sort(
         (first, second) =>
           second.viewingCount - first.viewingCount ||
           first.endsAt - second.endsAt ||
           first.walkingSeconds - second.walkingSeconds,
       );
-      const viewings = findBestSchedule(problem);
+      const viewings = await findBestSchedule(problem);
       const order = viewings.map(({ exhibitionIndex }) => exhibitionIndex);
       expect(simulateOrder(problem, order)).toEqual(expectedScore);
       expect(viewings.at(-1)?.endsAt ?? 0).toBe(expectedScore?.endsAt);
