@@ -1,0 +1,89 @@
+import { Image } from 'expo-image';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ArtworkImage } from '@/components/ui/ArtworkImage';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import type { ImageFieldState } from '@/hooks/editor/use-image-field';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { strings } from '@/libs/i18n/strings';
+
+import { ButtonRow } from '../ButtonRow';
+import { FieldFrame } from '../form/FieldFrame';
+import { UploadStatusView } from './UploadStatusView';
+
+const IMAGE_HEIGHT = 160;
+const EMPTY_HEIGHT = 96;
+const texts = strings.editorExhibition.image;
+
+interface ImageFieldProps {
+  field: ImageFieldState;
+  label: string;
+  /** Shown while there is no image. */
+  hint?: string;
+  /** The ratio to crop to. With null the image is used whole. */
+  aspectRatio: number | null;
+}
+
+export function ImageField({ field, label, hint, aspectRatio }: ImageFieldProps) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const { localImage, savedImageUrl, uploadStatus, isPreparing } = field;
+  const pickImage = () => field.pickImage(aspectRatio);
+
+  if (!localImage && !savedImageUrl) {
+    return (
+      <FieldFrame label={label} hint={hint}>
+        <Card raised accessibilityLabel={texts.choose} onPress={pickImage} style={styles.empty}>
+          {isPreparing ? (
+            <ActivityIndicator aria-hidden color={colors.accentText} />
+          ) : (
+            <Icon name="image-outline" size={sizes.iconLarge} color="accentText" />
+          )}
+          <Text bold>{isPreparing ? texts.preparing : texts.choose}</Text>
+        </Card>
+      </FieldFrame>
+    );
+  }
+
+  return (
+    <FieldFrame label={label}>
+      <Card raised style={styles.mat}>
+        {localImage && (
+          <Image aria-hidden source={localImage.uri} contentFit="contain" style={styles.image} />
+        )}
+        {savedImageUrl && (
+          <ArtworkImage imageUrl={savedImageUrl} displayWidth={width} style={styles.image} />
+        )}
+      </Card>
+      {uploadStatus && <UploadStatusView status={uploadStatus} onRetry={field.retryUpload} />}
+      <ButtonRow>
+        <Button
+          size="small"
+          icon="image-outline"
+          label={texts.replace}
+          loading={isPreparing}
+          onPress={pickImage}
+        />
+        {localImage && aspectRatio !== null && (
+          <Button size="small" icon="crop" label={texts.crop.action} onPress={field.openCrop} />
+        )}
+        <Button size="small" label={texts.remove} onPress={field.removeImage} />
+      </ButtonRow>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    minHeight: EMPTY_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
+  mat: { padding: spacing.sm },
+  image: { height: IMAGE_HEIGHT },
+});

@@ -1,0 +1,115 @@
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import type { ImageFieldState } from '@/hooks/editor/use-image-field';
+import type { WorkFormOptions } from '@/hooks/editor/use-work-form';
+import { getWallOptions } from '@/libs/editor/wall-form';
+import { DISPLAY_TYPES, type WorkFormOutput, type WorkFormValues } from '@/libs/editor/work-form';
+import { strings } from '@/libs/i18n/strings';
+
+import { FormChoiceField } from '../form/FormChoiceField';
+import { FormNumberField } from '../form/FormNumberField';
+import { FormRow } from '../form/FormRow';
+import { FormSelectField } from '../form/FormSelectField';
+import { FormTextField } from '../form/FormTextField';
+import { ImageField } from '../image/ImageField';
+import { AspectRatioWarning } from './AspectRatioWarning';
+
+const texts = strings.editorExhibition.work;
+const DISPLAY_TYPE_OPTIONS = DISPLAY_TYPES.map((value) => ({
+  value,
+  label: texts.displayTypes[value],
+}));
+
+interface WorkFieldsProps extends WorkFormOptions {
+  form: UseFormReturn<WorkFormValues, unknown, WorkFormOutput>;
+  image: ImageFieldState;
+  aspectRatio: number | null;
+}
+
+/** The size comes before the image, which is cropped to it. */
+export function WorkFields({ exhibition, work, form, image, aspectRatio }: WorkFieldsProps) {
+  const { control } = form;
+  const displayType = useWatch({ control, name: 'displayType' });
+
+  function continueTo(name: keyof WorkFormValues) {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(name),
+    } as const;
+  }
+
+  function swapSides() {
+    const { widthCm, heightCm } = form.getValues();
+    form.setValue('widthCm', heightCm, { shouldDirty: true });
+    form.setValue('heightCm', widthCm, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={texts.title}
+        autoFocus={!work}
+        {...continueTo('artist')}
+      />
+      <FormTextField
+        control={control}
+        name="artist"
+        label={texts.artist}
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...continueTo('heightCm')}
+      />
+      <FormRow>
+        <FormNumberField
+          control={control}
+          name="heightCm"
+          label={texts.height}
+          {...continueTo('widthCm')}
+        />
+        <FormNumberField control={control} name="widthCm" label={texts.width} />
+      </FormRow>
+      <ImageField
+        field={image}
+        label={texts.image}
+        hint={aspectRatio === null && displayType !== 'unscaled' ? texts.imageHint : undefined}
+        aspectRatio={aspectRatio}
+      />
+      {aspectRatio !== null && (
+        <AspectRatioWarning
+          field={image}
+          savedImageAspectRatio={work?.imageAspectRatio ?? null}
+          workAspectRatio={aspectRatio}
+          onSwapSides={swapSides}
+        />
+      )}
+      <FormRow>
+        <FormNumberField
+          control={control}
+          name="year"
+          label={texts.year}
+          inputMode="numeric"
+          {...continueTo('medium')}
+        />
+        <FormTextField control={control} name="medium" label={texts.medium} />
+      </FormRow>
+      <FormChoiceField
+        control={control}
+        name="displayType"
+        label={texts.displayType}
+        hint={texts.displayTypeHints[displayType]}
+        options={DISPLAY_TYPE_OPTIONS}
+      />
+      {exhibition.walls.length > 1 && (
+        <FormSelectField
+          control={control}
+          name="wallId"
+          label={texts.wall}
+          options={getWallOptions(exhibition.walls)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useDeleteRecord } from '@/hooks/editor/use-delete-record';
+import { useUnsavedChangesGuard } from '@/hooks/editor/use-unsaved-changes-guard';
+import { useWorkForm, type WorkFormOptions } from '@/hooks/editor/use-work-form';
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useAppServices } from '@/hooks/use-app-services';
+import { unwrapResponse } from '@/libs/api/api-client';
+import type { EditorWork } from '@/libs/editor/types';
+import { getWorkAspectRatio } from '@/libs/editor/work-form';
+import { strings } from '@/libs/i18n/strings';
+
+import { FormError } from '../form/FormError';
+import { FormRow } from '../form/FormRow';
+import { CropScreen } from '../image/CropScreen';
+import { WorkFields } from './WorkFields';
+
+const texts = strings.editorExhibition.work;
+
+interface WorkFormProps extends WorkFormOptions {
+  /** Adds the button that saves and then calls this instead of leaving. */
+  onAddAnother?: (saved: EditorWork) => void;
+}
+
+export function WorkForm({ onAddAnother, ...options }: WorkFormProps) {
+  const { exhibition, work } = options;
+  const { api } = useAppServices();
+  const goBack = useGoBack();
+  const { form, image, save, hasChanges, isSubmitting } = useWorkForm(options);
+  const leave = useUnsavedChangesGuard(hasChanges);
+  const { deleteRecord, isDeleting } = useDeleteRecord();
+  const aspectRatio = useWatch({ control: form.control, compute: getWorkAspectRatio });
+
+  function deleteWork({ id, title }: EditorWork) {
+    void deleteRecord({
+      title: texts.remove.title(title),
+      message: texts.remove.message,
+      sendRequest: () => unwrapResponse(api.DELETE('/works/{id}', { params: { path: { id } } })),
+      onDeleted: () => leave(goBack),
+    });
+  }
+
+  return (
+    <Screen>
+      <View collapsable={false} aria-hidden={image.imageToCrop !== null} style={styles.form}>
+        <ScreenHeader
+          title={work ? texts.editHeading : texts.newHeading}
+          subtitle={exhibition.title}
+        />
+        <ScrollBody>
+          <WorkFields {...options} form={form} image={image} aspectRatio={aspectRatio} />
+          {work && (
+            <Button
+              variant="destructive"
+              label={texts.remove.action}
+              loading={isDeleting}
+              onPress={() => deleteWork(work)}
+            />
+          )}
+        </ScrollBody>
+        <ActionBar>
+          <FormError control={form.control} />
+          <FormRow>
+            {onAddAnother && (
+              <Button
+                size="large"
+                label={texts.saveAndAddAnother}
+                disabled={isSubmitting || image.isPreparing}
+                onPress={() => save(onAddAnother)}
+              />
+            )}
+            <Button
+              variant="primary"
+              size="large"
+              label={texts.save}
+              loading={isSubmitting || image.isPreparing}
+              onPress={() => save(() => leave(goBack))}
+            />
+          </FormRow>
+        </ActionBar>
+      </View>
+      {image.imageToCrop && aspectRatio !== null && (
+        <CropScreen
+          image={image.imageToCrop}
+          aspectRatio={aspectRatio}
+          onCrop={image.applyCrop}
+          onCancel={image.closeCrop}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { flex: 1 } });

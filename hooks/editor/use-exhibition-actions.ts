@@ -1,0 +1,74 @@
+import { useRouter } from 'expo-router';
+
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
+import { useAppServices } from '@/hooks/use-app-services';
+import { unwrapResponse } from '@/libs/api/api-client';
+import { describeVisibility } from '@/libs/editor/exhibition-form';
+import type { EditorExhibition } from '@/libs/editor/types';
+import { playSuccessHaptic } from '@/libs/haptics/haptics';
+import { strings } from '@/libs/i18n/strings';
+
+import { useDeleteRecord } from './use-delete-record';
+import type { ExhibitionFormState } from './use-exhibition-form';
+import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
+
+const texts = strings.editorExhibition;
+
+/** What the Exhibition Form's buttons do. It also guards the form's unsaved changes. */
+export function useExhibitionActions(
+  exhibition: EditorExhibition | undefined,
+  { save, hasChanges }: ExhibitionFormState,
+) {
+  const { api } = useAppServices();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const leave = useUnsavedChangesGuard(hasChanges);
+  const { deleteRecord, isDeleting } = useDeleteRecord();
+
+  function reportSuccess(message: string): void {
+    playSuccessHaptic();
+    showToast(message);
+  }
+
+  /** The preview is the visitor's own screen, which shows what the server has. */
+  async function preview(): Promise<void> {
+    const openPreview = ({ id }: EditorExhibition) => router.navigate(`/exhibitions/${id}`);
+    if (exhibition && !hasChanges) return openPreview(exhibition);
+    const isPublic = exhibition !== undefined && exhibition.phase !== 'draft';
+    if (!isPublic || (await confirm(texts.saveBeforePreview))) await save(openPreview);
+  }
+
+  async function unpublish(): Promise<void> {
+    const { title, message, action: confirmLabel, done } = texts.unpublish;
+    if (await confirm({ title, message, confirmLabel })) {
+      await save(() => reportSuccess(done), 'draft');
+    }
+  }
+
+  function deleteExhibition({ id, title, walls }: EditorExhibition): Promise<void> {
+    const params = { path: { id } };
+    return deleteRecord({
+      title: texts.remove.title(title),
+      message: texts.remove.message(walls.length, walls.flatMap((wall) => wall.works).length),
+      sendRequest: () => unwrapResponse(api.DELETE('/exhibitions/{id}', { params })),
+      onDeleted() {
+        showToast(texts.remove.done);
+        leave(goBack);
+      },
+    });
+  }
+
+  return {
+    preview,
+    unpublish,
+    deleteExhibition,
+    isDeleting,
+    close: goBack,
+    saveChanges: () => save(() => reportSuccess(texts.saved)),
+    publish: () =>
+      save((saved) => reportSuccess(texts.published(describeVisibility(saved))), 'published'),
+  };
+}
