@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
@@ -23,6 +24,7 @@ import { Silhouette } from './Silhouette';
 /** The SVG is drawn once at this size and then scaled. */
 const LAYOUT_SIZE = { width: SILHOUETTE_WIDTH_CM * 3, height: SILHOUETTE_HEIGHT_CM * 3 };
 const LABEL_WIDTH = 64;
+const OUTLINE_FADE_DISTANCE = 48;
 
 /** Keeps the silhouette in view: solid between works, and an outline where it has to cover one. */
 export function StandingSilhouette({
@@ -64,7 +66,12 @@ export function StandingSilhouette({
   const solidStyle = useAnimatedStyle(() => ({
     opacity: position.get().freeSpan ? opacity.get() : 0,
   }));
-  const outlineStyle = useAnimatedStyle(() => ({ opacity: position.get().freeSpan ? 0 : 1 }));
+  // Without its feet in view the outline gives no scale, and only disturbs a close look.
+  const outlineStyle = useAnimatedStyle(() => ({
+    opacity: position.get().freeSpan
+      ? 0
+      : clamp(1 - camera.get().scrollY / OUTLINE_FADE_DISTANCE, 0, 1),
+  }));
   const labelStyle = useAnimatedStyle(() => {
     const { left, top, width } = projectRect(position.get().rect, camera.get(), viewport);
     return {

@@ -74,7 +74,7 @@ export function WallStage({ scene, wallCamera, onWorkPress }: WallStageProps) {
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: palettes.light.wall },
   // Shows above and between the walls.
-  shade: { position: 'absolute', inset: 0, opacity: 0.1, backgroundColor: palettes.light.onWall },
+  shade: { position: 'absolute', inset: 0, opacity: 0.7, backgroundColor: palettes.light.floor },
   zoomButtons: {
     position: 'absolute',
     top: spacing.sm,

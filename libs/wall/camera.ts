@@ -14,6 +14,8 @@ export const MIN_PIXELS_PER_CM = 0.5;
 export const MAX_PIXELS_PER_CM = 20;
 /** The share of the viewport that a work fills when the camera zooms to it. */
 const FOCUS_FILL_RATIO = 0.8;
+/** A preview leaves out further works before it draws them smaller than this. */
+const MIN_PREVIEW_PIXELS_PER_CM = 0.68;
 const END_MARGIN_CM = 16;
 const MIN_FRAMED_HEIGHT_CM = 200;
 
@@ -138,7 +140,7 @@ export function getOverviewCamera({ bounds }: Scene<unknown>, viewport: Viewport
 /** Shows the silhouette and as many works as fit whole, leaving out the empty wall around them. */
 export function getWorksCamera(scene: Scene<unknown>, viewport: Viewport): Camera {
   const startCm = getFirstViewStartCm(scene);
-  const maxEndCm = startCm + viewport.width / MIN_PIXELS_PER_CM - END_MARGIN_CM;
+  const maxEndCm = startCm + viewport.width / MIN_PREVIEW_PIXELS_PER_CM - END_MARGIN_CM;
   const works = scene.works.filter((work, index) => index === 0 || getRightCm(work) <= maxEndCm);
   const endCm = Math.max(startCm + SILHOUETTE_CLEARANCE_CM, ...works.map(getRightCm));
   const heightCm = Math.max(MIN_FRAMED_HEIGHT_CM, ...works.map(getTopCm));

@@ -1,7 +1,8 @@
 import { doRectsOverlap } from './camera-window';
 import type { SceneRect } from './scene';
 
-const MIN_CAPTION_WIDTH = 88;
+/** Under a narrow work, a caption takes the first of these widths that is free. */
+const MIN_CAPTION_WIDTHS = [112, 84];
 const MAX_CAPTION_WIDTH = 200;
 const MIN_WORK_WIDTH = 24;
 
@@ -22,17 +23,16 @@ export function layOutCaptions<Work extends SceneRect>(
   for (const sceneWork of works) {
     const workWidth = sceneWork.widthCm * pixelsPerCm;
     if (workWidth < MIN_WORK_WIDTH || sceneWork.yCm < heightCm) continue;
-    const width = Math.min(Math.max(workWidth, MIN_CAPTION_WIDTH), MAX_CAPTION_WIDTH);
-    const rect = {
-      xCm: sceneWork.xCm,
-      yCm: sceneWork.yCm - heightCm,
-      widthCm: width / pixelsPerCm,
-      heightCm,
-    };
-    const isBlocking = (other: SceneRect) => other !== sceneWork && doRectsOverlap(rect, other);
-    if (!works.some(isBlocking) && !captions.some(isBlocking)) {
-      captions.push({ ...rect, sceneWork, width });
-    }
+    const caption = MIN_CAPTION_WIDTHS.map((minWidth) => {
+      const width = Math.min(Math.max(workWidth, minWidth), MAX_CAPTION_WIDTH);
+      const { xCm, yCm } = sceneWork;
+      return { xCm, yCm: yCm - heightCm, widthCm: width / pixelsPerCm, heightCm, sceneWork, width };
+    }).find((candidate) => {
+      const isBlocking = (other: SceneRect) =>
+        other !== sceneWork && doRectsOverlap(candidate, other);
+      return !works.some(isBlocking) && !captions.some(isBlocking);
+    });
+    if (caption) captions.push(caption);
   }
   return captions;
 }

@@ -23,8 +23,8 @@ export function findFreeSpans(obstacles: readonly SceneRect[], range: Span): Spa
 }
 
 /**
- * Puts the silhouette in the first free span that has room for it within `visibleSpan`. If there is
- * none, `freeSpan` is null and it stands at the left edge, in front of a work.
+ * Puts the silhouette in the first free span that has room for it within `visibleSpan`, or else in
+ * one that shows most of it. Failing both, `freeSpan` is null and it stands in front of a work.
  */
 export function positionSilhouette(
   freeSpans: readonly Span[],
@@ -32,11 +32,14 @@ export function positionSilhouette(
 ): { rect: SceneRect; freeSpan: Span | null } {
   'worklet';
   const size = { yCm: 0, widthCm: SILHOUETTE_WIDTH_CM, heightCm: SILHOUETTE_HEIGHT_CM };
-  for (const freeSpan of freeSpans) {
-    const startCm = Math.max(freeSpan.startCm, visibleSpan.startCm);
-    const slackCm = Math.min(freeSpan.endCm, visibleSpan.endCm) - startCm - SILHOUETTE_WIDTH_CM;
-    if (slackCm >= 0) {
-      return { rect: { ...size, xCm: startCm + Math.min(slackCm / 2, MARGIN_CM) }, freeSpan };
+  for (const minVisibleCm of [SILHOUETTE_WIDTH_CM, SILHOUETTE_WIDTH_CM * 0.6]) {
+    for (const freeSpan of freeSpans) {
+      const startCm = Math.max(freeSpan.startCm, visibleSpan.startCm);
+      const visibleCm = Math.min(freeSpan.endCm, visibleSpan.endCm) - startCm;
+      if (visibleCm < minVisibleCm) continue;
+      const marginCm = Math.min(Math.max(visibleCm - SILHOUETTE_WIDTH_CM, 0) / 2, MARGIN_CM);
+      const xCm = Math.min(startCm + marginCm, freeSpan.endCm - SILHOUETTE_WIDTH_CM);
+      return { rect: { ...size, xCm }, freeSpan };
     }
   }
   return { rect: { ...size, xCm: visibleSpan.startCm }, freeSpan: null };

@@ -1,0 +1,80 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Schemas } from '@/libs/api/types';
+
+import { createProblem } from '../support/fake-api';
+import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
+import { renderApp } from '../support/render-app';
+import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+
+const PATH = `/exhibitions/${EXHIBITION_ID}`;
+const ROUTE = `GET ${PATH}`;
+
+function openExhibition(
+  overrides: Partial<Schemas['Exhibition']>,
+  options: Parameters<typeof renderApp>[1] = {},
+) {
+  return renderApp(PATH, { api: { [ROUTE]: buildExhibition(overrides) }, ...options });
+}
+
+it('shows the venue with its distance', async () => {
+  await openExhibition({});
+  expect(await screen.findByText(/^Galleria Kajo · \d+ m$/)).toBeOnTheScreen();
+});
+
+it('shows the tally', async () => {
+  await openExhibition({ thumbsUp: 48, thumbsDown: 3 });
+  expect(await screen.findByLabelText('Visitors: 48 thumbs up, 3 thumbs down')).toBeOnTheScreen();
+});
+
+it('keeps a work without dimensions in the list of works', async () => {
+  await openExhibition({
+    walls: [buildHungWall([buildHungWork({ title: 'Sketch', widthCm: null })])],
+  });
+  expect(await screen.findByRole('button', { name: 'Sketch, Aino Virta, 2025' })).toBeOnTheScreen();
+});
+
+it('opens a work with its size in inches too for an imperial user', async () => {
+  await openExhibition(
+    { walls: [buildHungWall([buildHungWork({ widthCm: 200 })])] },
+    { regionCode: 'US' },
+  );
+  await fireEvent.press(await screen.findByRole('button', { name: /^Square/ }));
+  expect(await screen.findByText(/100 × 200 cm \(39\.4 × 78\.7 in\)/)).toBeOnTheScreen();
+});
+
+it('opens Wall View from the header', async () => {
+  await openExhibition({ walls: [buildHungWall([buildHungWork()])] });
+  await fireEvent.press(await screen.findByRole('button', { name: 'See the walls at true scale' }));
+  expect(await screen.findByText('Wall 1 of 1 · 10 × 3 m')).toBeOnTheScreen();
+});
+
+it('disables Take me there and says why when location is denied', async () => {
+  await openExhibition({}, { permission: { status: 'denied' } });
+  expect(await screen.findByText(/needs your location/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take me there' })).toBeDisabled();
+});
+
+it('marks a draft', async () => {
+  await openExhibition({ status: 'draft' });
+  expect(await screen.findByText(/Only this venue’s editors/)).toBeOnTheScreen();
+});
+
+it('offers no guidance to an exhibition that has ended', async () => {
+  await openExhibition({ endDate: '2020-03-01', endsAt: '2020-03-02T00:00:00.000Z' });
+  expect(await screen.findByText('This show ended on 1 Mar 2020.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take me there' })).toBeNull();
+});
+
+it('says that an unknown exhibition is no longer listed', async () => {
+  await renderApp(PATH);
+  expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
+});
+
+it('loads on Retry after a failure', async () => {
+  const { api } = await renderApp(PATH, { api: { [ROUTE]: createProblem(429, 'rate_limited') } });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.handlers[ROUTE] = buildExhibition();
+  await fireEvent.press(retryButton);
+  expect(await screen.findByRole('heading', { name: 'Counterweight' })).toBeOnTheScreen();
+});

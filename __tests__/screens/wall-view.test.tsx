@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '@/libs/api/types';
+
+import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
+import { renderApp } from '../support/render-app';
+import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+
+const STAGE = { width: 390, height: 636 };
+const WORK_LABEL = /Aino Virta/;
+
+function renderWalls(walls: Schemas['Wall'][]) {
+  const api = { [`GET /exhibitions/${EXHIBITION_ID}`]: buildExhibition({ walls }) };
+  return renderApp(`/exhibitions/${EXHIBITION_ID}/walls`, { api });
+}
+
+async function openWalls(walls: Schemas['Wall'][]) {
+  await renderWalls(walls);
+  await fireEvent(await screen.findByTestId('wall-stage'), 'layout', {
+    nativeEvent: { layout: STAGE },
+  });
+  await finishAnimations();
+}
+
+async function finishAnimations() {
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+async function zoomToMaximum() {
+  for (let pressCount = 0; pressCount < 6; pressCount += 1) {
+    await fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+    await finishAnimations();
+  }
+}
+
+function getWorkLabels(): string[] {
+  return screen
+    .getAllByRole('button', { name: WORK_LABEL })
+    .map(({ props }) => props['aria-label']);
+}
+
+function getImageUris(): string[] {
+  return screen
+    .getByTestId('wall-stage')
+    .queryAll(({ props }) => Array.isArray(props.source))
+    .map(({ props }) => props.source[0].uri);
+}
+
+function buildRow(workCount: number, prefix: string) {
+  return Array.from({ length: workCount }, (_, index) =>
+    buildHungWork({ title: `${prefix}${index}`, xCm: 80 + index * 160 }),
+  );
+}
+
+it('says so when the exhibition has no walls', async () => {
+  await renderWalls([]);
+  expect(await screen.findByText('No walls yet')).toBeOnTheScreen();
+});
+
+it('reads the works in hanging order with their sizes', async () => {
+  const right = buildHungWork({ title: 'Right', xCm: 200, widthCm: 60 });
+  await openWalls([buildHungWall([right, buildHungWork({ title: 'Left' })])]);
+  expect(getWorkLabels()).toEqual([
+    'Left, Aino Virta, 2025, 100 × 100 cm',
+    'Right, Aino Virta, 2025, 100 × 60 cm',
+  ]);
+});
+
+it('mounts only the nearby works of 1,000', async () => {
+  await openWalls(
+    Array.from({ length: 100 }, (_, index) =>
+      buildHungWall(buildRow(10, `${index}-`), { widthCm: 1700 }),
+    ),
+  );
+  expect(getWorkLabels().length).toBeLessThan(5);
+});
+
+it('lets a screen reader step to a work that is not mounted', async () => {
+  await openWalls([buildHungWall([buildHungWork(), buildHungWork({ title: 'Far', xCm: 880 })])]);
+  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await finishAnimations();
+  expect(getWorkLabels()).toEqual([expect.stringMatching(/^Far/)]);
+});
+
+it('opens a work that a screen reader activates', async () => {
+  await openWalls([buildHungWall([buildHungWork()])]);
+  await fireEvent(screen.getByRole('button', { name: WORK_LABEL }), 'accessibilityAction');
+  expect(await screen.findByText(/Oil on canvas/)).toBeOnTheScreen();
+});
+
+it('loads a larger image after zooming in', async () => {
+  await openWalls([buildHungWall([buildHungWork()])]);
+  expect(getImageUris()).toEqual([expect.stringContaining('width=640')]);
+  await zoomToMaximum();
+  expect(getImageUris()).toEqual([expect.stringContaining('width=2560')]);
+});
+
+it('lays out no SVG or image larger than the viewport for a 1,000 × 300 cm wall at 20 px/cm', async () => {
+  await openWalls([
+    buildHungWall([buildHungWork({ xCm: 0, yCm: 0, widthCm: 1000, heightCm: 300 })]),
+  ]);
+  await zoomToMaximum();
+  expect(screen.getByLabelText('Scale bar, 5 cm')).toBeOnTheScreen();
+
+  const sizes = screen
+    .getByTestId('wall-stage')
+    .queryAll(() => true)
+    .map(({ props }) => ({ ...props, ...StyleSheet.flatten(props.style) }));
+  expect(sizes.filter(({ width, height }) => width > STAGE.width || height > STAGE.height)).toEqual(
+    [],
+  );
+});
+
+it('returns to the first view on Reset view', async () => {
+  await openWalls([buildHungWall([buildHungWork()])]);
+  await zoomToMaximum();
+  await fireEvent.press(screen.getByRole('button', { name: 'Reset view' }));
+  await finishAnimations();
+  expect(screen.getByLabelText('Scale bar, 50 cm')).toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { findExhibition } from '../support/database';
+import { expect, test } from '../support/test';
+
+const GROUP_TITLE = 'All the Light We Get: Colour in the North';
+
+test('exhibition', async ({ page, phone, captureScreen }) => {
+  const { id } = await findExhibition('Counterweight');
+  await phone.openApp(`/exhibitions/${id}`);
+  await page.getByRole('button', { name: 'Take me there' }).waitFor();
+  await page.waitForLoadState('networkidle');
+  await captureScreen('exhibition');
+
+  await page.getByRole('button', { name: 'Read more' }).click();
+  await page.getByText('Yrjönkatu 11').evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await captureScreen('exhibition-scrolled');
+
+  await phone.openApp(`/exhibitions/${id}?arrived=1`);
+  await page.getByText("You're here").waitFor();
+  await captureScreen('exhibition-arrived');
+
+  await phone.openApp(`/exhibitions/${id}`, { permission: 'denied' });
+  await expect(page.getByRole('button', { name: 'Take me there' })).toBeDisabled();
+  await captureScreen('exhibition-location-denied');
+});
+
+test('exhibition variants', async ({ page, phone, captureScreen }) => {
+  const titles = { group: GROUP_TITLE, ended: 'Silver Rain', upcoming: 'Thread Count' };
+  for (const [name, title] of Object.entries(titles)) {
+    await phone.openApp(`/exhibitions/${(await findExhibition(title)).id}`);
+    await page.getByRole('heading', { name: title }).waitFor();
+    await page.waitForLoadState('networkidle');
+    await captureScreen(`exhibition-${name}`);
+  }
+});
+
+test('exhibition that does not load', async ({ page, phone, captureScreen }) => {
+  const { id } = await findExhibition('Swimming Pools');
+  await phone.openApp(`/exhibitions/${id}`);
+  await page.getByText('No longer listed').waitFor();
+  await captureScreen('exhibition-not-found');
+
+  await page.route(
+    (url) => url.pathname === `/exhibitions/${id}`,
+    (route) => (route.request().isNavigationRequest() ? route.continue() : undefined),
+  );
+  await phone.openApp(`/exhibitions/${id}`);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen('exhibition-loading');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('exhibition-timeout');
+});
