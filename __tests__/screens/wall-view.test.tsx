@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { Schemas } from '@/libs/api/types';
 
@@ -38,6 +39,14 @@ function getWorkLabels(): string[] {
   return screen
     .getAllByRole('button', { name: WORK_LABEL })
     .map(({ props }) => props['aria-label']);
+}
+
+function getDrawnWorkWidth(): number {
+  const { width, transform } = getAnimatedStyle(screen.getByLabelText(WORK_LABEL)) as {
+    width: number;
+    transform: { scaleX?: number }[];
+  };
+  return transform.reduce((drawnWidth, { scaleX = 1 }) => drawnWidth * scaleX, width);
 }
 
 function getImageUris(): string[] {
@@ -103,7 +112,7 @@ it('lays out no SVG or image larger than the viewport for a 1,000 × 300 cm wall
     buildHungWall([buildHungWork({ xCm: 0, yCm: 0, widthCm: 1000, heightCm: 300 })]),
   ]);
   await zoomToMaximum();
-  expect(screen.getByLabelText('Scale bar, 5 cm')).toBeOnTheScreen();
+  expect(getDrawnWorkWidth()).toBe(1000 * 20);
 
   const sizes = screen
     .getByTestId('wall-stage')
@@ -119,5 +128,5 @@ it('returns to the first view on Reset view', async () => {
   await zoomToMaximum();
   await fireEvent.press(screen.getByRole('button', { name: 'Reset view' }));
   await finishAnimations();
-  expect(screen.getByLabelText('Scale bar, 50 cm')).toBeOnTheScreen();
+  expect(getDrawnWorkWidth()).toBe(100 * 2);
 });

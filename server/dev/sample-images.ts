@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import type { Database } from '../src/database/connection.js';
 import { getImagePath, writeFileAtomically } from '../src/media/image-files.js';
 import { createArtworkRenderer, type Artwork } from './artwork/render-artwork.js';
-import { allSeries } from './sample-data/series.js';
+import { sampleArtworks } from './sample-data/series.js';
 
 /** The size of libuv's thread pool, on which sharp runs. */
 const limitConcurrency = pLimit(4);
@@ -16,9 +16,9 @@ export function getImageName(artwork: Artwork): string {
 }
 
 /** Equal names mean equal content and each write is atomic, so concurrent runs can share the files. */
-async function drawMissingImages(artworks: Artwork[], mediaDirectory: string): Promise<void> {
+export async function drawMissingImages(mediaDirectory: string): Promise<void> {
   const getPath = (artwork: Artwork) => getImagePath(mediaDirectory, getImageName(artwork));
-  const missingArtworks = artworks.filter((artwork) => !existsSync(getPath(artwork)));
+  const missingArtworks = sampleArtworks.filter((artwork) => !existsSync(getPath(artwork)));
   if (missingArtworks.length === 0) return;
   console.log(`Drawing ${missingArtworks.length} sample artworks…`);
   const renderArtwork = createArtworkRenderer();
@@ -34,14 +34,11 @@ async function readImageRow(mediaDirectory: string, name: string) {
   return { name, width, height, color: `#${meanPixel.toString('hex')}` };
 }
 
-/** Gives every sample artwork its file in `mediaDirectory` and its row in `images`. */
-export async function ensureSampleImages(database: Database, mediaDirectory: string) {
-  const artworks = allSeries.flatMap(({ works }) => works.flatMap((work) => work.artwork ?? []));
-  await drawMissingImages(artworks, mediaDirectory);
-
+/** Gives every sample artwork, whose file must exist, its row in `images`. */
+export async function insertMissingImages(database: Database, mediaDirectory: string) {
   const storedRows = await database.selectFrom('images').select('name').execute();
   const storedNames = new Set(storedRows.map(({ name }) => name));
-  const missingNames = artworks.map(getImageName).filter((name) => !storedNames.has(name));
+  const missingNames = sampleArtworks.map(getImageName).filter((name) => !storedNames.has(name));
   if (missingNames.length === 0) return;
   const rows = await limitConcurrency.map(missingNames, (name) =>
     readImageRow(mediaDirectory, name),

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { loadCities } from '../src/cities/load-cities.js';
 import type { Config } from '../src/config.js';
 import { connectDatabase, type Database } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrate.js';
@@ -11,7 +12,7 @@ import { sampleExhibitions } from './sample-data/exhibitions.js';
 import { boothExhibitions, fairVenue, sampleFair } from './sample-data/fair.js';
 import { sampleVenues } from './sample-data/listings.js';
 import { SAMPLE_ID_PREFIX } from './sample-data/sample-id.js';
-import { ensureSampleImages } from './sample-images.js';
+import { drawMissingImages, insertMissingImages } from './sample-images.js';
 
 export function getToday(): string {
   return getLocalDate(new Date(), 'Europe/Helsinki');
@@ -81,8 +82,12 @@ export async function prepareDevData(
   const { database } = connectDatabase(config.databaseUrl);
   try {
     await migrateDatabase(database);
-    await ensureSampleImages(database, config.mediaDirectory);
-    await ensureStreets(database);
+    await Promise.all([
+      drawMissingImages(config.mediaDirectory),
+      ensureStreets(database),
+      loadCities(database),
+    ]);
+    await insertMissingImages(database, config.mediaDirectory);
     await seedDatabase(database, getToday());
     await action?.(database);
   } finally {

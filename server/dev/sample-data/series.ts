@@ -61,6 +61,10 @@ export const allSeries: Series[] = seriesRows.map((row) => {
   return { title, artist, text: `${row.introduction}\n\n${styleRow.description}`, works };
 });
 
+export const sampleArtworks = allSeries.flatMap(({ works }) =>
+  works.flatMap((work) => work.artwork ?? []),
+);
+
 export function getSeries(title: string): Series {
   const series = allSeries.find((candidate) => candidate.title === title);
   if (!series) throw new Error(`series.csv has no row with title ${title}`);
