@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { NextWaypointBar } from '@/components/itinerary/NextWaypointBar';
+import { ReviewSection } from '@/components/reviews/ReviewSection';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { VisitPanel } from '@/components/visits/VisitPanel';
 import { gutter, spacing } from '@/constants/theme';
+import { usePrefetchExhibitionImages } from '@/hooks/exhibition/use-prefetch-exhibition-images';
 import { useLocationTracking } from '@/hooks/location/use-location-tracking';
 import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/libs/api/types';
@@ -35,6 +39,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
   const hasWall = hasHero(exhibition);
   const isOver = hasEnded(exhibition, now);
   useLocationTracking();
+  usePrefetchExhibitionImages(exhibition);
 
   return (
     <>
@@ -60,12 +65,15 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
           <ExhibitionNotice exhibition={exhibition} now={now} />
           <ExhibitionHeading exhibition={exhibition} />
           <ExhibitionSummaryCard exhibition={exhibition} now={now} />
+          <VisitPanel exhibition={exhibition} />
           <ExhibitionText text={exhibition.text} />
           <WorkList exhibition={exhibition} />
           <VenueSection exhibition={exhibition} />
+          <ReviewSection exhibition={exhibition} />
         </View>
       </ScrollView>
       <ActionBar>
+        <NextWaypointBar exhibition={exhibition} />
         <ExhibitionActions exhibition={exhibition} offersGuidance={!hasArrived && !isOver} />
       </ActionBar>
     </>

@@ -9,7 +9,14 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durationsMs } from '@/constants/theme';
-import { clampScroll, getInitialCamera, type Camera, type Viewport } from '@/libs/wall/camera';
+import {
+  clampScroll,
+  getInitialCamera,
+  zoomCamera,
+  type Camera,
+  type ScreenPoint,
+  type Viewport,
+} from '@/libs/wall/camera';
 import { getCameraWindow, isSameWindow, type CameraWindow } from '@/libs/wall/camera-window';
 import type { Scene } from '@/libs/wall/scene';
 
@@ -25,11 +32,13 @@ export function useWallCamera(scene: Scene<unknown>) {
   const pixelsPerCm = useSharedValue(1);
   const scrollX = useSharedValue(0);
   const scrollY = useSharedValue(0);
-  const camera = useDerivedValue<Camera>(() => ({
-    pixelsPerCm: pixelsPerCm.get(),
-    scrollX: scrollX.get(),
-    scrollY: scrollY.get(),
-  }));
+
+  // Gestures read this: `camera` lags behind when pan and pinch both update in one frame.
+  function readCamera(): Camera {
+    'worklet';
+    return { pixelsPerCm: pixelsPerCm.get(), scrollX: scrollX.get(), scrollY: scrollY.get() };
+  }
+  const camera = useDerivedValue(readCamera);
 
   useAnimatedReaction(
     () => (viewport.width > 0 ? getCameraWindow(camera.get(), viewport, walls) : null),
@@ -46,6 +55,22 @@ export function useWallCamera(scene: Scene<unknown>) {
     pixelsPerCm.set(target.pixelsPerCm);
     scrollX.set(target.scrollX);
     scrollY.set(target.scrollY);
+  }
+
+  function panBy(changeX: number, changeY: number) {
+    'worklet';
+    const current = readCamera();
+    const target = {
+      ...current,
+      scrollX: current.scrollX - changeX,
+      scrollY: current.scrollY + changeY,
+    };
+    setCamera(clampScroll(target, bounds, viewport));
+  }
+
+  function zoomBy(ratio: number, focus: ScreenPoint) {
+    'worklet';
+    setCamera(clampScroll(zoomCamera(readCamera(), ratio, focus, viewport), bounds, viewport));
   }
 
   // All three are linear in time, so the point that a zoom is about stays still.
@@ -75,6 +100,8 @@ export function useWallCamera(scene: Scene<unknown>) {
     scrollX,
     scrollY,
     setCamera,
+    panBy,
+    zoomBy,
     animateCamera,
     resizeViewport,
   };

@@ -10,7 +10,6 @@ import { cancelAnimation, withDecay } from 'react-native-reanimated';
 
 import { sizes } from '@/constants/theme';
 import {
-  clampScroll,
   getFocusCamera,
   getInitialCamera,
   getScrollLimits,
@@ -34,13 +33,8 @@ export function useWallGestures<Work>(
   onWorkPress: (work: Work) => void,
 ) {
   const { bounds } = scene;
-  const { camera, viewport, pixelsPerCm, scrollX, scrollY, setCamera, animateCamera } = wallCamera;
-
-  // `camera` is derived once a frame, so it lags when pan and pinch both update in one frame.
-  function readCamera() {
-    'worklet';
-    return { pixelsPerCm: pixelsPerCm.get(), scrollX: scrollX.get(), scrollY: scrollY.get() };
-  }
+  const { camera, viewport, pixelsPerCm, scrollX, scrollY, panBy, zoomBy, animateCamera } =
+    wallCamera;
 
   const pan = usePanGesture({
     averageTouches: true,
@@ -48,15 +42,7 @@ export function useWallGestures<Work>(
       cancelAnimation(scrollX);
       cancelAnimation(scrollY);
     },
-    onUpdate: ({ changeX, changeY }) => {
-      const current = readCamera();
-      const target = {
-        ...current,
-        scrollX: current.scrollX - changeX,
-        scrollY: current.scrollY + changeY,
-      };
-      setCamera(clampScroll(target, bounds, viewport));
-    },
+    onUpdate: ({ changeX, changeY }) => panBy(changeX, changeY),
     onDeactivate: ({ velocityX, velocityY }) => {
       const { minX, maxX, maxY } = getScrollLimits(pixelsPerCm.get(), bounds, viewport);
       scrollX.set(withDecay({ velocity: -velocityX, clamp: [minX, maxX] }));
@@ -65,10 +51,7 @@ export function useWallGestures<Work>(
   });
 
   const pinch = usePinchGesture({
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      const target = zoomCamera(readCamera(), scaleChange, { x: focalX, y: focalY }, viewport);
-      setCamera(clampScroll(target, bounds, viewport));
-    },
+    onUpdate: ({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }),
   });
 
   function findTappedWork(point: ScreenPoint) {

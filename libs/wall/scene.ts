@@ -107,6 +107,7 @@ export function findWorkAt<Work>(
   point: { xCm: number; yCm: number },
   toleranceCm: number,
 ): SceneWork<Work> | undefined {
+  'worklet';
   let nearestWork: SceneWork<Work> | undefined;
   let nearestDistanceCm = toleranceCm;
   for (const work of works) {
