@@ -32,10 +32,7 @@ export const HungWork = memo(function HungWork({
     width: rect.widthCm * layoutPixelsPerCm,
     height: rect.heightCm * layoutPixelsPerCm,
   };
-  const style = useProjectedStyle(projection, size, () => {
-    'worklet';
-    return rect;
-  });
+  const style = useProjectedStyle(projection, size, rect);
 
   return (
     <Animated.View

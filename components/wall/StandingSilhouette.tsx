@@ -59,10 +59,8 @@ export function StandingSilhouette({
     },
   );
 
-  const frameStyle = useProjectedStyle(projection, LAYOUT_SIZE, () => {
-    'worklet';
-    return position.get().rect;
-  });
+  const rect = useDerivedValue(() => position.get().rect);
+  const frameStyle = useProjectedStyle(projection, LAYOUT_SIZE, rect);
   const solidStyle = useAnimatedStyle(() => ({
     opacity: position.get().freeSpan ? opacity.get() : 0,
   }));
@@ -73,7 +71,7 @@ export function StandingSilhouette({
       : clamp(1 - camera.get().scrollY / OUTLINE_FADE_DISTANCE, 0, 1),
   }));
   const labelStyle = useAnimatedStyle(() => {
-    const { left, top, width } = projectRect(position.get().rect, camera.get(), viewport);
+    const { left, top, width } = projectRect(rect.get(), camera.get(), viewport);
     return {
       opacity: position.get().freeSpan ? opacity.get() : 0,
       transform: [{ translateX: left + (width - LABEL_WIDTH) / 2 }, { translateY: top }],

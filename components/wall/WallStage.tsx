@@ -26,7 +26,7 @@ export function WallStage({ scene, wallCamera, onWorkPress }: WallStageProps) {
   const { camera, cameraWindow, viewport, animateCamera, resizeViewport } = wallCamera;
   const gesture = useWallGestures(scene, wallCamera, onWorkPress);
 
-  function zoomBy(ratio: number) {
+  function animateZoom(ratio: number) {
     const center = { x: viewport.width / 2, y: viewport.height / 2 };
     animateCamera(zoomCamera(camera.get(), ratio, center, viewport));
   }
@@ -58,12 +58,12 @@ export function WallStage({ scene, wallCamera, onWorkPress }: WallStageProps) {
           <IconButton
             icon="remove"
             label={strings.wall.zoomOut}
-            onPress={() => zoomBy(1 / ZOOM_BUTTON_RATIO)}
+            onPress={() => animateZoom(1 / ZOOM_BUTTON_RATIO)}
           />
           <IconButton
             icon="add"
             label={strings.wall.zoomIn}
-            onPress={() => zoomBy(ZOOM_BUTTON_RATIO)}
+            onPress={() => animateZoom(ZOOM_BUTTON_RATIO)}
           />
         </View>
       </View>

@@ -6,9 +6,6 @@ import type { SceneRect } from '@/libs/wall/scene';
 
 /** One wall: a plain colour, which needs no bitmap however far it is enlarged. */
 export function WallSurface({ wall, ...projection }: Projection & { wall: SceneRect }) {
-  const style = useProjectedStyle(projection, projection.viewport, () => {
-    'worklet';
-    return wall;
-  });
+  const style = useProjectedStyle(projection, projection.viewport, wall);
   return <Animated.View style={[style, { backgroundColor: palettes.light.wall }]} />;
 }

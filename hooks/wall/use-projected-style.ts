@@ -9,17 +9,17 @@ export interface Projection {
 }
 
 /**
- * Styles that draw a view of a fixed `layoutSize` over the rectangle from the worklet `getRect`.
+ * Styles that draw a view of a fixed `layoutSize` over `rect`.
  * Only its transform changes, so a gesture needs no layout pass and no larger backing store.
  */
 export function useProjectedStyle(
   { camera, viewport }: Projection,
   layoutSize: { width: number; height: number },
-  getRect: () => SceneRect,
+  rect: SceneRect | DerivedValue<SceneRect>,
 ) {
   const { width, height } = layoutSize;
   const transformStyle = useAnimatedStyle(() => {
-    const frame = projectRect(getRect(), camera.get(), viewport);
+    const frame = projectRect('xCm' in rect ? rect : rect.get(), camera.get(), viewport);
     return {
       transform: [
         { translateX: frame.left + (frame.width - width) / 2 },

@@ -6,7 +6,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, withDecay } from 'react-native-reanimated';
+import { withDecay } from 'react-native-reanimated';
 
 import { sizes } from '@/constants/theme';
 import {
@@ -38,10 +38,8 @@ export function useWallGestures<Work>(
 
   const pan = usePanGesture({
     averageTouches: true,
-    onBegin: () => {
-      cancelAnimation(scrollX);
-      cancelAnimation(scrollY);
-    },
+    // A touch stops the camera where it is.
+    onBegin: () => panBy(0, 0),
     onUpdate: ({ changeX, changeY }) => panBy(changeX, changeY),
     onDeactivate: ({ velocityX, velocityY }) => {
       const { minX, maxX, maxY } = getScrollLimits(pixelsPerCm.get(), bounds, viewport);
