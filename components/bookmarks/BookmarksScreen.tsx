@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ExhibitionCard } from '@/components/exhibition/ExhibitionCard';
 import { ExhibitionFacts } from '@/components/exhibition/ExhibitionFacts';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { gutter, spacing } from '@/constants/theme';
 import { useBookmarks } from '@/hooks/bookmarks/use-bookmarks';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
@@ -26,19 +26,17 @@ function BookmarkCard({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
   const distanceLabel = useDistanceLabel(exhibition.venue);
   const { exhibitionIds: visitedIds } = useVisitedIds();
   return (
-    <View style={styles.item}>
-      <ExhibitionCard
-        exhibition={exhibition}
-        subtitle={`${exhibition.venueName} · ${distanceLabel ?? exhibition.venue.city}`}
-        trailing={<BookmarkButton exhibition={exhibition} />}
-        onPress={() => router.push(`/exhibitions/${exhibition.id}`)}>
-        <ExhibitionFacts exhibition={exhibition} isVisited={visitedIds.has(exhibition.id)} />
-        <OpeningStatus
-          venue={{ openingSchedule: exhibition.venue.openingSchedule }}
-          variant="caption"
-        />
-      </ExhibitionCard>
-    </View>
+    <ExhibitionCard
+      exhibition={exhibition}
+      subtitle={`${exhibition.venueName} · ${distanceLabel ?? exhibition.venue.city}`}
+      trailing={<BookmarkButton exhibition={exhibition} />}
+      onPress={() => router.push(`/exhibitions/${exhibition.id}`)}>
+      <ExhibitionFacts exhibition={exhibition} isVisited={visitedIds.has(exhibition.id)} />
+      <OpeningStatus
+        venue={{ openingSchedule: exhibition.venue.openingSchedule }}
+        variant="caption"
+      />
+    </ExhibitionCard>
   );
 }
 
@@ -55,11 +53,11 @@ export function BookmarksScreen() {
       {exhibitions.length === 0 ? (
         <EmptyState icon="bookmark-outline" title={text.emptyTitle} message={text.emptyMessage} />
       ) : (
-        <FlashList
-          data={exhibitions}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <BookmarkCard exhibition={item} />}
-        />
+        <ScrollBody contentStyle={styles.list}>
+          {exhibitions.map((exhibition) => (
+            <BookmarkCard key={exhibition.id} exhibition={exhibition} />
+          ))}
+        </ScrollBody>
       )}
       <ActionBar>
         <Button
@@ -76,5 +74,5 @@ export function BookmarksScreen() {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: gutter, marginBottom: spacing.sm },
-  item: { paddingHorizontal: gutter, paddingBottom: spacing.xs },
+  list: { gap: spacing.xs },
 });
