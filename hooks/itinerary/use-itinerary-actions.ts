@@ -2,13 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
 import { getExhibitionQueryOptions } from '@/hooks/exhibition/use-exhibition-query';
+import { prefetchExhibitionImages } from '@/hooks/exhibition/use-prefetch-exhibition-images';
 import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices } from '@/hooks/use-app-services';
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
 
 export function useItineraryActions() {
-  const { api, stores } = useAppServices();
+  const { adapters, api, stores } = useAppServices();
   const queryClient = useQueryClient();
   const router = useRouter();
   const confirm = useConfirm();
@@ -30,9 +31,12 @@ export function useItineraryActions() {
     )
       return;
     start(itinerary);
-    // Once started, an itinerary needs no network.
+    // Once started, an itinerary needs no network. What fails to load here is requested when opened.
     for (const { id } of itinerary.waypoints.flatMap((waypoint) => waypoint.exhibitions)) {
-      void queryClient.prefetchQuery(getExhibitionQueryOptions(api, id));
+      queryClient
+        .fetchQuery(getExhibitionQueryOptions(api, id))
+        .then((exhibition) => prefetchExhibitionImages(adapters.apiUrl, exhibition))
+        .catch(() => null);
     }
     continueItinerary();
   }
