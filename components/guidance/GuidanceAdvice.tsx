@@ -29,7 +29,7 @@ export function GuidanceAdvice({
   opensExhibitors,
   onOpenWithoutVisit,
 }: GuidanceAdviceProps) {
-  const { fix, isLongWalk, isRouting, route } = guidance;
+  const { position, isLongWalk, isRouting, route } = guidance;
   const { isApproximate, action: permissionAction } = useLocationPermission();
   const openMapsApp = useOpenMapsApp(venue);
   const now = useNow();
@@ -45,7 +45,7 @@ export function GuidanceAdvice({
       </>
     );
   }
-  if (fix && isNearUnconfirmed(fix, venue)) {
+  if (position && isNearUnconfirmed(position, venue)) {
     const openAction = {
       label: opensExhibitors ? text.openExhibitors : text.openExhibition,
       onPress: onOpenWithoutVisit,
@@ -91,7 +91,7 @@ export function GuidanceAdvice({
           </Text>
         </View>
       )}
-      {(isLongWalk || !fix) && <Button icon="open-outline" {...mapsAction} />}
+      {(isLongWalk || !position) && <Button icon="open-outline" {...mapsAction} />}
     </>
   );
 }

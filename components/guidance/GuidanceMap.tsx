@@ -22,14 +22,14 @@ interface GuidanceMapProps {
 
 /** Keeps what is left of the route in view, until the walker moves the map. */
 export function GuidanceMap({ destination, guidance, padding }: GuidanceMapProps) {
-  const { fix, straightLineMeters, route } = guidance;
+  const { position, straightLineMeters, route } = guidance;
   const { progress } = route;
   const mapRef = useRef<BaseMapHandle>(null);
   const [isFollowing, setIsFollowing] = useState(true);
 
   const path = useMemo(
-    () => progress?.remainingPath ?? (fix ? [fix, destination] : [destination]),
-    [progress, fix, destination],
+    () => progress?.remainingPath ?? (position ? [position, destination] : [destination]),
+    [progress, position, destination],
   );
   const routeOverlay = useMemo(
     () => createRouteOverlay([{ path, isEstimate: !progress }]),

@@ -28,7 +28,7 @@ export function GuidanceReadout({
   venue: Schemas['Venue'];
   guidance: Guidance;
 }) {
-  const { fix, straightLineMeters, isRouting, route } = guidance;
+  const { position, straightLineMeters, isRouting, route } = guidance;
   const { heading, isCompassMissing } = useHeading();
   const unitSystem = useUnitSystem();
   const uses24HourClock = useUses24HourClock();
@@ -39,7 +39,7 @@ export function GuidanceReadout({
   );
   const text = strings.guidance;
 
-  if (!fix || straightLineMeters === null) {
+  if (!position || straightLineMeters === null) {
     return (
       <>
         <SectionLabel>{text.findingPosition}</SectionLabel>
@@ -55,7 +55,7 @@ export function GuidanceReadout({
   return (
     <>
       <View style={styles.row}>
-        <Compass bearing={getBearing(fix, venue)} heading={heading} size={compassSize} />
+        <Compass bearing={getBearing(position, venue)} heading={heading} size={compassSize} />
         <View style={styles.figures}>
           <SectionLabel>{progress ? text.stillToWalk : text.straightLine}</SectionLabel>
           <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>

@@ -36,7 +36,6 @@ export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewPro
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const { confirmArrival } = useArrival({
-    fix: guidance.fix,
     entrance: venue,
     confirmsWhenAlreadyThere: leg !== undefined,
     onArrive(fix) {

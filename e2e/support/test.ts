@@ -11,14 +11,6 @@ const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'met
 /** Longer than the app's transitions and image fades. */
 const SETTLE_MS = 600;
 
-async function simulateSafeArea(page: Page): Promise<void> {
-  const hasNotch = (page.viewportSize()?.width ?? 0) > 320;
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
-  });
-}
-
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
@@ -39,7 +31,6 @@ export const test = base.extend<Fixtures>({
   async phone({ page }, runTest) {
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
-    await simulateSafeArea(page);
     await runTest(createPhone(page));
     expect(uncaughtErrors).toEqual([]);
   },

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useCanUseSensors } from '@/hooks/location/use-location-tracking';
+import { useAppStore } from '@/hooks/use-app-services';
 import type { LocationFix } from '@/libs/adapters/location';
 import type { Coordinate } from '@/libs/geo/coordinates';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { isQualifyingFix } from '@/libs/visits/visit-qualification';
 
 interface ArrivalOptions {
-  fix: LocationFix | null;
   entrance: Coordinate;
   /** When the walker is at the entrance from the start, waits for `confirmArrival`. */
   confirmsWhenAlreadyThere: boolean;
@@ -16,7 +16,8 @@ interface ArrivalOptions {
 }
 
 /** Calls `onArrive` once, at the first fix that proves presence at `entrance`. */
-export function useArrival({ fix, entrance, confirmsWhenAlreadyThere, onArrive }: ArrivalOptions) {
+export function useArrival({ entrance, confirmsWhenAlreadyThere, onArrive }: ArrivalOptions) {
+  const fix = useAppStore('location', (state) => state.fix);
   const canUseSensors = useCanUseSensors();
   const hasArrivedRef = useRef(false);
   const [firstFix, setFirstFix] = useState(fix);

@@ -2,7 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useLocationTracking } from '@/hooks/location/use-location-tracking';
-import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { usePosition } from '@/hooks/location/use-position';
+import { useAppServices } from '@/hooks/use-app-services';
 import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
 import type { Route } from '@/libs/guidance/route-progress';
 
@@ -14,18 +15,18 @@ const LONG_WALK_METERS = 2000;
 /** The walker's position and route on the way to `destination`. Keeps the screen awake. */
 export function useGuidance(destination: Coordinate, plannedRoute?: Route) {
   const { system } = useAppServices().adapters;
-  const fix = useAppStore('location', (state) => state.fix);
+  const position = usePosition();
   const [isLongWalkAccepted, setIsLongWalkAccepted] = useState(plannedRoute !== undefined);
   useLocationTracking();
   useFocusEffect(useCallback(() => system.keepScreenAwake(), [system]));
 
-  const straightLineMeters = fix && getDistanceMeters(fix, destination);
+  const straightLineMeters = position && getDistanceMeters(position, destination);
   const isLongWalk = straightLineMeters !== null && straightLineMeters > LONG_WALK_METERS;
   const isRouting = !isLongWalk || isLongWalkAccepted;
-  const route = useWalkingRoute({ fix, destination, isEnabled: isRouting, plannedRoute });
+  const route = useWalkingRoute({ position, destination, isEnabled: isRouting, plannedRoute });
 
   return {
-    fix,
+    position,
     straightLineMeters,
     isLongWalk,
     isRouting,

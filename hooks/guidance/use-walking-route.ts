@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
-import type { LocationFix } from '@/libs/adapters/location';
 import { unwrapResponse } from '@/libs/api/api-client';
 import { hasStatus } from '@/libs/api/api-error';
 import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
@@ -15,7 +14,7 @@ function formatCoordinate({ lat, lng }: Coordinate): string {
 }
 
 interface WalkingRouteOptions {
-  fix: LocationFix | null;
+  position: Coordinate | null;
   destination: Coordinate;
   isEnabled: boolean;
   /** A route that is known already; it is used for as long as the walker is on it. */
@@ -24,7 +23,7 @@ interface WalkingRouteOptions {
 
 /** Follows the walker along a route, and requests a new one, at most every 15 s, while there is none to follow. */
 export function useWalkingRoute({
-  fix,
+  position,
   destination,
   isEnabled,
   plannedRoute,
@@ -52,23 +51,24 @@ export function useWalkingRoute({
   });
 
   const progress = useMemo(
-    () => (route && fix ? getRouteProgress(route, fix) : null),
-    [route, fix],
+    () => (route && position ? getRouteProgress(route, position) : null),
+    [route, position],
   );
   const isRefused = hasStatus(error, 404) || hasStatus(error, 422);
 
   useEffect(() => {
-    if (!isEnabled || !fix || progress || isPending) return;
+    if (!isEnabled || !position || progress || isPending) return;
     // The same origin would be refused again.
-    if (isRefused && lastOrigin && getDistanceMeters(lastOrigin, fix) <= OFF_ROUTE_METERS) return;
+    if (isRefused && lastOrigin && getDistanceMeters(lastOrigin, position) <= OFF_ROUTE_METERS)
+      return;
     const delayMs = Math.max(0, submittedAt + REROUTE_INTERVAL_MS - Date.now());
-    const timer = setTimeout(() => requestRoute(fix), delayMs);
+    const timer = setTimeout(() => requestRoute(position), delayMs);
     return () => clearTimeout(timer);
-  }, [isEnabled, fix, progress, isPending, isRefused, lastOrigin, submittedAt, requestRoute]);
+  }, [isEnabled, position, progress, isPending, isRefused, lastOrigin, submittedAt, requestRoute]);
 
   return {
     progress,
     error: progress ? null : error,
-    retry: fix && !isRefused ? () => requestRoute(fix) : null,
+    retry: position && !isRefused ? () => requestRoute(position) : null,
   };
 }

@@ -3,6 +3,5 @@ export const bookmarks = {
   add: 'Save this show',
   remove: 'Remove from saved shows',
   emptyTitle: 'Nothing saved yet',
-  emptyMessage:
-    'Tap the bookmark on a show to keep it here. You can also plan a walk from the shows near you.',
+  emptyMessage: 'Tap the bookmark on a show to keep it here, or plan a walk from what’s nearby.',
 };
