@@ -5,6 +5,8 @@ import { deviceStore, updateDevice } from './device-store';
 
 const PERMISSIONS: DeviceState['permission'][] = ['granted', 'undetermined', 'denied'];
 
+const COORDINATE_PATTERN = /^\s*(-?[1-8]?\d(?:\.\d+)?)[,;\s]+(-?\d{1,3}(?:\.\d+)?)\s*$/;
+
 const TOGGLES = [
   ['isConnected', 'Network'],
   ['isPrecise', 'Precise location'],
@@ -31,6 +33,16 @@ export function DeviceControls() {
             <option key={name}>{name}</option>
           ))}
         </select>
+      </label>
+      <label>
+        Or latitude, longitude
+        <input
+          placeholder="60.1685, 24.9440"
+          onChange={({ target }) => {
+            const [, lat, lng] = COORDINATE_PATTERN.exec(target.value) ?? [];
+            if (lat && lng) updateDevice({ position: { lat: Number(lat), lng: Number(lng) } });
+          }}
+        />
       </label>
       <label>
         Accuracy: {device.accuracyM} m

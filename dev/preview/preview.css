@@ -52,6 +52,7 @@ textarea:focus {
   align-items: center;
 }
 
+.shell input:not([type]),
 .shell select,
 .shell button {
   padding: 8px;

@@ -4,9 +4,11 @@ import { useState } from 'react';
 
 import { useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { useNow } from '@/hooks/use-now';
 import { unwrapResponse } from '@/libs/api/api-client';
 import { bounds } from '@/libs/api/generated/limits';
 import type { Schemas } from '@/libs/api/types';
+import { getDeviceUtcOffsetMinutes } from '@/libs/dates/dates';
 import { strings } from '@/libs/i18n/strings';
 import type { Candidate } from '@/libs/itinerary/candidates';
 import { toTimestamp, type StartTime } from '@/libs/itinerary/start-time';
@@ -20,6 +22,7 @@ export function useItineraryForm(initialSelection: Candidate[]) {
   const { api, stores } = useAppServices();
   const router = useRouter();
   const showToast = useShowToast();
+  const now = useNow();
   const hasFix = useAppStore('location', (state) => state.fix !== null);
   const [selection, setSelection] = useState(initialSelection.slice(0, MAX_EXHIBITION_COUNT));
   const [prefersStartHere, setStartsHere] = useState(true);
@@ -28,7 +31,7 @@ export function useItineraryForm(initialSelection: Candidate[]) {
 
   const startsHere = prefersStartHere && hasFix;
   // The start time is the venues' wall-clock time, also for a trip that is planned from home.
-  const utcOffsetMinutes = selection[0]?.venue.utcOffsetMinutes ?? -new Date().getTimezoneOffset();
+  const utcOffsetMinutes = selection[0]?.venue.utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(now);
   const isSelected = (exhibitionId: string) =>
     selection.some(({ exhibition }) => exhibition.id === exhibitionId);
 
