@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +7,9 @@ import { spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
+
+/** On a narrower screen the icons would wrap the labels. */
+const MIN_WIDTH_FOR_ICONS = 350;
 
 interface ExhibitionActionsProps {
   exhibition: Schemas['Exhibition'];
@@ -16,6 +19,8 @@ interface ExhibitionActionsProps {
 export function ExhibitionActions({ exhibition, offersGuidance }: ExhibitionActionsProps) {
   const router = useRouter();
   const { permission, isGranted, action } = useLocationPermission();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const { id, venueId } = exhibition;
 
   return (
@@ -30,7 +35,7 @@ export function ExhibitionActions({ exhibition, offersGuidance }: ExhibitionActi
       <View style={styles.buttons}>
         <Button
           size="large"
-          icon="images-outline"
+          icon={showsIcons ? 'images-outline' : undefined}
           label={strings.exhibition.viewWalls}
           onPress={() => router.navigate(`/exhibitions/${id}/walls`)}
           style={styles.button}
@@ -39,7 +44,7 @@ export function ExhibitionActions({ exhibition, offersGuidance }: ExhibitionActi
           <Button
             size="large"
             variant="primary"
-            icon="navigate"
+            icon={showsIcons ? 'navigate' : undefined}
             label={strings.common.takeMeThere}
             disabled={!isGranted}
             onPress={() =>

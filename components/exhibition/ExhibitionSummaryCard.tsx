@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,18 +14,15 @@ import { getLastDaysLabel } from '@/libs/exhibition/exhibition-dates';
 import { strings } from '@/libs/i18n/strings';
 import { getOpeningWeek } from '@/libs/opening-hours/opening-week';
 
-/** Below this width, in units of the text size, the three cells are stacked. */
-const MIN_ROW_WIDTH = 300;
-
 interface ExhibitionSummaryCardProps {
   exhibition: Schemas['Exhibition'];
   now: number;
 }
 
-/** Dates, today's hours and the tally, side by side. */
+/** Dates, today's hours and the tally, side by side as far as they fit. */
 export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCardProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+
   const { venue, thumbsUp, thumbsDown } = exhibition;
   const text = strings.exhibition;
   const lastDaysLabel = getLastDaysLabel(exhibition, now);
@@ -35,7 +32,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
   const ratingCount = thumbsUp + thumbsDown;
 
   return (
-    <Card style={width / fontScale >= MIN_ROW_WIDTH && styles.row}>
+    <Card style={styles.row}>
       <Cell label={text.dates}>
         <Text bold>{formatDateRange(exhibition.startDate, exhibition.endDate)}</Text>
         {lastDaysLabel && (
@@ -94,21 +91,21 @@ function Cell({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: { flexDirection: 'row' },
-  // The card clips the last cell's right and bottom borders, which leaves only dividers.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The card clips the borders at its right and bottom edges, which leaves only dividers.
   cell: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     gap: spacing.xxs / 2,
     marginRight: -1,
     marginBottom: -1,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.xxs,
     borderRightWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
-  tally: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
+  tally: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   thumbsUp: { marginRight: spacing.xxs },
 }));

@@ -58,7 +58,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
         <ExhibitionHero
           exhibition={exhibition}
           height={topBarHeight + wallHeight}
-          topInset={topBarHeight}
+          topInset={topBarHeight + spacing.xs}
         />
         <View style={styles.body}>
           <OfflineBanner />

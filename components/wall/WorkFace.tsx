@@ -19,12 +19,14 @@ interface WorkFaceProps {
 export function WorkFace({ work, size, displayWidth }: WorkFaceProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // The server keeps an image as PNG only if it has transparent pixels.
+  const isCutOut = work.imageUrl?.endsWith('.png');
   const depth = Math.sqrt(Math.min(size.width, size.height)) / 4;
   const boxShadow = `0px ${depth}px ${depth * 2}px ${colors.artworkShadow}`;
   const labelLineCount = Math.min(Math.floor(size.height / typography.small.lineHeight) - 1, 4);
 
   return (
-    <View aria-hidden style={[styles.face, size, { boxShadow }]}>
+    <View aria-hidden style={[size, !isCutOut && { boxShadow }]}>
       {work.imageUrl ? (
         <ArtworkImage
           imageUrl={work.imageUrl}
@@ -54,7 +56,12 @@ export function WorkFace({ work, size, displayWidth }: WorkFaceProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  face: { backgroundColor: colors.card },
-  blankCanvas: { flex: 1, justifyContent: 'center', borderWidth: 1, borderColor: colors.outline },
+  blankCanvas: {
+    flex: 1,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
   label: { paddingHorizontal: spacing.xxs },
 }));
