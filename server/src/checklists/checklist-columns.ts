@@ -47,8 +47,11 @@ const HEADER_NAMES: Record<ChecklistField, string> = {
   unit: 'unit units dimensionunit dimensionsunit einheit unite',
 };
 
+const WORD_BOUNDARY = /(?<=[a-z]{2})(?=[A-Z])|_/g;
+const UNIT_SUFFIX = /(?<=height|width|size|dimensions)(?:cm|mm|in)/i;
+
 function parseHeader(header: string) {
-  const text = normalizeText(header.replace(/(?<=[a-z]{2})(?=[A-Z])|_/g, ' '));
+  const text = normalizeText(header.replace(WORD_BOUNDARY, ' ').replace(UNIT_SUFFIX, ' $&'));
   const axisOrder = findAxisOrder(text);
   const words = text.match(/[\p{L}]+|"/gu) ?? [];
   // The last unit word counts, because "in" is a preposition in "Height in cm".

@@ -3,9 +3,12 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { HttpError } from '../http/problem.js';
 import { matchColumns, type ChecklistColumn } from './checklist-columns.js';
 import { cleanCell } from './checklist-values.js';
+import { normalizeText, parseUnit } from './measurements.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
+const MAX_HEADER_END_INDEX = 64 * 1024;
+const MAX_ROW_COUNT = 10_000;
 const MAX_COLUMN_COUNT = 200;
 const MAX_HEADER_LENGTH = 100;
 
@@ -30,27 +33,32 @@ function decodeText(file: Uint8Array): string {
 }
 
 function parseRecords(text: string, delimiter: string, options: Options): string[][] {
-  // The option rtrim would drop spaces after a closing quote too, but rejects `"Winter" show`.
-  return parse(text.replace(/" +(?=[,;\t|\r\n]|$)/g, '"'), {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    ...options,
-  });
+  try {
+    // The option rtrim would drop spaces after a closing quote too, but rejects `"Winter" show`.
+    return parse(text.replace(/" +(?=[,;\t|\r\n]|$)/g, '"'), {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      ...options,
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const rowNumber = Number(error.records) + 1;
+    throw createRowError('checklist_quote_unclosed', rowNumber, 'has an unmatched quotation mark');
+  }
 }
 
 /** The header is the row, under whichever delimiter, that names the most known columns. */
 function findHeader(text: string) {
+  const options = { to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true };
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    parseRecords(text, delimiter, { to: MAX_HEADER_ROW_NUMBER, skip_records_with_error: true }).map(
-      (cells, rowIndex) => {
-        const headers = cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
-        const columns = matchColumns(headers.map((cell) => cell.slice(0, MAX_HEADER_LENGTH)));
-        return { delimiter, rowIndex, headers, columns };
-      },
-    ),
+    parseRecords(text.slice(0, MAX_HEADER_END_INDEX), delimiter, options).map((cells, rowIndex) => {
+      const headers = cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+      const columns = matchColumns(headers.map((cell) => cell.slice(0, MAX_HEADER_LENGTH)));
+      return { delimiter, rowIndex, headers, columns };
+    }),
   );
   const [header] = candidates
     .filter(({ columns }) => columns.some(({ field }) => field === 'title'))
@@ -63,19 +71,29 @@ function findHeader(text: string) {
   );
 }
 
+/** Applies a row of units, such as `,,cm,cm`, to its columns. Returns undefined for any other row. */
+function applyUnitRow(columns: ChecklistColumn[], cells: string[]): ChecklistColumn[] | undefined {
+  const words = cells.map((cell) => normalizeText(cell).replace(/[()[\].-]/g, ''));
+  const units = words.map(parseUnit);
+  if (words.some((word, index) => word !== '' && !units[index])) return undefined;
+  return columns.map((column) => ({ ...column, unit: units[column.index] ?? column.unit }));
+}
+
 /** Splits a CSV file into its header and rows, whatever its delimiter and line endings. */
 export function readChecklistTable(file: Uint8Array): ChecklistTable {
   const text = decodeText(file);
   const { delimiter, rowIndex, headers, columns } = findHeader(text);
-  try {
-    const rows = parseRecords(text, delimiter, {})
-      .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
-      .slice(rowIndex + 1)
-      .filter(({ cells }) => cells.some(Boolean));
-    return { headers, columns, rows };
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const rowNumber = Number(error.records) + 1;
-    throw createRowError('checklist_quote_unclosed', rowNumber, 'has an unmatched quotation mark');
+  const records = parseRecords(text, delimiter, { to: MAX_ROW_COUNT + 1 });
+  if (records.length > MAX_ROW_COUNT) {
+    const detail = `file exceeds the limit of ${MAX_ROW_COUNT} rows, empty ones included`;
+    throw new HttpError(422, 'checklist_too_many_rows', detail);
   }
+  const rows = records
+    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cleanCell) }))
+    .slice(rowIndex + 1)
+    .filter(({ cells }) => cells.some(Boolean));
+  const columnsWithUnits = applyUnitRow(columns, rows[0]?.cells ?? []);
+  return columnsWithUnits
+    ? { headers, columns: columnsWithUnits, rows: rows.slice(1) }
+    : { headers, columns, rows };
 }

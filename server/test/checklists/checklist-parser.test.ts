@@ -54,6 +54,14 @@ describe('parseChecklist', () => {
       'first and last names',
       'Last name,First name,Title,Year,Medium,Size\nLäine,Aino,"Harbour, Night",1998,Oil,50.5x70cm',
     ],
+    [
+      'a row of units',
+      'Artist;Title;Year;Medium;Height;Width\n;;;;[mm];(cm)\nAino Läine;Harbour, Night;1998;Oil;505;70',
+    ],
+    [
+      'upper-case headers',
+      'ARTIST;TITLE;YEAR;MEDIUM;HEIGHTCM;WIDTHCM\nAino Läine;Harbour, Night;1998;Oil;50,5;70',
+    ],
   ])('reads a file with %s', (_name, text) => {
     expect(parseText(text).rows.map(({ work }) => work)).toEqual([expectedWork]);
   });
@@ -87,6 +95,7 @@ describe('parseChecklist', () => {
     ['checklist_header_missing', Buffer.from(ROW)],
     ['checklist_header_missing', Buffer.alloc(0)],
     ['checklist_empty', Buffer.from(HEADER)],
+    ['checklist_too_many_rows', Buffer.from(HEADER + '\n'.repeat(10_001))],
     ['too_many_works', Buffer.from(HEADER + `\n${ROW}`.repeat(1001))],
   ])('rejects a file with %s', (code, file) => {
     expect(() => parseChecklist(file)).toThrow(expect.objectContaining({ code }));

@@ -64,7 +64,7 @@ test.each([
   expect(parseSides({ text, unit: 'cm' }, { text: '20', unit: 'cm' }).heightCm).toBe(heightCm);
 });
 
-test('reads any size in cm with either decimal separator and any spacing', () => {
+test('reads any size in cm with either decimal separator and any spacing', async () => {
   const side = fc.integer({ min: 100, max: 9999 }).map((millimetres) => millimetres / 10);
   const property = fc.property(
     side,
@@ -77,5 +77,5 @@ test('reads any size in cm with either decimal separator and any spacing', () =>
       expect(parseDimensions(text)).toEqual({ heightCm, widthCm, issue: null });
     },
   );
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });

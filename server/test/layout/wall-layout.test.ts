@@ -89,7 +89,7 @@ describe('distributeAcrossWalls', () => {
     expect(walls.map(({ works }) => works.length)).toEqual([2, 2, 1]);
   });
 
-  test('keeps the order of the works and fits each on its wall without overlap', () => {
+  test('keeps the order of the works and fits each on its wall without overlap', async () => {
     const side = fc.integer({ min: 1, max: 900 });
     const worksArbitrary = fc.array(fc.tuple(side, side).map((sides) => createWork(...sides)));
 
@@ -105,6 +105,6 @@ describe('distributeAcrossWalls', () => {
         });
       }
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Schemas } from '@/libs/api/types';
+
+import { buildExhibition, buildVenue, VENUE_ID } from './fixtures';
+import { renderApp } from './render-app';
+import { buildUser, createSignedInStorages } from './session';
+
+export function buildEditorVenue(
+  overrides: Partial<Schemas['EditorVenue']> = {},
+): Schemas['EditorVenue'] {
+  return { ...buildVenue(), fairs: [], parentFair: null, ...overrides };
+}
+
+export function buildListing(
+  overrides: Partial<Schemas['EditorExhibitionSummary']> = {},
+): Schemas['EditorExhibitionSummary'] {
+  const counts = { workCount: 0, missingDimensionsCount: 0, missingImageCount: 0 };
+  return { ...buildExhibition(), phase: 'current', ...counts, ...overrides };
+}
+
+/** Renders the app for the editor of one gallery, unless `options.api` says otherwise. */
+export async function renderListings(url: string, options: Parameters<typeof renderApp>[1] = {}) {
+  const app = await renderApp(url, {
+    ...options,
+    api: {
+      'GET /editor/listings': { venues: [buildEditorVenue()], exhibitions: [] },
+      ...options.api,
+    },
+    adapters: {
+      ...createSignedInStorages(buildUser({ editorVenueIds: [VENUE_ID] })),
+      ...options.adapters,
+    },
+  });
+  const getBodies = (route: string) =>
+    app.api.requests.filter((request) => request.route === route).map(({ body }) => body);
+  return { ...app, getBodies };
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}

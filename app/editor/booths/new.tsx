@@ -1,0 +1,1 @@
+export { BoothFormScreen as default } from '@/components/editor/venue/BoothFormScreen';

@@ -1,0 +1,1 @@
+export { EditorHomeScreen as default } from '@/components/editor/home/EditorHomeScreen';

@@ -1,0 +1,86 @@
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { sizes } from '@/constants/theme';
+import {
+  useChecklistPreview,
+  type ChecklistPreviewState,
+} from '@/hooks/editor/use-checklist-preview';
+import { useEditorExhibitionQuery } from '@/hooks/editor/use-editor-exhibition-query';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { getChecklistErrorMessage, isFileRejection } from '@/libs/editor/checklist';
+import { strings } from '@/libs/i18n/strings';
+
+import { EditorLoader } from '../EditorLoader';
+import { ChecklistForm } from './ChecklistForm';
+
+const PLACEHOLDER_ROW_COUNTS = [2, 1, 1.5, 1.5, 1.5];
+const texts = strings.editorVenue.checklist;
+
+function FileChoice({ error, isReading, chooseFile, retry }: ChecklistPreviewState) {
+  const rejection = isFileRejection(error) ? getChecklistErrorMessage(error) : null;
+  const chooseAnother = { label: texts.chooseAnother, onPress: chooseFile };
+  useAnnouncement(rejection);
+
+  if (isReading) {
+    return (
+      <PlaceholderGroup>
+        {PLACEHOLDER_ROW_COUNTS.map((rowCount, index) => (
+          <Placeholder key={index} height={sizes.field * rowCount} />
+        ))}
+      </PlaceholderGroup>
+    );
+  }
+  if (rejection) {
+    return (
+      <EmptyState
+        isError
+        icon="document-text-outline"
+        title={texts.failedTitle}
+        message={rejection}
+        action={chooseAnother}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <>
+        <ErrorState error={error} onRetry={retry} />
+        <Button variant="plain" {...chooseAnother} />
+      </>
+    );
+  }
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      title={texts.introTitle}
+      message={texts.intro}
+      action={{ label: texts.choose, onPress: chooseFile }}
+    />
+  );
+}
+
+export function ChecklistImportScreen({ exhibitionId }: { exhibitionId: string }) {
+  const query = useEditorExhibitionQuery(exhibitionId);
+  const preview = useChecklistPreview(exhibitionId);
+  return (
+    <EditorLoader title={texts.title} query={query}>
+      {(exhibition) =>
+        preview.checklist ? (
+          <ChecklistForm exhibition={exhibition} checklist={preview.checklist} preview={preview} />
+        ) : (
+          <Screen>
+            <ScreenHeader title={texts.title} subtitle={exhibition.title} />
+            <ScrollBody>
+              <FileChoice {...preview} />
+            </ScrollBody>
+          </Screen>
+        )
+      }
+    </EditorLoader>
+  );
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useShowToast } from '@/hooks/ui/use-overlays';
+import { playSuccessHaptic } from '@/libs/haptics/haptics';
+
+import { useFormSubmit } from './use-form-submit';
+import { useInvalidateListings } from './use-invalidate-listings';
+import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
+
+interface RecordFormOptions<Values extends FieldValues, Output, Saved> {
+  /** `newId` is the same on every attempt, so that a retried create leaves one record. */
+  sendRequest: (values: Output, newId: string) => Promise<Saved>;
+  savedMessage: string;
+  /** Leaves the screen after a save. The default goes back. */
+  onSaved?: (saved: Saved) => void;
+  errorMapping?: Parameters<typeof useFormSubmit<Values, Output>>[1];
+}
+
+/** The life cycle of a form that closes once it is saved, and asks before it discards changes. */
+export function useRecordForm<Values extends FieldValues, Output, Saved>(
+  form: UseFormReturn<Values, unknown, Output>,
+  { sendRequest, savedMessage, onSaved, errorMapping }: RecordFormOptions<Values, Output, Saved>,
+) {
+  const [newId] = useState(randomUUID);
+  const goBack = useGoBack();
+  const showToast = useShowToast();
+  const invalidateListings = useInvalidateListings();
+  const submit = useFormSubmit(form, errorMapping);
+  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+
+  function save(): void {
+    void submit(async (values) => {
+      const saved = await sendRequest(values, newId);
+      playSuccessHaptic();
+      showToast(savedMessage);
+      invalidateListings();
+      leave(() => (onSaved ? onSaved(saved) : goBack()));
+    });
+  }
+
+  return { save, close: () => leave(goBack), isSaving: form.formState.isSubmitting };
+}
