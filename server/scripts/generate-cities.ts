@@ -33,17 +33,14 @@ type Place = z.infer<typeof placeSchema>;
 
 const regionsSchema = z.array(z.object({ code: z.string(), name: z.string() }));
 
-/** Keeps one spelling for each search key, preferring names to lower-case transliterations. */
+/** Leaves out lower-case transliterations, and other spellings of the city's own name. */
 function selectAlternateNames(place: Place): string[] {
-  const names = [place.name, place.asciiName];
+  const names = [place.asciiName];
   if (place.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES) {
     names.push(...place.alternateNames.split(',').filter((name) => !/^[a-z]/.test(name)));
   }
-  const namesByKey = Map.groupBy(names, toSearchKey);
-  namesByKey.delete(toSearchKey(place.name));
-  namesByKey.delete('');
-  // GeoNames sorts by code point, so the last spelling is the one with its accents.
-  return [...namesByKey.values()].flatMap((spellings) => spellings.slice(-1));
+  const redundantKeys = ['', toSearchKey(place.name)];
+  return [...new Set(names)].filter((name) => !redundantKeys.includes(toSearchKey(name)));
 }
 
 function toCityRecord(place: Place, regionNames: Map<string, string>): CityRecord {

@@ -7,7 +7,7 @@ export type City = Selectable<Tables['cities']>;
 
 export interface NameMatch extends City {
   searchKey: string;
-  matchedName: string;
+  alternateSpellings: string;
   weight: number;
 }
 
@@ -48,7 +48,7 @@ export function findNameMatches(
     )
     .innerJoin('cities', 'cities.geoId', 'matches.geoId')
     .selectAll('cities')
-    .select(['matches.searchKey', 'cityNames.name as matchedName', 'weight'])
+    .select(['matches.searchKey', 'alternateSpellings', 'weight'])
     .execute();
 }
 

@@ -6,12 +6,14 @@ import { type City, findCity, findNameMatches, type NameMatch } from './cities.r
 import { type CityResult, MIN_QUERY_LENGTH } from './cities.schemas.js';
 import { countCurrentExhibitions, listExhibitionPoints } from './city-exhibitions.repository.js';
 import { parseCityQuery } from './city-query.js';
-import { rankMatches } from './city-ranking.js';
+import { computeScore, rankMatches, selectMatchedName } from './city-ranking.js';
 import { getCountryName } from './countries.js';
 import { findDensestCluster } from './densest-cluster.js';
 import type { Position } from './radius-filter.js';
 
 const MAX_RESULT_COUNT = 10;
+/** The matches whose exhibitions are counted, which can lift them into the results. */
+const MAX_CANDIDATE_COUNT = 25;
 const GUEST_RADIUS_METERS = 50_000;
 const CLUSTER_ZOOM = 14.5;
 const CITY_CENTER_ZOOM = 12;
@@ -27,12 +29,15 @@ function isLocked({ lat, lng }: City, { isMember, position }: Caller): boolean {
   return !position || haversineDistance(position, { lat, lng }) > GUEST_RADIUS_METERS;
 }
 
-function toCityResult(match: NameMatch, locked: boolean, exhibitionCount: number): CityResult {
-  const { geoId, name, matchedName, region, countryCode, lat, lng, population } = match;
+function toCityResult(
+  match: NameMatch & Pick<CityResult, 'locked' | 'exhibitionCount'>,
+  text: string,
+): CityResult {
+  const { geoId, name, region, countryCode, lat, lng, population, locked, exhibitionCount } = match;
   return {
     geoId,
     name,
-    matchedName: matchedName === name ? null : matchedName,
+    matchedName: selectMatchedName(match, text),
     region,
     country: getCountryName(countryCode),
     ...(!locked && { lat, lng }),
@@ -40,6 +45,10 @@ function toCityResult(match: NameMatch, locked: boolean, exhibitionCount: number
     exhibitionCount,
     locked,
   };
+}
+
+function compareLocks(first: { locked: boolean }, second: { locked: boolean }): number {
+  return Number(first.locked) - Number(second.locked);
 }
 
 export function createCityService({ database, getNow }: Dependencies) {
@@ -66,12 +75,19 @@ export function createCityService({ database, getNow }: Dependencies) {
       exactKeys: [query.searchKey, ...query.qualifiedNames.map(({ nameKey }) => nameKey)],
       area: guestPosition && { ...guestPosition, radiusMeters: GUEST_RADIUS_METERS },
     });
-    const cities = rankMatches(matches, query)
-      .map((match) => ({ ...match, locked: isLocked(match, caller) }))
-      .sort((first, second) => Number(first.locked) - Number(second.locked))
-      .slice(0, MAX_RESULT_COUNT);
-    const counts = await getExhibitionCounts(cities);
-    return cities.map((city) => toCityResult(city, city.locked, counts.get(city.geoId) ?? 0));
+    const candidates = rankMatches(matches, query)
+      .map((candidate) => ({ ...candidate, locked: isLocked(candidate, caller) }))
+      .sort(compareLocks)
+      .slice(0, MAX_CANDIDATE_COUNT);
+    const counts = await getExhibitionCounts(candidates);
+    return candidates
+      .map((candidate) => {
+        const exhibitionCount = counts.get(candidate.geoId) ?? 0;
+        return { ...candidate, exhibitionCount, score: computeScore(candidate, exhibitionCount) };
+      })
+      .sort((first, second) => compareLocks(first, second) || second.score - first.score)
+      .slice(0, MAX_RESULT_COUNT)
+      .map((match) => toCityResult(match, text));
   }
 
   async function getCityFocus(geoId: number, caller: Caller) {

@@ -1,33 +1,53 @@
 import type { NameMatch } from './cities.repository.js';
 import { type CityQuery, matchesQualifier } from './city-query.js';
 
-// A whole name outranks a prefix of a city up to this many times larger: "Bern" is Bern, not
-// Bernal, while "Li" is still Lisbon and not the town of Li.
-const WHOLE_NAME_FACTOR = 10;
+// A whole name outranks the prefix of a city up to this many times larger, so "Bern" finds Bern
+// first while "Li" does not find the town of Li. Current exhibitions give a prefix the same lift.
+const PROMOTION_FACTOR = 10;
 
-function computeScore(match: NameMatch, query: CityQuery): number {
-  const isWholeName =
-    match.searchKey === query.searchKey ||
-    query.qualifiedNames.some(
+export interface Candidate extends NameMatch {
+  isWholeName: boolean;
+}
+
+export function computeScore(candidate: Candidate, exhibitionCount = 0): number {
+  const isOwnName = candidate.alternateSpellings === '';
+  const isPromoted = candidate.isWholeName || (isOwnName && exhibitionCount > 0);
+  return candidate.weight * (isPromoted ? PROMOTION_FACTOR : 1);
+}
+
+function matchesWholeName(match: NameMatch, { searchKey, qualifiedNames }: CityQuery): boolean {
+  return (
+    match.searchKey === searchKey ||
+    qualifiedNames.some(
       ({ nameKey, qualifierKey }) =>
         match.searchKey === nameKey && matchesQualifier(match, qualifierKey),
-    );
-  if (isWholeName) return match.weight * WHOLE_NAME_FACTOR;
-  return match.searchKey.startsWith(query.searchKey) ? match.weight : 0;
+    )
+  );
 }
 
 /** Returns each matching city once, under its best name, with the most relevant city first. */
-export function rankMatches(matches: NameMatch[], query: CityQuery): NameMatch[] {
-  const sortedMatches = matches
-    .map((match) => ({ ...match, score: computeScore(match, query) }))
-    .filter(({ score }) => score > 0)
+export function rankMatches(matches: NameMatch[], query: CityQuery): Candidate[] {
+  const candidates = matches
+    .map((match) => ({ ...match, isWholeName: matchesWholeName(match, query) }))
+    .filter(({ isWholeName, searchKey }) => isWholeName || searchKey.startsWith(query.searchKey))
     .sort(
       (first, second) =>
-        second.score - first.score ||
+        computeScore(second) - computeScore(first) ||
         first.searchKey.length - second.searchKey.length ||
         first.searchKey.localeCompare(second.searchKey) ||
         first.geoId - second.geoId,
     );
-  const matchesByCity = Map.groupBy(sortedMatches, (match) => match.geoId);
-  return [...matchesByCity.values()].flatMap((cityMatches) => cityMatches.slice(0, 1));
+  const candidatesByCity = Map.groupBy(candidates, ({ geoId }) => geoId);
+  return [...candidatesByCity.values()].flatMap((cityCandidates) => cityCandidates.slice(0, 1));
+}
+
+/** The alternate name that matched, spelt as in `text` if possible; null for the city's own name. */
+export function selectMatchedName({ alternateSpellings }: NameMatch, text: string): string | null {
+  const typedText = text.normalize().toLowerCase();
+  const spellings = alternateSpellings.split('\t');
+  const typedSpelling = spellings.find((spelling) => {
+    const name = spelling.toLowerCase();
+    return name.startsWith(typedText) || typedText.startsWith(name);
+  });
+  return typedSpelling || spellings[0] || null;
 }

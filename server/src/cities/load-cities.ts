@@ -10,15 +10,10 @@ const BATCH_SIZE = 20_000;
 
 function listNameRows({ geoId, name, population, alternateNames }: CityRecord) {
   const alternateWeight = Math.round(population * ALTERNATE_NAME_FACTOR);
-  return [
-    [geoId, toSearchKey(name), name, population],
-    ...alternateNames.map((alternate) => [
-      geoId,
-      toSearchKey(alternate),
-      alternate,
-      alternateWeight,
-    ]),
-  ];
+  const alternateRows = [...Map.groupBy(alternateNames, toSearchKey)].map(
+    ([searchKey, spellings]) => [geoId, searchKey, spellings.join('\t'), alternateWeight],
+  );
+  return [[geoId, toSearchKey(name), '', population], ...alternateRows];
 }
 
 /** Inserts `cities` with their searchable names. */

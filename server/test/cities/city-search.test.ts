@@ -9,6 +9,8 @@ const COLOGNE = { lat: 50.9387, lng: 6.96 };
 const { request, database, factories } = await createTestApp();
 const loadedCounts = await Promise.all([loadCities(database), loadCities(database)]);
 const member = await factories.createUser();
+const lisbonVenue = await factories.createVenue({ lat: 38.7107, lng: -9.1425 });
+await factories.createExhibition({ venueId: lisbonVenue.id });
 
 async function searchAsMember(q: string): Promise<CityResult[]> {
   return (await request.get('/cities').query({ q }).set(member.headers).expect(200)).body.cities;
@@ -74,6 +76,20 @@ describe('GET /cities for a member', () => {
       lat: expect.any(Number),
       locked: false,
     });
+  });
+
+  it.each([
+    ['München', 'München'],
+    ['roma', 'Roma'],
+    ['Lisboa, Portugal', 'Lisboa'],
+    ['Lisbon', null],
+  ])('spells the name that matched %j as %j', async (q, expectedName) => {
+    expect((await searchAsMember(q))[0]?.matchedName).toBe(expectedName);
+  });
+
+  it('lifts a city with current exhibitions above larger cities without any', async () => {
+    const names = (await searchAsMember('Li')).map(({ name }) => name);
+    expect(names.slice(0, 2)).toEqual(['Lima', 'Lisbon']);
   });
 
   it('returns 10 distinct cities for a common prefix', async () => {

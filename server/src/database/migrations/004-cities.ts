@@ -19,7 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       geo_id integer not null,
       -- Under the C collation a btree index serves LIKE 'prefix%'.
       search_key text collate "C" not null,
-      name text not null,
+      alternate_spellings text not null,
       weight integer not null,
       primary key (geo_id, search_key)
     );

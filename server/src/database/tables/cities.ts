@@ -13,7 +13,8 @@ interface CityTable {
 interface CityNameTable {
   geoId: number;
   searchKey: string;
-  name: string;
+  /** The alternate names that have this key, separated by tabs. Empty for the city's own name. */
+  alternateSpellings: string;
   /** Orders matches: the population, reduced for an alternate name. */
   weight: number;
 }
