@@ -48,7 +48,7 @@ export function DeleteAccountScreen() {
           size="large"
           label={texts.label}
           loading={deletion.isPending}
-          onPress={deleteAccount}
+          onPress={() => void deleteAccount()}
         />
       }>
       <SectionLabel>{texts.sectionLabel}</SectionLabel>

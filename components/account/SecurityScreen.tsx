@@ -48,7 +48,7 @@ export function SecurityScreen() {
               variant="destructive"
               label={texts.turnOff}
               loading={deactivation.isPending}
-              onPress={turnOff}
+              onPress={() => void turnOff()}
             />
           </>
         ) : (

@@ -20,8 +20,10 @@ interface CityRowProps {
 }
 
 function describeCity({ name, region, country, exhibitionCount }: City): string {
-  const location = region && region !== name ? `${region}, ${country}` : country;
-  return exhibitionCount ? `${location} · ${strings.search.showCount(exhibitionCount)}` : location;
+  const hasRegion = region !== null && region !== name;
+  const location = hasRegion ? `${region}, ${country}` : country;
+  if (!exhibitionCount) return location;
+  return [location, strings.search.showCount(exhibitionCount)].join(hasRegion ? '\n' : ' · ');
 }
 
 export function CityRow({ city, selection, variant }: CityRowProps) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -6,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import { useLocationTracking } from '@/hooks/location/use-location-tracking';
@@ -57,12 +59,17 @@ export function CitySearchScreen() {
             actions={[{ label: strings.common.retry, onPress: selection.failure.retry }]}
           />
         )}
-        {isSearchable(text) ? (
-          <CityResults text={text} selection={selection} />
-        ) : (
-          <RecentCities selection={selection} />
-        )}
+        <View style={styles.content}>
+          {isSearchable(text) ? (
+            <CityResults text={text} selection={selection} />
+          ) : (
+            <RecentCities selection={selection} />
+          )}
+        </View>
       </ScrollBody>
     </Screen>
   );
 }
+
+// This view does not grow, so an empty state stays at the top and clear of the keyboard.
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });

@@ -53,7 +53,7 @@ export function SettingsScreen() {
                 icon="log-out-outline"
                 title={account.signOut.label}
                 trailing={null}
-                onPress={signOut}
+                onPress={() => void signOut()}
               />
             )}
             {user && (
