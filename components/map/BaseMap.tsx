@@ -2,6 +2,7 @@ import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { mapPalettes } from '@/constants/map-colors';
+import { usePosition } from '@/hooks/location/use-position';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapStyle } from '@/hooks/map/use-map-style';
 import { useTheme } from '@/hooks/ui/use-theme';
@@ -16,7 +17,7 @@ import {
   type ViewSize,
 } from '@/libs/map/camera';
 import { pinImages } from '@/libs/map/pin-images';
-import { createPositionOverlay } from '@/libs/map/position-overlay';
+import { createPositionOverlay, isCoarseFix } from '@/libs/map/position-overlay';
 import type { Viewport } from '@/libs/map/viewport';
 
 import { MapAttribution } from './MapAttribution';
@@ -54,8 +55,12 @@ function MeasuredMap({
   const { MapView } = useAppServices().adapters.map;
   const { scheme } = useTheme();
   const mapStyle = useMapStyle();
-  const fix = useAppStore('location', (state) => state.fix);
-  const positionOverlay = useMemo(() => createPositionOverlay(fix), [fix]);
+  const position = usePosition();
+  const isCoarse = useAppStore('location', ({ fix }) => isCoarseFix(fix));
+  const positionOverlay = useMemo(
+    () => createPositionOverlay(position, isCoarse),
+    [position, isCoarse],
+  );
   const [initialCamera] = useState(() => resolveCamera(initialTarget, size, padding));
   const { viewRef, camera, moveCamera, handleLoad, handleCameraIdle } = useMapCamera(
     initialCamera,

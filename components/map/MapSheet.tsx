@@ -33,7 +33,7 @@ function SheetBody({ sheet, selection, venues, layout, onZoomOut }: MapSheetProp
   );
 }
 
-/** The Map screen's one sheet. Its content changes in place, and stays while it slides out. */
+/** The Map screen's one sheet. Its content stays while it slides out. */
 export function MapSheet(props: MapSheetProps) {
   const isOpen = props.sheet !== null;
   const isFocused = useIsFocused();
@@ -44,7 +44,13 @@ export function MapSheet(props: MapSheetProps) {
 
   const { sheetHeight, isListSheet } = shownProps.layout;
   return (
-    <Sheet isOpen={isOpen} height={sheetHeight} isExpandable={isListSheet} onClose={closeSheet}>
+    <Sheet
+      // The library loses its position when the snap point that it rests on is removed.
+      key={`${shownProps.sheet?.type}-${isListSheet}`}
+      isOpen={isOpen}
+      height={sheetHeight}
+      isExpandable={isListSheet}
+      onClose={closeSheet}>
       <SheetBody {...shownProps} />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { ActiveItineraryBar } from '@/components/itinerary/ActiveItineraryBar';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Icon } from '@/components/ui/Icon';
@@ -27,6 +28,7 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
   const styles = useStyles();
   const router = useRouter();
   const mapStore = useAppServices().stores.map;
+  const isSheetOpen = useAppStore('map', (state) => state.sheet !== null);
   const filter = useAppStore('map', (state) => state.filter);
   const isOpenNowOnly = useAppStore('map', (state) => state.isOpenNowOnly);
 
@@ -78,6 +80,11 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
           </Text>
         </View>
       )}
+      {!isSheetOpen && (
+        <View style={styles.itinerary}>
+          <ActiveItineraryBar />
+        </View>
+      )}
     </>
   );
 }
@@ -102,6 +109,7 @@ const useStyles = createStyleHook((colors) => ({
   text: { flexShrink: 1 },
   chips: { gap: spacing.xs, paddingHorizontal: gutter, paddingVertical: spacing.xs },
   banner: { marginHorizontal: gutter, marginBottom: spacing.xs },
+  itinerary: { marginHorizontal: gutter },
   hint: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

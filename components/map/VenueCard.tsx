@@ -5,7 +5,7 @@ import { useVenueLabel } from '@/hooks/map/use-venue-label';
 import { useAppStore } from '@/hooks/use-app-services';
 import { useVisitedIds } from '@/hooks/visits/use-visited-ids';
 import { strings } from '@/libs/i18n/strings';
-import type { VenuePin } from '@/libs/map/area';
+import { getDisplayName, type VenuePin } from '@/libs/map/area';
 
 const NO_COVER = { coverImageUrl: null, coverImageAspectRatio: null, coverImageColor: null };
 
@@ -22,7 +22,7 @@ export function VenueCard({ venue }: { venue: VenuePin }) {
 
   return (
     <ExhibitionCard
-      exhibition={{ ...cover, title: venue.details?.fair?.name ?? venue.name }}
+      exhibition={{ ...cover, title: getDisplayName(venue) }}
       subtitle={`${label} · ${count}`}
       onPress={() => openSheet({ type: 'venue', venueId: venue.id })}>
       <OpeningStatus venue={venue} variant="caption" />

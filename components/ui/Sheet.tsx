@@ -54,12 +54,10 @@ export function Sheet({ isOpen, height, isExpandable, onClose, children }: Sheet
     easing: Easing.out(Easing.cubic),
   });
 
+  // Both calls do nothing before the first layout. `collapse` reopens a sheet that is sliding out.
   useEffect(() => {
-    if (isOpen) return;
-    const sheet = sheetRef.current;
-    sheet?.close();
-    // The sheet can be reopened while it is sliding out.
-    return () => sheetRef.current?.collapse();
+    if (isOpen) sheetRef.current?.collapse();
+    else sheetRef.current?.close();
   }, [isOpen]);
 
   return (

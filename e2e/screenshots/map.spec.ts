@@ -9,9 +9,9 @@ async function waitForVenues(page: Page) {
   await waitForMap(page);
 }
 
-async function openVenue(page: Page, name: string) {
+async function openVenue(page: Page, name: string, pinName = name) {
   await moveMap(page, { ...(await findVenue(name)), zoom: 16.5 });
-  await tapPin(page, { name });
+  await tapPin(page, { name: pinName });
   await expect(page.getByRole('button', { name: 'Take me there' })).toBeVisible();
   await waitForMap(page);
 }
@@ -45,7 +45,7 @@ test('map and sheets', async ({ page, phone, captureScreen }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await closeSheet(page);
 
-  await openVenue(page, 'Northlight Hall');
+  await openVenue(page, 'Northlight Hall', 'Northlight Art Fair');
   await captureScreen('map-fair-sheet');
   await page.getByLabel('Find an exhibitor').fill('gal');
   await captureScreen('map-fair-sheet-filtered');

@@ -4,7 +4,7 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { useVisitedIds } from '@/hooks/visits/use-visited-ids';
 import type { MapOverlay } from '@/libs/adapters/map';
 import type { Schemas } from '@/libs/api/types';
-import type { VenuePin } from '@/libs/map/area';
+import { getDisplayName, type VenuePin } from '@/libs/map/area';
 import { createFeatureCollection } from '@/libs/map/geojson';
 import { createClusterPin, createPinOverlay, createVenuePin } from '@/libs/map/pin-features';
 import { createPinIndex, showsSinglePins } from '@/libs/map/pin-index';
@@ -26,10 +26,13 @@ export function usePins({ venues, gridClusters, zoom, selectedVenueId }: PinOpti
 
   const overlays = useMemo((): MapOverlay[] => {
     const venuePins = pins.venues.map((venue) =>
-      createVenuePin(venue, {
-        isSelected: venue.id === selectedVenueId,
-        isVisited: visitedVenueIds.has(venue.id),
-      }),
+      createVenuePin(
+        { ...venue, name: getDisplayName(venue) },
+        {
+          isSelected: venue.id === selectedVenueId,
+          isVisited: visitedVenueIds.has(venue.id),
+        },
+      ),
     );
     return [
       // Names have their own source, so that pins still draw when a name's glyphs cannot load.

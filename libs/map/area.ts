@@ -12,6 +12,11 @@ export interface Area extends Readonly<Schemas['Viewport']> {
   bounds: Bounds;
 }
 
+/** A fair goes by its own name, not its hall's. */
+export function getDisplayName(venue: VenuePin): string {
+  return venue.details?.fair?.name ?? venue.name;
+}
+
 export function removeEndedExhibitions(venue: VenueDetails, nowMs: number): VenueDetails {
   const exhibitions = venue.exhibitions.filter((exhibition) => !hasEnded(exhibition, nowMs));
   const venueIds = new Set(exhibitions.map((exhibition) => exhibition.venueId));

@@ -11,8 +11,8 @@ import { createPointFeature } from './geojson';
 export const SINGLE_PIN_ZOOM = 16;
 
 const CLUSTER_RADIUS = 64;
-const SPREAD_DISTANCE = 56;
-const SPREAD_COLUMN_COUNT = 4;
+/** Room for a pin and its name. */
+const SPREAD_CELL = { width: 104, height: 76 };
 /** A flight to zoom 16 can come to rest at 15.999999. */
 const ZOOM_TOLERANCE = 0.01;
 /** The server's grid clusters hide their venues, so opening one zooms in by a fixed amount. */
@@ -63,15 +63,15 @@ function spreadCoincidentVenues<Venue extends Coordinate>(venues: Venue[], zoom:
   }
   return [...groups.values()].flatMap((group) => {
     if (group.length === 1) return group;
-    const columnCount = Math.min(group.length, SPREAD_COLUMN_COUNT);
+    const columnCount = Math.ceil(Math.sqrt(group.length));
     const rowCount = Math.ceil(group.length / columnCount);
-    return group.map((venue, index) => ({
-      ...venue,
-      ...offsetCoordinate(venue, zoom, {
-        right: ((index % columnCount) - (columnCount - 1) / 2) * SPREAD_DISTANCE,
-        down: (Math.floor(index / columnCount) - (rowCount - 1) / 2) * SPREAD_DISTANCE,
-      }),
-    }));
+    return group.map((venue, index) => {
+      const row = Math.floor(index / columnCount);
+      const rowLength = Math.min(columnCount, group.length - row * columnCount);
+      const right = ((index % columnCount) - (rowLength - 1) / 2) * SPREAD_CELL.width;
+      const down = (row - (rowCount - 1) / 2) * SPREAD_CELL.height;
+      return { ...venue, ...offsetCoordinate(venue, zoom, { right, down }) };
+    });
   });
 }
 

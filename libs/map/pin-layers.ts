@@ -40,7 +40,7 @@ export const pinLayers: OverlayLayer[] = [
     id: 'fair-pins',
     type: 'symbol',
     filter: ['==', ['get', 'type'], 'fair'],
-    layout: { ...pinLayout, ...countLayout, 'icon-anchor': 'bottom', 'text-offset': [0, -1.25] },
+    layout: { ...pinLayout, ...countLayout, 'icon-anchor': 'bottom', 'text-offset': [0, -1.4] },
     paint: { 'text-color': ['case', ['get', 'isSelected'], pinColors.ink, pinColors.paper] },
   },
   {
@@ -52,7 +52,7 @@ export const pinLayers: OverlayLayer[] = [
       'text-field': strings.map.fairPinCaption,
       'text-size': mapFontSizes.tiny,
       'text-letter-spacing': 0.15,
-      'text-offset': [0, -4.1],
+      'text-offset': [0, -4.3],
     },
     paint: { 'text-color': ['case', ['get', 'isSelected'], pinColors.ink, pinColors.accent] },
   },

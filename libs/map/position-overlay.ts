@@ -1,6 +1,7 @@
 import { pinColors } from '@/constants/map-colors';
 import type { LocationFix } from '@/libs/adapters/location';
 import type { MapOverlay, OverlayLayer } from '@/libs/adapters/map';
+import type { Coordinate } from '@/libs/geo/coordinates';
 
 import { createFeatureCollection, createPointFeature } from './geojson';
 
@@ -30,9 +31,11 @@ const layers: OverlayLayer[] = [
   },
 ];
 
-export function createPositionOverlay(fix: LocationFix | null): MapOverlay {
-  const features = fix
-    ? [createPointFeature(fix, { hasDot: fix.accuracyM <= MAX_DOT_ACCURACY_METERS })]
-    : [];
+export function isCoarseFix(fix: LocationFix | null): boolean {
+  return fix !== null && fix.accuracyM > MAX_DOT_ACCURACY_METERS;
+}
+
+export function createPositionOverlay(position: Coordinate | null, isCoarse = false): MapOverlay {
+  const features = position ? [createPointFeature(position, { hasDot: !isCoarse })] : [];
   return { id: 'position', data: createFeatureCollection(features), layers };
 }

@@ -39,13 +39,13 @@ describe('getRequestBounds', () => {
     expect(getBoundsAt(24.9441)).toEqual(getBoundsAt(24.944));
   });
 
-  it('contains the whole viewport for any camera', () => {
+  it('contains the whole viewport for any camera', async () => {
     const cameras = fc.record({
       lat: fc.double({ min: -80, max: 80, noNaN: true }),
       lng: fc.double({ min: -540, max: 540, noNaN: true }),
       zoom: fc.double({ min: 0, max: 19, noNaN: true }),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(cameras, (camera) => {
         const viewport = createViewport(camera, phoneSize);
         const { west, south, east, north } = viewport.bounds;
