@@ -9,7 +9,10 @@ export function buildVenueDate(now: Date): RawBuilder<string> {
 
 /** Holds for a published exhibition whose dates include the venue's calendar day. */
 export function isExhibitionCurrent(now: Date): RawBuilder<SqlBool> {
+  // The bounds on the UTC day hold in every time zone, and let the index skip other exhibitions.
+  const utcDate = sql`${now.toISOString().slice(0, 10)}::date`;
   return sql`(exhibitions.status = 'published' and exhibitions.deleted_at is null
+    and exhibitions.end_date >= ${utcDate} - 1 and exhibitions.start_date <= ${utcDate} + 1
     and ${buildVenueDate(now)} between exhibitions.start_date and exhibitions.end_date)`;
 }
 

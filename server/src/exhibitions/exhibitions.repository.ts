@@ -5,15 +5,8 @@ import { buildImageUrl, imageAspectRatio } from '../works/image-columns.js';
 import { type ExhibitionFilter, isExhibitionCurrent, isExhibitionListed } from './current.js';
 import type { ExhibitionSummary } from './exhibition-summary.schemas.js';
 
-const exhibitionWorks = sql`walls join works on works.wall_id = walls.id
-  where walls.exhibition_id = exhibitions.id`;
-
-const artistNames = sql<string>`coalesce(exhibitions.artist_names,
-  (select string_agg(distinct works.artist, ', ') from ${exhibitionWorks} and works.artist <> ''), '')`;
-
-const coverImageName = sql<string>`coalesce(exhibitions.cover_image_name,
-  (select works.image_name from ${exhibitionWorks} and works.image_name is not null
-    order by walls."order", works.x_cm, works.created_at limit 1))`;
+const artistNames = sql<string>`coalesce(exhibitions.artist_names, exhibitions.work_artist_names)`;
+const coverImageName = sql<string>`coalesce(exhibitions.cover_image_name, exhibitions.first_work_image_name)`;
 
 /** Selects rows for `toExhibitionSummary`, joined to `venues`. Deleted exhibitions are included. */
 export function selectExhibitionSummaries(database: Database) {

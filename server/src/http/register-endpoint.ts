@@ -41,8 +41,12 @@ function sendResult(response: Response, endpoint: Endpoint, result: UntypedResul
       .send(result.body);
   } else if (definition) {
     // Parsing strips every field that the schema does not declare, so private columns cannot leak.
-    const body = definition.parse(result.body);
-    response.set(result.headers ?? {}).json(body);
+    const json = JSON.stringify(definition.parse(result.body));
+    // end() skips the ETag that json() would compute for a response that no one caches.
+    response
+      .type('json')
+      .set(result.headers ?? {})
+      .end(json);
   } else {
     response.set(result.headers ?? {}).end();
   }

@@ -79,3 +79,16 @@ export function getOpenIntervals(
     )
   );
 }
+
+/** Drops the intervals that open at or after the instant `validUntil`. */
+export function truncateSchedule(
+  schedule: OpeningSchedule | null,
+  validUntil: string,
+): OpeningSchedule | null {
+  return (
+    schedule && {
+      intervals: schedule.intervals.filter(({ opensAt }) => opensAt < validUntil),
+      validUntil,
+    }
+  );
+}

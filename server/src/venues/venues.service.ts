@@ -15,7 +15,7 @@ type Contents = Omit<VenueDetails, keyof Venue>;
 
 export function toVenue(row: VenueRow, now: Date): Venue {
   const { utcOffsetMinutes } = getLocalTime(now, row.timeZone);
-  return { ...row, utcOffsetMinutes, openingSchedule: getOpeningSchedule(row, now) };
+  return { utcOffsetMinutes, openingSchedule: getOpeningSchedule(row, now), ...row };
 }
 
 /** Throws a 404 if the venue is missing or deleted. */

@@ -1,22 +1,24 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connection.js';
 import type { ExhibitionFilter } from '../exhibitions/current.js';
-import { getOpeningSchedule } from '../opening-hours/opening-hours.service.js';
+import { truncateSchedule } from '../opening-hours/opening-hours.service.js';
 import { getSpanDegrees, WORLD } from './bounding-box.js';
 import { countVenues, filterClusters, getCellDegrees, mergeClusters } from './clusters.js';
-import { getEndOfDay, getLocalTime } from './local-time.js';
+import { getEndOfDay, getLocalDate } from './local-time.js';
 import type { VenueCluster, Viewport } from './venues.schemas.js';
 import { loadVenueDetails, toVenue } from './venues.service.js';
 import { findClusters, findPins, type ViewportQuery } from './viewport.repository.js';
 
 const MAX_PIN_COUNT = 2000;
 const MAX_DETAILED_PIN_COUNT = 300;
-const PIN_SCHEDULE_DAY_COUNT = 2;
+const DAY_MS = 86_400_000;
 
 /** A viewport up to this wide is always read from the database. */
 const MAX_LIVE_SPAN_DEGREES = 4;
 const WORLD_CELL_DEGREES = 2 ** -3;
 const WORLD_GRID_TTL_MS = 60_000;
+/** For this long an expired grid is still served, while its successor loads. */
+const WORLD_GRID_GRACE_MS = 9 * 60_000;
 
 async function findLiveViewport(database: Database, query: ViewportQuery): Promise<Viewport> {
   const { bbox, filter, now } = query;
@@ -31,19 +33,32 @@ async function findLiveViewport(database: Database, query: ViewportQuery): Promi
 
   const hasDetails = pins.length > 0 && pins.length <= MAX_DETAILED_PIN_COUNT;
   const addDetails = hasDetails ? await loadVenueDetails(database, pins, filter, now) : undefined;
-  const venues = pins.map((pin) => ({
-    ...pin,
-    endsAt: getEndOfDay(pin.endDate, pin.timeZone),
-    utcOffsetMinutes: getLocalTime(now, pin.timeZone).utcOffsetMinutes,
-    openingSchedule: getOpeningSchedule(pin, now, PIN_SCHEDULE_DAY_COUNT),
-    details: addDetails?.(toVenue(pin, now)),
-  }));
+  const tomorrow = new Date(now.getTime() + DAY_MS);
+  const venues = pins.map((pin) => {
+    const venue = toVenue(pin, now);
+    return {
+      id: pin.id,
+      name: pin.name,
+      kind: pin.kind,
+      lat: pin.lat,
+      lng: pin.lng,
+      exhibitionCount: pin.exhibitionCount,
+      exhibitorCount: pin.exhibitorCount,
+      endsAt: getEndOfDay(pin.endDate, pin.timeZone),
+      utcOffsetMinutes: venue.utcOffsetMinutes,
+      openingSchedule: truncateSchedule(
+        venue.openingSchedule,
+        getEndOfDay(getLocalDate(tomorrow, pin.timeZone), pin.timeZone),
+      ),
+      details: addDetails?.(venue),
+    };
+  });
   return { venues, clusters: [] };
 }
 
 /**
  * Returns the function that answers viewports. Counting a continent's pins reads most of the
- * database, so wide viewports take their clusters from a world grid that is up to a minute old.
+ * database, so wide viewports take their clusters from a cached world grid.
  */
 export function createViewportReader(
   database: Database,
@@ -58,7 +73,8 @@ export function createViewportReader(
   return async (query) => {
     const { bbox, filter, now } = query;
     if (getSpanDegrees(bbox) > MAX_LIVE_SPAN_DEGREES) {
-      const worldGrid = await worldGrids.forceFetch(filter, { context: now });
+      const allowStale = worldGrids.getRemainingTTL(filter) > -WORLD_GRID_GRACE_MS;
+      const worldGrid = await worldGrids.forceFetch(filter, { context: now, allowStale });
       const clusters = filterClusters(worldGrid, bbox, WORLD_CELL_DEGREES);
       if (countVenues(clusters) > MAX_PIN_COUNT) {
         return { venues: [], clusters: mergeClusters(clusters, getCellDegrees(bbox)) };

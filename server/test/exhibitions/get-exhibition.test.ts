@@ -2,7 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
-const { request, factories } = await createTestApp();
+const { request, factories, database } = await createTestApp();
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -126,4 +126,29 @@ test("includes the caller's visit and review and no one else's", async () => {
     visit: null,
     review: null,
   });
+});
+
+test('the default artistNames and cover follow changes to works and walls', async () => {
+  const [firstImage, secondImage] = [await factories.createImage(), await factories.createImage()];
+  const { id: firstWallId, exhibitionId } = await factories.createWall();
+  const { id: secondWallId } = await factories.createWall({ exhibitionId, order: 1 });
+  const work = await factories.createWork({
+    wallId: firstWallId,
+    artist: 'Ada',
+    imageName: firstImage.name,
+  });
+  await factories.createWork({ wallId: secondWallId, artist: 'Ben', imageName: secondImage.name });
+  async function getDefaults() {
+    const { artistNames, coverImageUrl } = await getExhibition(exhibitionId);
+    return [artistNames, coverImageUrl];
+  }
+
+  await database.updateTable('works').set({ artist: 'Cy' }).where('id', '=', work.id).execute();
+  expect(await getDefaults()).toEqual(['Ben, Cy', `/media/${firstImage.name}`]);
+  await database.updateTable('walls').set({ order: 2 }).where('id', '=', firstWallId).execute();
+  expect(await getDefaults()).toEqual(['Ben, Cy', `/media/${secondImage.name}`]);
+  await database.deleteFrom('walls').where('id', '=', secondWallId).execute();
+  expect(await getDefaults()).toEqual(['Cy', `/media/${firstImage.name}`]);
+  await database.deleteFrom('works').where('id', '=', work.id).execute();
+  expect(await getDefaults()).toEqual(['', null]);
 });

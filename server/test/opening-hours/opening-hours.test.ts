@@ -144,7 +144,7 @@ test.for(['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Chatham'])(
   },
 );
 
-test('any combination of tokens gives ordered intervals or none', () => {
+test('any combination of tokens gives ordered intervals or none', async () => {
   const token = fc.constantFrom(
     ...'Mo Tue - , ; : 10 6pm 11:30 24 99 off Dec 2027 [ ] " / + week easter || closed \n'.split(
       ' ',
@@ -154,7 +154,7 @@ test('any combination of tokens gives ordered intervals or none', () => {
     .array(token, { maxLength: 12 })
     .chain((tokens) => fc.constantFrom(tokens.join(' '), tokens.join('')));
 
-  fc.assert(
+  await fc.assert(
     fc.property(text, (openingHours) => {
       const schedule = getOpeningSchedule(createVenueHours(openingHours), new Date('2027-02-10'));
       const instants =

@@ -45,10 +45,13 @@ interface ExhibitionTable {
   fairId: string | null;
   title: string;
   text: Generated<string>;
-  /** Null means the artists of the works. */
+  /** Null means `workArtistNames`. */
   artistNames: string | null;
-  /** Null means the first image among the works. */
+  /** Null means `firstWorkImageName`. */
   coverImageName: string | null;
+  /** Triggers on `works` and `walls` maintain this and `firstWorkImageName`. */
+  workArtistNames: GeneratedAlways<string>;
+  firstWorkImageName: GeneratedAlways<string | null>;
   /** `YYYY-MM-DD` in the venue's time zone, like `endDate`. Both days are included. */
   startDate: string;
   endDate: string;
