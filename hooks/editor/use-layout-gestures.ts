@@ -16,7 +16,7 @@ import {
   type Drag,
   type WorkPosition,
 } from '@/libs/editor/work-position';
-import { clampScroll, unprojectPoint, zoomCamera } from '@/libs/wall/camera';
+import { unprojectPoint } from '@/libs/wall/camera';
 import { findWorkAt, type Scene, type SceneWork } from '@/libs/wall/scene';
 
 const HIT_TOLERANCE = spacing.md;
@@ -32,7 +32,7 @@ export interface LayoutCallbacks {
 export function useLayoutGestures(
   { widthCm, heightCm }: EditorWall,
   scene: Scene<EditorWork>,
-  { camera, viewport, setCamera }: WallCamera,
+  { camera, viewport, panBy, zoomBy }: WallCamera,
   { onSelect, onMove }: LayoutCallbacks,
 ) {
   // Worklets copy what they capture to the UI thread, so they get geometry without captions.
@@ -51,14 +51,6 @@ export function useLayoutGestures(
   useEffect(() => {
     if (drag.get()?.isReleased) drag.set(null);
   }, [drag, scene]);
-
-  const { bounds } = scene;
-  function panBy(changeX: number, changeY: number) {
-    'worklet';
-    const { pixelsPerCm, scrollX, scrollY } = camera.get();
-    const target = { pixelsPerCm, scrollX: scrollX - changeX, scrollY: scrollY + changeY };
-    setCamera(clampScroll(target, bounds, viewport));
-  }
 
   const pan = usePanGesture({
     testID: 'layout-pan',
@@ -90,8 +82,7 @@ export function useLayoutGestures(
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
-      const target = zoomCamera(camera.get(), scaleChange, { x: focalX, y: focalY }, viewport);
-      setCamera(clampScroll(target, bounds, viewport));
+      zoomBy(scaleChange, { x: focalX, y: focalY });
     },
   });
 

@@ -22,9 +22,13 @@ const MAX_LISTED_WORK_COUNT = 10;
 const EMPTY_WALL = { ...DEFAULT_WALL_SIZE, works: [] };
 const texts = strings.editorExhibition.walls;
 
-function usePreviewSize() {
+function usePreviewFrame() {
   const { width } = useWindowDimensions();
-  return { width: width - 2 * (gutter + outlineWidth), height: PREVIEW_HEIGHT };
+  return {
+    width: width - 2 * (gutter + outlineWidth),
+    height: PREVIEW_HEIGHT,
+    topInset: spacing.sm,
+  };
 }
 
 function Explanation({ children }: { children: string }) {
@@ -38,7 +42,7 @@ function Explanation({ children }: { children: string }) {
 export function NoWallsCard() {
   return (
     <Card>
-      <WallPreview wall={EMPTY_WALL} {...usePreviewSize()} />
+      <WallPreview wall={EMPTY_WALL} {...usePreviewFrame()} />
       <Explanation>{texts.empty}</Explanation>
     </Card>
   );
@@ -54,7 +58,7 @@ interface WallCardProps {
 /** A wall at true scale above its first works. The rest are in a searchable list. */
 export function WallCard({ wall, flags, onArrange, onWorkPress }: WallCardProps) {
   const [isListOpen, setIsListOpen] = useState(false);
-  const preview = <WallPreview wall={wall} topInset={spacing.xs} {...usePreviewSize()} />;
+  const preview = <WallPreview wall={wall} {...usePreviewFrame()} />;
   const { works } = wall;
   if (works.length === 0) {
     return (

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated, { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import { WorkFace } from '@/components/wall/WorkFace';
 import { useProjectedStyle, type Projection } from '@/hooks/wall/use-projected-style';
@@ -23,10 +23,8 @@ export const DraggableWork = memo(function DraggableWork({
   const { work, ...rect } = sceneWork;
   const { id } = work;
   const size = fitWork({ ...work, imageAspectRatio: null }, LAYOUT_BOX);
-  const style = useProjectedStyle(projection, size, () => {
-    'worklet';
-    return applyDrag(rect, id, drag.get());
-  });
+  const draggedRect = useDerivedValue(() => applyDrag(rect, id, drag.get()));
+  const style = useProjectedStyle(projection, size, draggedRect);
 
   return (
     <Animated.View testID={`draggable-${id}`} style={style}>

@@ -50,10 +50,7 @@ export function LayoutScene({
   const floorStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: camera.get().scrollY }],
   }));
-  const silhouetteStyle = useProjectedStyle(projection, SILHOUETTE_SIZE, () => {
-    'worklet';
-    return SILHOUETTE_RECT;
-  });
+  const silhouetteStyle = useProjectedStyle(projection, SILHOUETTE_SIZE, SILHOUETTE_RECT);
 
   return (
     <>

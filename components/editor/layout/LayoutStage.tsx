@@ -12,7 +12,7 @@ import type { Scene } from '@/libs/wall/scene';
 
 import { FLOOR_HEIGHT, LayoutScene } from './LayoutScene';
 
-const HEIGHT_FRACTION = 0.34;
+const HEIGHT_FRACTION = 0.4;
 
 interface LayoutStageProps extends LayoutCallbacks {
   wall: EditorWall;
