@@ -1,0 +1,111 @@
+import type { Locator } from '@playwright/test';
+
+import { findExhibition, findVenue, runSql } from '../support/database';
+import { expect, getButton, saveReview, test } from '../support/member-test';
+import { offsetNorth } from '../support/phone';
+
+const REVIEW_TEXT = 'The long canvas needs the whole room. Go early, it is quiet before noon.';
+
+async function scrollToCenter(locator: Locator) {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('My Visits, signed out', async ({ page, phone, captureScreen }) => {
+  await phone.openApp('/visits');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await captureScreen('visits-signed-out');
+});
+
+test('My Visits', async ({ page, phone, member, captureScreen }) => {
+  await phone.openApp('/visits');
+  await expect(page.getByText('No visits yet')).toBeVisible();
+  await captureScreen('visits-empty');
+
+  await member.addVisit('Counterweight');
+  await member.addVisit('Sea State', { daysAgo: 1, thumb: 'up' });
+  await member.addVisit('Simultaneous City', { daysAgo: 3, thumb: 'up' });
+  await member.addVisit('Swimming Pools', { daysAgo: 35 });
+  await member.addVisit('Unsteady Ground', { daysAgo: 32, thumb: 'down' });
+  await phone.openApp('/visits');
+  await expect(getButton(page, 'Rate Counterweight')).toBeVisible();
+  await captureScreen('visits');
+});
+
+test('My Visits, loading and error', async ({ page, phone, member: _member, captureScreen }) => {
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.endsWith('["visits"]'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await page.route('**/me/visits*', () => {});
+  await phone.openApp('/visits');
+  await captureScreen('visits-loading');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen('visits-error');
+});
+
+test('marking a visit', async ({ page, phone, member: _member, captureScreen }) => {
+  const museum = await findVenue('Lahdenranta Art Museum');
+  const [exhibition] = await runSql<{ id: string }>(
+    `select id from exhibitions where venue_id = $1 and status = 'published'
+     and current_date between start_date and end_date order by title`,
+    [museum.id],
+  );
+  const markButton = getButton(page, 'Mark as visited');
+  await phone.openApp(`/exhibitions/${exhibition?.id}`);
+  await markButton.click();
+  await scrollToCenter(page.getByText(/from the entrance/));
+  await captureScreen('visit-too-far');
+
+  await phone.update({ isPrecise: false, accuracyM: 3000 });
+  await scrollToCenter(page.getByText(/can’t tell that you’re at the venue/));
+  await captureScreen('visit-approximate');
+
+  await phone.update({ isPrecise: true, accuracyM: 10, position: offsetNorth(museum, 5) });
+  await markButton.click();
+  await scrollToCenter(page.getByText('Also on here'));
+  await captureScreen('visit-marked');
+});
+
+test('Review Composer and reviews', async ({ page, phone, member, captureScreen }) => {
+  const { id } = await member.addVisit('Counterweight');
+  await phone.openApp(`/exhibitions/${id}`);
+  await getButton(page, 'Rate').click();
+  await getButton(page, 'Save review').click();
+  await captureScreen('review-thumb-required');
+
+  await page.getByRole('radio', { name: 'Worth the walk' }).click();
+  await page.getByLabel('A few words (optional)').fill(REVIEW_TEXT);
+  await captureScreen('review');
+
+  await saveReview(page, 'Worth the walk', REVIEW_TEXT);
+  await expect(page.getByText('Review saved')).toBeHidden();
+  await scrollToCenter(page.getByText(REVIEW_TEXT));
+  await captureScreen('exhibition-reviews');
+
+  await getButton(page, 'Edit review').click();
+  await captureScreen('review-edit');
+});
+
+test('waiting and refused writes', async ({ page, phone, member: _member, captureScreen }) => {
+  const exhibition = await findExhibition('Counterweight');
+  await phone.openApp(`/exhibitions/${exhibition.id}`, { position: offsetNorth(exhibition, 5) });
+  await expect(getButton(page, 'Mark as visited')).toBeVisible();
+  await phone.update({ isConnected: false });
+  await getButton(page, 'Mark as visited').click();
+  await getButton(page, 'Rate').click();
+  await saveReview(page, 'Worth the walk', REVIEW_TEXT);
+  await phone.openApp('/visits');
+  await expect(page.getByText('Waiting to send')).toBeVisible();
+  await captureScreen('visits-offline');
+
+  await page.route('**/visits', (route) =>
+    route.request().method() === 'POST'
+      ? route.continue({ postData: { ...route.request().postDataJSON(), accuracyM: 80 } })
+      : route.continue(),
+  );
+  await phone.update({ isConnected: true });
+  await expect(getButton(page, 'Dismiss')).toBeVisible();
+  await expect(page.getByText('My Visits says why')).toBeHidden();
+  await captureScreen('visits-refused');
+});
