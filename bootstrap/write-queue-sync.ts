@@ -46,7 +46,7 @@ export function startWriteQueueSync(services: AppServices, queryClient: QueryCli
       flush();
     }),
     connectivity.subscribe(({ isOffline }, previous) => {
-      if (previous.isOffline && !isOffline) flush();
+      if (previous.isOffline && !isOffline) runner.flushSoon();
     }),
     session.subscribe(({ token }, previous) => {
       if (token === previous.token) return;

@@ -1,6 +1,7 @@
 import { createWriteQueueStore } from '@/stores/write-queue-store';
 import type { QueuedWrite } from '@/libs/write-queue/write-queue';
 
+import { createProblem } from './fake-api';
 import { EXHIBITION_ID } from './fixtures';
 import { renderApp } from './render-app';
 import { createSignedInStorages } from './session';
@@ -10,7 +11,9 @@ export const EXHIBITION_PATH = `/exhibitions/${EXHIBITION_ID}`;
 
 type MemberAppOptions = Parameters<typeof renderApp>[1] & { queuedWrites?: QueuedWrite[] };
 
-export function failToConnect(): never {
+export const failTemporarily = () => createProblem(429, 'rate_limited');
+
+function failToConnect(): never {
   throw new TypeError('Network request failed');
 }
 

@@ -43,9 +43,8 @@ export function createQueueRunner(options: QueueRunnerOptions) {
     return true;
   }
 
-  function scheduleRetry(): void {
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-    failureCount += 1;
+  function scheduleFlush(delayMs: number): void {
+    clearTimeout(retryTimer);
     retryTimer = setTimeout(() => void flush(), delayMs);
   }
 
@@ -61,8 +60,14 @@ export function createQueueRunner(options: QueueRunnerOptions) {
       failureCount = 0;
       await flush();
     } else if (!isStopped) {
-      scheduleRetry();
+      scheduleFlush(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
+      failureCount += 1;
     }
+  }
+
+  /** Cuts a long backoff short. It still waits, since a failing write can itself cause the call. */
+  function flushSoon(): void {
+    if (options.getNextWrite()) scheduleFlush(FIRST_RETRY_DELAY_MS);
   }
 
   function stop(): void {
@@ -70,5 +75,5 @@ export function createQueueRunner(options: QueueRunnerOptions) {
     clearTimeout(retryTimer);
   }
 
-  return { flush, stop };
+  return { flush, flushSoon, stop };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../support/fixtures';
 import {
   EXHIBITION_PATH,
-  failToConnect,
+  failTemporarily,
   getRequestBodies,
   renderMemberApp,
 } from '../../support/member-app';
@@ -24,7 +24,7 @@ async function openExhibition(locationOptions: FakeLocationOptions, api: ApiHand
   const location = createFakeLocation(locationOptions);
   const app = await renderMemberApp(EXHIBITION_PATH, {
     adapters: { location },
-    api: { [`GET ${EXHIBITION_PATH}`]: buildExhibition(), 'POST /visits': failToConnect, ...api },
+    api: { [`GET ${EXHIBITION_PATH}`]: buildExhibition(), 'POST /visits': failTemporarily, ...api },
   });
   const button = await screen.findByRole('button', { name: 'Mark as visited' });
   return { app, location, button };
@@ -47,7 +47,7 @@ it('keeps Rate when the connection drops right after the visit is accepted', asy
     { position: ENTRANCE },
     { 'POST /visits': buildVisit() },
   );
-  app.api.handlers[`GET ${EXHIBITION_PATH}`] = failToConnect;
+  app.api.handlers[`GET ${EXHIBITION_PATH}`] = failTemporarily;
 
   await fireEvent.press(button);
 

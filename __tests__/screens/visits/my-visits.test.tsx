@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProblem } from '../../support/fake-api';
 import {
   EXHIBITION_PATH,
-  failToConnect,
+  failTemporarily,
   getRequestBodies,
   renderMemberApp,
   restartOffline,
@@ -109,7 +109,7 @@ it("removes the member's responses from the cache when the session ends", async 
 it('lists a queued visit that the cache knows nothing about', async () => {
   await renderMemberApp('/visits', {
     queuedWrites: [buildVisitWrite()],
-    api: { 'GET /me/visits': failToConnect, 'POST /visits': failToConnect },
+    api: { 'GET /me/visits': failTemporarily, 'POST /visits': failTemporarily },
   });
 
   expect(await screen.findByText('Counterweight')).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { createProblem, type ApiHandlers } from '../../support/fake-api';
 import { buildExhibition } from '../../support/fixtures';
 import {
   EXHIBITION_PATH,
-  failToConnect,
+  failTemporarily,
   getRequestBodies,
   renderMemberApp,
 } from '../../support/member-app';
@@ -22,8 +22,8 @@ async function openComposer(review: Schemas['Review'] | null = null, api: ApiHan
   const app = await renderMemberApp(EXHIBITION_PATH, {
     api: {
       [`GET ${EXHIBITION_PATH}`]: buildExhibition({ visit: buildVisit(), review }),
-      [`PUT ${REVIEW_PATH}`]: failToConnect,
-      [`DELETE ${REVIEW_PATH}`]: failToConnect,
+      [`PUT ${REVIEW_PATH}`]: failTemporarily,
+      [`DELETE ${REVIEW_PATH}`]: failTemporarily,
       ...api,
     },
   });
@@ -119,7 +119,7 @@ it('queues the review for its author when the session expires while typing', asy
 
 it('opens from My Visits when the exhibition cannot be loaded', async () => {
   await renderMemberApp('/visits', {
-    api: { 'GET /me/visits': buildVisitPage([{}]), [`GET ${EXHIBITION_PATH}`]: failToConnect },
+    api: { 'GET /me/visits': buildVisitPage([{}]), [`GET ${EXHIBITION_PATH}`]: failTemporarily },
   });
 
   await pressButton('Rate Counterweight');

@@ -73,6 +73,19 @@ it('reports a refusal and goes on to the next write', async () => {
   expect(sendWrite).toHaveBeenLastCalledWith(REVIEW);
 });
 
+it('cuts a long backoff to one second on flushSoon', async () => {
+  const { flush, flushSoon, sendWrite, writes } = createRunner();
+  sendWrite.mockRejectedValue(NETWORK_ERROR);
+  await flush();
+  await jest.advanceTimersByTimeAsync(64_000);
+  sendWrite.mockResolvedValue(undefined);
+
+  flushSoon();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(writes).toEqual([]);
+});
+
 it('does not retry after it is stopped', async () => {
   const { flush, stop, sendWrite } = createRunner();
   sendWrite.mockRejectedValue(NETWORK_ERROR);

@@ -24,7 +24,7 @@ it('cuts a long paste between code points', () => {
   expect(limitReviewEdit('[]', `[${'🎨'.repeat(600)}]`)).toBe(`[${'🎨'.repeat(498)}]`);
 });
 
-it('never returns a text over the limit', () => {
+it('never returns a text over the limit', async () => {
   const createText = (maxLength: number) =>
     fc.string({ unit: fc.constantFrom('a', ' ', '\n', '🎨'), maxLength, size: 'max' });
   const property = fc.property(
@@ -38,5 +38,5 @@ it('never returns a text over the limit', () => {
     },
   );
 
-  fc.assert(property, { seed: 5, numRuns: 50 });
+  await fc.assert(property, { seed: 5, numRuns: 50 });
 });
