@@ -57,8 +57,8 @@ export function createCityService({ database, getNow }: Dependencies) {
 
   async function getExhibitionCounts(cities: City[]): Promise<Map<number, number | undefined>> {
     const counts = new Map(cities.map(({ geoId }) => [geoId, countCache.get(geoId)]));
-    const uncachedCities = cities.filter(({ geoId }) => counts.get(geoId) === undefined);
-    for (const row of await countCurrentExhibitions(database, uncachedCities, getNow())) {
+    const uncachedGeoIds = [...counts.keys()].filter((geoId) => counts.get(geoId) === undefined);
+    for (const row of await countCurrentExhibitions(database, uncachedGeoIds, getNow())) {
       counts.set(row.geoId, row.exhibitionCount);
       countCache.set(row.geoId, row.exhibitionCount);
     }
@@ -100,7 +100,7 @@ export function createCityService({ database, getNow }: Dependencies) {
         `A guest must pass a lat and lng within ${GUEST_RADIUS_METERS} m of city ${geoId}`,
       );
     }
-    const cluster = findDensestCluster(await listExhibitionPoints(database, city, getNow()));
+    const cluster = findDensestCluster(await listExhibitionPoints(database, geoId, getNow()));
     return cluster
       ? { ...cluster, zoom: CLUSTER_ZOOM }
       : { lat: city.lat, lng: city.lng, exhibitionCount: 0, zoom: CITY_CENTER_ZOOM };

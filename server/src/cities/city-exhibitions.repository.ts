@@ -1,30 +1,25 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
+import type { Tables } from '../database/tables/index.js';
 import { isExhibitionCurrent, isFairCurrent } from '../exhibitions/current.js';
-import type { City } from './cities.repository.js';
-import { type Circle, isInCircle } from './radius-filter.js';
+import { isInCircle } from './radius-filter.js';
 
-const MIN_CITY_RADIUS_METERS = 3000;
-const MAX_CITY_RADIUS_METERS = 25_000;
+/** The extent of a row of `cities`: a radius of sqrt(population) / 100 km, from 3 to 25 km. */
+const CITY_EXTENT = {
+  lat: sql<number>`cities.lat`,
+  lng: sql<number>`cities.lng`,
+  radiusMeters: sql<number>`least(greatest(sqrt(cities.population) * 10, 3000), 25000)`,
+};
 
-/** A city's extent has a radius of sqrt(population) / 100 km, within the limits above. */
-function getCityExtent({ lat, lng, population }: City): Circle {
-  const radiusMeters = Math.sqrt(population) * 10;
-  return {
-    lat,
-    lng,
-    radiusMeters: Math.min(Math.max(radiusMeters, MIN_CITY_RADIUS_METERS), MAX_CITY_RADIUS_METERS),
-  };
-}
-
-function selectCurrentExhibitions(database: Database, city: City, now: Date) {
+/** A subquery that counts the current exhibitions in the enclosing query's row of `cities`. */
+function selectExhibitionCount(now: Date) {
   return (
-    database
+    expressionBuilder<Tables, 'cities'>()
       .selectFrom('venues')
       .innerJoin('exhibitions', 'exhibitions.venueId', 'venues.id')
       .leftJoin('fairs', 'fairs.id', 'venues.parentFairId')
       .where('venues.deletedAt', 'is', null)
-      .where(isInCircle('venues', getCityExtent(city)))
+      .where(isInCircle('venues', CITY_EXTENT))
       .where(isExhibitionCurrent(now))
       // The map shows a booth only while its fair is current.
       .where(sql<boolean>`(fairs.id is null or ${isFairCurrent(now)})`)
@@ -33,22 +28,26 @@ function selectCurrentExhibitions(database: Database, city: City, now: Date) {
 }
 
 /** Lists the positions in the city that have current exhibitions, with their counts. */
-export function listExhibitionPoints(database: Database, city: City, now: Date) {
-  return selectCurrentExhibitions(database, city, now)
+export function listExhibitionPoints(database: Database, geoId: number, now: Date) {
+  const points = selectExhibitionCount(now)
     .select(['venues.lat', 'venues.lng'])
-    .groupBy(['venues.lat', 'venues.lng'])
-    .orderBy('venues.lat')
-    .orderBy('venues.lng')
+    .groupBy(['venues.lat', 'venues.lng']);
+  return database
+    .selectFrom('cities')
+    .crossJoinLateral(points.as('points'))
+    .selectAll('points')
+    .where('geoId', '=', geoId)
+    .orderBy('points.lat')
+    .orderBy('points.lng')
     .execute();
 }
 
-/** Counts each city's current exhibitions in one query. */
-export async function countCurrentExhibitions(database: Database, cities: City[], now: Date) {
-  if (cities.length === 0) return [];
-  return cities
-    .map((city) =>
-      selectCurrentExhibitions(database, city, now).select(sql.lit(city.geoId).as('geoId')),
-    )
-    .reduce((union, query) => union.unionAll(query))
+export async function countCurrentExhibitions(database: Database, geoIds: number[], now: Date) {
+  if (geoIds.length === 0) return [];
+  return database
+    .selectFrom('cities')
+    .crossJoinLateral(selectExhibitionCount(now).as('counts'))
+    .select(['geoId', 'exhibitionCount'])
+    .where('geoId', 'in', geoIds)
     .execute();
 }

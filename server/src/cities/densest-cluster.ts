@@ -1,9 +1,4 @@
-import {
-  getLongitudeScale,
-  METERS_PER_DEGREE,
-  type Position,
-  wrapDegrees,
-} from './radius-filter.js';
+import { METERS_PER_DEGREE, type Position } from './radius-filter.js';
 
 interface WeightedPoint extends Position {
   exhibitionCount: number;
@@ -16,12 +11,15 @@ interface ProjectedPoint extends WeightedPoint {
 
 const CLUSTER_RADIUS_METERS = 500;
 
+/** Maps a longitude, or a difference of longitudes, into -180 to 180. */
+const wrapDegrees = (degrees: number) => ((degrees + 540) % 360) - 180;
+
 const sumBy = <T>(items: T[], getValue: (item: T) => number) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
 
 // Over a city's 25 km a plane is accurate to a few metres in 500, and far cheaper than haversine.
 function projectPoints(points: WeightedPoint[], origin: WeightedPoint): ProjectedPoint[] {
-  const metersPerDegreeOfLongitude = METERS_PER_DEGREE * getLongitudeScale(origin.lat);
+  const metersPerDegreeOfLongitude = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
   return points.map((point) => ({
     ...point,
     eastMeters: wrapDegrees(point.lng - origin.lng) * metersPerDegreeOfLongitude,

@@ -11,31 +11,29 @@ export interface Circle extends Position {
 
 export const METERS_PER_DEGREE = 111_320;
 
-/** Maps a longitude, or a difference of longitudes, into -180 to 180. */
-export const wrapDegrees = (degrees: number) => ((degrees + 540) % 360) - 180;
-
-export const getLongitudeScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
+/** Each number is a value, or a column of an enclosing query. */
+type Operands<Shape> = { [Key in keyof Shape]: number | RawBuilder<number> };
 
 /** The distance from `center` to the row of `table`, on a plane: good to 0.5 % at 50 km. */
-export function buildDistanceMeters(table: 'cities' | 'venues', center: Position) {
+export function buildDistanceMeters(table: 'cities' | 'venues', center: Operands<Position>) {
   const lngDifference = sql`abs(${sql.ref(`${table}.lng`)} - ${center.lng})`;
   return sql<number>`(${METERS_PER_DEGREE} * sqrt(
     (${sql.ref(`${table}.lat`)} - ${center.lat}) ^ 2 +
-    (least(${lngDifference}, 360 - ${lngDifference}) * ${getLongitudeScale(center.lat)}) ^ 2
+    (least(${lngDifference}, 360 - ${lngDifference}) * cosd(${center.lat})) ^ 2
   ))`;
 }
 
 /** Holds for the rows of `table` in `circle`. The box test lets the (lng, lat) index apply. */
-export function isInCircle(table: 'cities' | 'venues', circle: Circle): RawBuilder<SqlBool> {
-  const [lat, lng] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lng`)];
-  const latRadius = circle.radiusMeters / METERS_PER_DEGREE;
-  const lngRadius = Math.min(latRadius / getLongitudeScale(circle.lat), 179);
-  const [west, east] = [wrapDegrees(circle.lng - lngRadius), wrapDegrees(circle.lng + lngRadius)];
-  const isInLngRange =
-    west <= east
-      ? sql`${lng} between ${west} and ${east}`
-      : sql`(${lng} >= ${west} or ${lng} <= ${east})`;
-  return sql`(${isInLngRange}
-    and ${lat} between ${circle.lat - latRadius} and ${circle.lat + latRadius}
+export function isInCircle(table: 'cities' | 'venues', circle: Operands<Circle>) {
+  const [lat, lng] = [sql`${circle.lat}::float8`, sql`${circle.lng}::float8`];
+  const latRadius = sql`(${circle.radiusMeters}::float8 / ${METERS_PER_DEGREE})`;
+  // The lower bound avoids a division by zero at the poles.
+  const lngRadius = sql`(${latRadius} / greatest(cosd(${lat}), 0.001))`;
+  const isInBoxAround = (centerLng: RawBuilder<unknown>) => sql`(
+    ${sql.ref(`${table}.lng`)} between ${centerLng} - ${lngRadius} and ${centerLng} + ${lngRadius}
+    and ${sql.ref(`${table}.lat`)} between ${lat} - ${latRadius} and ${lat} + ${latRadius})`;
+  // The second box holds the part of a circle that lies across the antimeridian.
+  return sql<SqlBool>`(
+    (${isInBoxAround(lng)} or ${isInBoxAround(sql`${lng} - sign(${lng}) * 360`)})
     and ${buildDistanceMeters(table, circle)} <= ${circle.radiusMeters})`;
 }
