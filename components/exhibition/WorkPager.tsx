@@ -1,64 +1,57 @@
-import { useState, type Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { usePagerGestures } from '@/hooks/exhibition/use-pager-gestures';
 import type { Schemas } from '@/libs/api/types';
 
-import { ZoomableWork } from './ZoomableWork';
-
-type Work = Schemas['Work'];
+import { getImageSize, WorkPage } from './WorkPage';
 
 interface WorkPagerProps {
-  works: Work[];
-  initialIndex: number;
-  listRef: Ref<FlatList<Work>>;
+  works: Schemas['Work'][];
+  index: number;
   onIndexChange: (index: number) => void;
 }
 
-/** One work to a page. Swiping is off while the work is zoomed, so that a drag moves the image. */
-export function WorkPager({ works, initialIndex, listRef, onIndexChange }: WorkPagerProps) {
-  const [frameSize, setFrameSize] = useState<{ width: number; height: number }>();
-  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+/** One zoomable work to a page. Only the current page and its two neighbours are mounted. */
+export function WorkPager({ works, index, onIndexChange }: WorkPagerProps) {
+  const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
+  const currentWork = works[index];
+  const { gesture, transform, pagePosition, isZoomed } = usePagerGestures({
+    index,
+    pageCount: works.length,
+    imageSize: currentWork ? getImageSize(currentWork, frameSize) : frameSize,
+    frameSize,
+    onIndexChange,
+  });
 
   return (
-    <View
-      aria-hidden
-      style={styles.pager}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setFrameSize({ width: layout.width, height: layout.height })
-      }>
-      {frameSize && (
-        <FlatList
-          ref={listRef}
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          scrollEnabled={zoomedIndex === null}
-          data={works}
-          initialScrollIndex={initialIndex}
-          initialNumToRender={1}
-          windowSize={3}
-          getItemLayout={(_, index) => ({
-            index,
-            length: frameSize.width,
-            offset: index * frameSize.width,
-          })}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => {
-            const index = Math.round(nativeEvent.contentOffset.x / frameSize.width);
-            if (index !== zoomedIndex) setZoomedIndex(null);
-            if (works[index]) onIndexChange(index);
-          }}
-          renderItem={({ item, index }) => (
-            <ZoomableWork
-              work={item}
-              frameSize={frameSize}
-              onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? index : null)}
-            />
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="work-pager"
+        collapsable={false}
+        style={styles.pager}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setFrameSize({ width: layout.width, height: layout.height })
+        }>
+        {frameSize.width > 0 &&
+          works.map(
+            (work, pageIndex) =>
+              Math.abs(pageIndex - index) <= 1 && (
+                <WorkPage
+                  key={work.id}
+                  work={work}
+                  index={pageIndex}
+                  frameSize={frameSize}
+                  pagePosition={pagePosition}
+                  transform={pageIndex === index ? transform : null}
+                  isZoomed={isZoomed && pageIndex === index}
+                />
+              ),
           )}
-        />
-      )}
-    </View>
+      </View>
+    </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ pager: { flex: 1 } });
+const styles = StyleSheet.create({ pager: { flex: 1, overflow: 'hidden' } });

@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -14,14 +14,12 @@ import { describeWork, getSizeLabel } from '@/libs/wall/works';
 
 import { WorkPager } from './WorkPager';
 
-type Work = Schemas['Work'];
-
 /** The same for every work, so that the images do not resize during a swipe. */
 const CAPTION_HEIGHT = 132;
 
 interface WorkViewerProps {
   title: string;
-  works: Work[];
+  works: Schemas['Work'][];
   initialIndex: number;
 }
 
@@ -29,7 +27,7 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
   const insets = useInsets();
   const unitSystem = useUnitSystem();
   const { fontScale } = useWindowDimensions();
-  const listRef = useRef<FlatList<Work>>(null);
+
   const [index, setIndex] = useState(initialIndex);
   const work = works[index];
   useAnnouncement(work && describeWork(work, unitSystem));
@@ -38,12 +36,7 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
   return (
     <>
       <ScreenHeader title={title} subtitle={strings.wall.workPosition(index + 1, works.length)} />
-      <WorkPager
-        works={works}
-        initialIndex={initialIndex}
-        listRef={listRef}
-        onIndexChange={setIndex}
-      />
+      <WorkPager works={works} index={index} onIndexChange={setIndex} />
       <View
         style={[
           styles.footer,
@@ -53,7 +46,7 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
           icon="chevron-back"
           label={strings.wall.previousWork}
           disabled={index === 0}
-          onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
+          onPress={() => setIndex(index - 1)}
         />
         {work && (
           <ScrollView
@@ -80,7 +73,7 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
           icon="chevron-forward"
           label={strings.wall.nextWork}
           disabled={index >= works.length - 1}
-          onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
+          onPress={() => setIndex(index + 1)}
         />
       </View>
     </>
