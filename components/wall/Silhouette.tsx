@@ -32,7 +32,15 @@ export function Silhouette({ isOutlined = false }: { isOutlined?: boolean }) {
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${SILHOUETTE_WIDTH_CM} ${SILHOUETTE_HEIGHT_CM}`}>
       {isOutlined && (
-        <Path d={OUTLINE} fill="none" stroke={colors.wall} strokeWidth={1.7} strokeOpacity={0.9} />
+        <Path
+          d={OUTLINE}
+          fillRule="evenodd"
+          fill={colors.wall}
+          fillOpacity={0.25}
+          stroke={colors.wall}
+          strokeWidth={1.7}
+          strokeOpacity={0.9}
+        />
       )}
       <Path
         d={OUTLINE}

@@ -38,7 +38,7 @@ test('Wall View scale', async ({ page, phone }) => {
   const { id } = await findExhibition('Counterweight');
   await phone.openApp(`/exhibitions/${id}`);
   await page.getByRole('button', { name: 'View walls' }).click();
-  await expectTrueScale(page);
+  await expect(() => expectTrueScale(page)).toPass();
 
   const { square } = await measureDrawing(page);
   await pinch(page, { x: 300, y: 450 }, 120, 240);
@@ -46,5 +46,5 @@ test('Wall View scale', async ({ page, phone }) => {
   await expect
     .poll(async () => (await measureDrawing(page)).square.width)
     .toBeGreaterThan(square.width * 1.2);
-  await expectTrueScale(page);
+  await expect(() => expectTrueScale(page)).toPass();
 });

@@ -1,4 +1,5 @@
 import { findExhibition } from '../support/database';
+import { createEditor, signIn } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
 const GROUP_TITLE = 'All the Light We Get: Colour in the North';
@@ -31,6 +32,14 @@ test('exhibition variants', async ({ page, phone, captureScreen }) => {
     await page.waitForLoadState('networkidle');
     await captureScreen(`exhibition-${name}`);
   }
+});
+
+test('draft exhibition', async ({ page, phone, captureScreen }) => {
+  const { id, venueId } = await findExhibition('Swimming Pools');
+  await signIn(page, phone, await createEditor(venueId));
+  await phone.openApp(`/exhibitions/${id}`);
+  await page.getByText('Draft', { exact: true }).waitFor();
+  await captureScreen('exhibition-draft');
 });
 
 test('exhibition that does not load', async ({ page, phone, captureScreen }) => {

@@ -1,4 +1,5 @@
 import { findExhibition } from '../support/database';
+import { getStack } from '../support/stack';
 import { test } from '../support/test';
 
 test('wall view', async ({ page, phone, captureScreen }) => {
@@ -30,4 +31,19 @@ test('wall view of a large exhibition in imperial units', async ({
   await page.getByRole('slider').click();
   await page.waitForLoadState('networkidle');
   await captureScreen('wall-imperial');
+});
+
+test('exhibition without walls', async ({ page, phone, captureScreen }) => {
+  const { id } = await findExhibition('Counterweight');
+  await page.route(`${getStack().apiUrl}/exhibitions/${id}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), walls: [] } });
+  });
+  await phone.openApp(`/exhibitions/${id}`);
+  await page.getByRole('button', { name: 'View walls' }).waitFor();
+  await captureScreen('exhibition-without-walls');
+
+  await page.getByRole('button', { name: 'View walls' }).click();
+  await page.getByText('No walls yet').waitFor();
+  await captureScreen('wall-empty');
 });

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createArtworkRenderer } from '../../dev/artwork/render-artwork.js';
@@ -5,6 +7,7 @@ import { ensureDevDatabase } from '../../dev/dev-database.js';
 import { sampleArtworks } from '../../dev/sample-data/series.js';
 import { getImageName } from '../../dev/sample-images.js';
 import { seedDatabase } from '../../dev/seed.js';
+import { addCleanup } from '../support/cleanup.js';
 import { createTestApp, createTestDatabase } from '../support/test-app.js';
 
 const HELSINKI_BBOX = '24.9,60.1,25,60.3';
@@ -65,6 +68,16 @@ describe('ensureDevDatabase', () => {
   it('refuses a database with tables that the dev seed did not create', async () => {
     await expect(ensureDevDatabase(await createTestDatabase())).rejects.toThrow(
       /dev seed did not create/,
+    );
+  });
+
+  it('gives the remedy when PostgreSQL is not reachable', async () => {
+    const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+    addCleanup(() => server.close());
+    await once(server, 'listening');
+    const { port } = server.address() as AddressInfo;
+    await expect(ensureDevDatabase(`postgres://127.0.0.1:${port}/dev`)).rejects.toThrow(
+      /not reachable.*Start it/,
     );
   });
 
