@@ -18,7 +18,9 @@ interface ChecklistSummaryProps {
 /** What was read from the file, and what was not. */
 export function ChecklistSummary({ checklist, onChooseFile }: ChecklistSummaryProps) {
   const { file, rows, columns, ignoredHeaders, skippedRows } = checklist;
-  const skippedTexts = skippedRows.map(({ rowNumber, text }) => `${rowNumber} (${text})`);
+  const skippedTexts = skippedRows.map(
+    ({ rowNumber, text }) => `${texts.row(rowNumber)} (${text})`,
+  );
   const details = [
     texts.columnsRead(columns.map(({ header }) => header).join(', ')),
     ignoredHeaders.length > 0 && texts.columnsIgnored(ignoredHeaders.join(', ')),

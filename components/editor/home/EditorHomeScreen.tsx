@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -38,11 +38,13 @@ function Listings({ venues, exhibitions }: Schemas['EditorListings']) {
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: insets.bottom }}
         ListHeaderComponent={<VenueList venues={venues} />}
         ListEmptyComponent={
-          <Notice
-            icon="images-outline"
-            message={canExhibit ? texts.empty : texts.emptyForFair}
-            style={styles.empty}
-          />
+          <View style={styles.empty}>
+            <EmptyState
+              icon="images-outline"
+              title={texts.emptyTitle}
+              message={canExhibit ? texts.empty : texts.emptyForFair}
+            />
+          </View>
         }
         renderItem={({ item }) =>
           typeof item === 'string' ? (

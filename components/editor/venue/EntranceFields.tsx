@@ -65,8 +65,9 @@ export function EntranceFields({ form: { control, setValue }, nearbyVenue }: Ent
     <Section label={texts.title}>
       {entrance && <EntrancePreview {...entrance} />}
       <FormRow minColumnWidth={MIN_BUTTON_WIDTH}>
-        <Button icon="map-outline" label={texts.setOnMap} onPress={openPicker} />
+        <Button size="small" icon="map-outline" label={texts.setOnMap} onPress={openPicker} />
         <Button
+          size="small"
           icon="locate"
           label={texts.useMyPosition}
           loading={position.isLocating}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,10 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useHoursPreviewQuery } from '@/hooks/editor/use-hours-preview-query';
 import type { VenueForm } from '@/hooks/editor/use-venue-form';
 import { useUses24HourClock } from '@/hooks/use-formats';
-import { parseEntrance } from '@/libs/editor/entrance';
-import { joinOpeningHours, listTimeOptions } from '@/libs/editor/hours-exceptions';
+import { listTimeOptions } from '@/libs/editor/hours-exceptions';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormDateField } from '../form/FormDateField';
@@ -44,11 +44,7 @@ export function HoursFields({ form }: { form: VenueForm }) {
   const closureList = useFieldArray({ control, name: 'closures' });
   const extraHoursList = useFieldArray({ control, name: 'extraHours' });
   const timeOptions = listTimeOptions(useUses24HourClock());
-  const [weeklyHours, closures, extraHours, entrance, countryCode] = useWatch({
-    control,
-    name: ['weeklyHours', 'closures', 'extraHours', 'entrance', 'countryCode'],
-  });
-  const hasHours = weeklyHours.trim() !== '';
+  const previewQuery = useHoursPreviewQuery(form);
 
   return (
     <Section label={texts.title}>
@@ -60,13 +56,7 @@ export function HoursFields({ form }: { form: VenueForm }) {
         hint={texts.hint}
         autoCorrect={false}
       />
-      {hasHours && (
-        <HoursPreview
-          openingHours={joinOpeningHours({ weeklyHours, closures, extraHours })}
-          entrance={parseEntrance(entrance)}
-          countryCode={countryCode}
-        />
-      )}
+      {previewQuery && <HoursPreview query={previewQuery} />}
       {closureList.fields.map(({ id }, index) => (
         <ExceptionCard key={id} title={texts.closure} onRemove={() => closureList.remove(index)}>
           <DateRangeFields
@@ -95,7 +85,7 @@ export function HoursFields({ form }: { form: VenueForm }) {
           </FormRow>
         </ExceptionCard>
       ))}
-      {hasHours && (
+      {previewQuery?.data?.problem === null && (
         <FormRow>
           <Button
             size="small"

@@ -2,7 +2,7 @@ import { formatCount } from '../format-count';
 
 export const editorChecklist = {
   title: 'Import checklist',
-  introTitle: 'Hang the whole show at once',
+  introTitle: 'Hang a whole show',
   intro:
     'Save your checklist as CSV. It needs a title column; artist, year, medium and size are read too. You see every row before anything is added.',
   choose: 'Choose a file',
@@ -28,7 +28,7 @@ export const editorChecklist = {
   showMore: (count: number) => `Show ${count} more`,
   row: (rowNumber: number) => `Row ${rowNumber}`,
   size: (heightCm: number, widthCm: number) => `${heightCm} × ${widthCm} cm`,
-  rowsSkipped: (rows: string) => `Rows left out: ${rows}.`,
+  rowsSkipped: (rows: string) => `Not works, so left out: ${rows}.`,
   issues: {
     missing: () => 'No size given',
     unreadable: (text: string) => `No height and width in “${text}”`,

@@ -18,9 +18,9 @@ export const editorVenue = {
     workCount: (count: number) => (count === 0 ? 'No works yet' : formatCount(count, 'work')),
     missingDimensions: (count: number) => `${count} without size`,
     missingImage: (count: number) => `${count} without image`,
-    empty: 'No exhibitions yet. A title and dates are enough to put one on the map.',
-    emptyForFair:
-      'No exhibitions yet. Add an edition to your fair, and galleries can add their booths.',
+    emptyTitle: 'No exhibitions yet',
+    empty: 'A title and dates are enough to put one on the map.',
+    emptyForFair: 'Add an edition to your fair, and galleries can add their booths.',
   },
   venue: {
     newTitle: 'New venue',

@@ -68,11 +68,10 @@ function parseHeader(header: string) {
 /** Maps a header row to fields. A field with several candidate columns takes the best-named one. */
 export function matchColumns(headers: readonly string[]): ChecklistColumn[] {
   const parsedHeaders = headers.map((header, index) => ({ header, index, ...parseHeader(header) }));
+  const headersByName = Map.groupBy(parsedHeaders, ({ name }) => name);
   return CHECKLIST_FIELDS.flatMap((field) => {
-    const candidates = HEADER_NAMES[field]
-      .split(' ')
-      .flatMap((name) => parsedHeaders.filter((parsed) => parsed.name === name));
-    const [best] = candidates;
+    const bestName = HEADER_NAMES[field].split(' ').find((name) => headersByName.has(name));
+    const best = bestName && headersByName.get(bestName)?.[0];
     if (!best) return [];
     const { header, index, unit, axisOrder } = best;
     return [{ field, header, index, unit, axisOrder }];

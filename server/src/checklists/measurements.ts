@@ -42,6 +42,7 @@ const NUMBER = String.raw`\d+[ -]${FRACTION}|${FRACTION}|\d+(?:[.,]\d+)*|(?<![a-
 const UNIT = `(?:${Object.values(UNIT_PATTERNS).join('|')})${WORD_END}`;
 const AXIS = `(?:${Object.values(AXIS_PATTERNS).join('|')})${WORD_END}`;
 
+const LEGEND_PATTERN = new RegExp(`(?<![a-z])${AXIS}(?: ?[x/] ?${AXIS}){1,2}`);
 const LENGTH_PATTERN = new RegExp(
   String.raw`(?:(?<![a-wyz])(?<leadingAxis>${AXIS})[.:= ]*)?` +
     String.raw`(?:(?<feet>\d+) ?(?:ft\.?|')[ -]?(?=(?:${NUMBER}) ?(?:in|")))?` +
@@ -69,14 +70,17 @@ export function normalizeText(text: string): string {
   );
 }
 
-function findKey<Key extends string>(patterns: Record<Key, string>, word: string | undefined) {
-  if (word === undefined) return undefined;
-  const keys = Object.keys(patterns) as Key[];
-  return keys.find((key) => new RegExp(`^(?:${patterns[key]})$`).test(word));
+/** Returns the function that finds the key whose pattern matches a whole word. */
+function createWordParser<Key extends string>(patterns: Record<Key, string>) {
+  const expressions = (Object.keys(patterns) as Key[]).map(
+    (key) => [key, new RegExp(`^(?:${patterns[key]})$`)] as const,
+  );
+  return (word: string | undefined) =>
+    expressions.find(([, expression]) => expression.test(word ?? ''))?.[0];
 }
 
-export const parseUnit = (word: string | undefined) => findKey(UNIT_PATTERNS, word);
-export const parseAxis = (word: string | undefined) => findKey(AXIS_PATTERNS, word);
+export const parseUnit = createWordParser(UNIT_PATTERNS);
+export const parseAxis = createWordParser(AXIS_PATTERNS);
 
 function parseNumber(digits: string): number {
   return digits.split(/[ -]/).reduce((sum, term) => {
@@ -131,7 +135,7 @@ export function findMeasurements(text: string): Measurement[] {
 
 /** Reads an axis legend such as `(W x H x D)` from normalized text. */
 export function findAxisOrder(text: string): Axis[] | undefined {
-  const legend = new RegExp(`(?<![a-z])${AXIS}(?: ?[x/] ?${AXIS}){1,2}`).exec(text);
+  const legend = LEGEND_PATTERN.exec(text);
   return legend?.[0].split(/ ?[x/] ?/).flatMap((word) => parseAxis(word) ?? []);
 }
 
