@@ -18,7 +18,11 @@ module.exports = {
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    // Metro loads this source too. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),

@@ -30,25 +30,29 @@ function Fact({
   );
 }
 
-/** An ExhibitionCard's third line: when it ends, its thumbs up, and whether the user has been. */
-export function ExhibitionFacts({
-  exhibition,
-  isVisited,
-}: {
-  exhibition: Schemas['ExhibitionSummary'];
-  isVisited?: boolean;
-}) {
+function DatesFact({ exhibition }: { exhibition: Schemas['ExhibitionSummary'] }) {
   const now = useNow();
   const lastDaysLabel = getLastDaysLabel(exhibition, now);
+  if (lastDaysLabel) return <Tag label={lastDaysLabel} accent />;
+  return (
+    <Text variant="caption" color="textSecondary">
+      {describeExhibitionDates(exhibition, now)}
+    </Text>
+  );
+}
+
+interface ExhibitionFactsProps {
+  exhibition: Schemas['ExhibitionSummary'];
+  isVisited?: boolean;
+  /** For a list whose exhibitions all end together, such as a fair's booths. */
+  hideDates?: boolean;
+}
+
+/** An ExhibitionCard's third line: when it ends, its thumbs up, and whether the user has been. */
+export function ExhibitionFacts({ exhibition, isVisited, hideDates }: ExhibitionFactsProps) {
   return (
     <>
-      {lastDaysLabel ? (
-        <Tag label={lastDaysLabel} accent />
-      ) : (
-        <Text variant="caption" color="textSecondary">
-          {describeExhibitionDates(exhibition, now)}
-        </Text>
-      )}
+      {!hideDates && <DatesFact exhibition={exhibition} />}
       {exhibition.thumbsUp > 0 && (
         <Fact
           icon="thumbs-up"
