@@ -57,7 +57,7 @@ async function createExamples(path: string) {
     reviews: [reviewId],
   };
   const examples = {
-    id: idsByCollection[path.split('/')[1] ?? ''] ?? [exhibitionId],
+    id: idsByCollection[path.match(/(\w+)\/{id}/)?.[1] ?? ''] ?? [exhibitionId],
     venueId: [venueId, fair.venueId],
     fairId: [fair.id],
     parentFairId: [fair.id],
@@ -75,6 +75,9 @@ async function createExamples(path: string) {
     accuracyM: [10],
     countryCode: ['FI'],
     openingHours: ['Tue-Sat 11-6'],
+    code: ['123456'],
+    fontstack: ['DM Sans Regular'],
+    range: ['0-255'],
     email: ['fuzz@vernimap.test'],
     phoneNumber: ['+358401234567'],
     z: [0, 15],

@@ -12,7 +12,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create function summarize_works(exhibition_ids uuid[]) returns void language sql as $$
       -- Locking first lets the update see the works of a transaction that it waited for.
-      select from exhibitions where id = any(exhibition_ids) order by id for no key update;
+      select from exhibitions where id in (select unnest(exhibition_ids))
+        order by id for no key update;
       update exhibitions set (work_artist_names, first_work_image_name) = (
         select
           coalesce(string_agg(distinct artist, ', ') filter (where artist <> ''), ''),
@@ -20,7 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             filter (where image_name is not null))[1]
         from walls join works on works.wall_id = walls.id
         where walls.exhibition_id = exhibitions.id)
-      where id = any(exhibition_ids);
+      where id in (select unnest(exhibition_ids));
     $$;
 
     create function summarize_changed_works() returns trigger language plpgsql as $$
