@@ -3,9 +3,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useLacksStreetTiles } from '@/hooks/map/use-lacks-street-tiles';
 import type { MapCamera } from '@/libs/adapters/map';
 import type { Coordinate } from '@/libs/geo/coordinates';
 import { strings } from '@/libs/i18n/strings';
+import type { Viewport } from '@/libs/map/viewport';
 
 import { PickerModal } from '../form/PickerModal';
 import { PinnedMap } from './PinnedMap';
@@ -23,16 +25,19 @@ interface EntrancePickerProps {
 
 export function EntrancePicker({ initialCamera, onConfirm, onClose }: EntrancePickerProps) {
   const { height } = useWindowDimensions();
-  const [camera, setCamera] = useState(initialCamera);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const lacksStreetTiles = useLacksStreetTiles(viewport);
+  const camera = viewport?.camera ?? initialCamera;
   const isPrecise = camera.zoom >= MIN_CONFIRM_ZOOM;
+  const instruction = isPrecise ? texts.moveMap : texts.zoomIn;
   return (
     <PickerModal title={texts.title} onClose={onClose}>
       <Text color="textSecondary" aria-live="polite">
-        {isPrecise ? texts.moveMap : texts.zoomIn}
+        {lacksStreetTiles ? texts.noStreets : instruction}
       </Text>
       <PinnedMap
         initialTarget={initialCamera}
-        onViewportChange={(viewport) => setCamera(viewport.camera)}
+        onViewportChange={setViewport}
         style={{ height: height * MAP_HEIGHT_FRACTION, flexShrink: 1 }}
       />
       <Button

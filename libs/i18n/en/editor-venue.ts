@@ -59,6 +59,7 @@ export const editorVenue = {
     noFix:
       'Your position isn’t precise enough yet. Step outside and try again, or set it on the map.',
     moveMap: 'Move the map until the pin is on the door.',
+    noStreets: 'There is no street map here yet. Use your position or paste coordinates instead.',
     zoomIn: 'Zoom in until you can see the door.',
     confirm: 'Set entrance here',
   },
