@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { gutter, radii, spacing } from '@/constants/theme';
+import { gutter, outlineWidth, radii, spacing } from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import { strings } from '@/libs/i18n/strings';
@@ -51,6 +51,9 @@ const useStyles = createStyleHook((colors) => ({
     flexShrink: 1,
     gap: spacing.sm,
     padding: gutter,
+    borderWidth: outlineWidth,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,
