@@ -87,7 +87,7 @@ it('flies to a locked city after a sign-in from a warm start', async () => {
     },
   });
   await pickLisbon();
-  await screen.findByText('Sign in with your e-mail');
+  await screen.findByText('Sign in by e-mail');
 
   await act(() => router.push('/sign-in/verify?token=abc'));
 

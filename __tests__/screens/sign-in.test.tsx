@@ -143,12 +143,13 @@ describe('the code step', () => {
     ]);
   });
 
-  it('says when the code is wrong', async () => {
+  it('clears a wrong code and says why', async () => {
     const refusal = createProblem(403, 'wrong_code');
     await renderApp(LINK, { api: { ...challengeApi, 'POST /auth/mfa/verify': refusal } });
 
     await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '000000');
 
     expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 });

@@ -8,7 +8,7 @@ import { spacing, typography } from '@/constants/theme';
 import { useContactSupport } from '@/hooks/account/use-contact-support';
 import { useResendCode } from '@/hooks/account/use-mfa';
 import type { PendingChallenge } from '@/hooks/account/use-protected-mutation';
-import { getAccountErrorMessage } from '@/libs/account/account-errors';
+import { getAccountErrorMessage, hasErrorCode } from '@/libs/account/account-errors';
 import { bounds } from '@/libs/api/generated/limits';
 import { strings } from '@/libs/i18n/strings';
 
@@ -28,7 +28,13 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
   const texts = strings.account.code;
   const { challengeToken, onSubmit, onCancel } = challenge;
   const [code, setCode] = useState('');
-  const submission = useMutation({ mutationFn: onSubmit });
+  const submission = useMutation({
+    mutationFn: onSubmit,
+    // A refused code makes room for the next; after any other failure the same code can be retried.
+    onError(error) {
+      if (hasErrorCode(error, 'wrong_code') || hasErrorCode(error, 'code_expired')) setCode('');
+    },
+  });
   const resendCode = useResendCode(challengeToken);
   const contactSupport = useContactSupport();
 
@@ -43,7 +49,8 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
 
   async function requestNewCode() {
     await resendCode();
-    changeCode('');
+    setCode('');
+    submission.reset();
   }
 
   return (

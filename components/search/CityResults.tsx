@@ -1,11 +1,13 @@
 import { SignInOffer } from '@/components/account/SignInOffer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { Notice } from '@/components/ui/Notice';
 import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
 import { sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useCitySearchQuery } from '@/hooks/search/use-city-search-query';
 import type { CitySelection } from '@/hooks/search/use-city-selection';
+import { useGuestPosition } from '@/hooks/search/use-guest-position';
 import { strings } from '@/libs/i18n/strings';
 
 import { CitySection } from './CitySection';
@@ -13,6 +15,7 @@ import { CitySection } from './CitySection';
 export function CityResults({ text, selection }: { text: string; selection: CitySelection }) {
   const texts = strings.search;
   const isGuest = useCurrentUser() === null;
+  const guestPosition = useGuestPosition();
   const { data, error, refetch } = useCitySearchQuery(text);
 
   if (!data && error) return <ErrorState error={error} onRetry={refetch} />;
@@ -35,6 +38,9 @@ export function CityResults({ text, selection }: { text: string; selection: City
   const otherCities = data.cities.filter((city) => !nearbyCities.includes(city));
   return (
     <>
+      {isGuest && !guestPosition && (
+        <Notice icon="navigate-outline" message={texts.awaitingPosition} />
+      )}
       <CitySection variant="nearby" cities={nearbyCities} selection={selection} />
       <CitySection variant="worldwide" cities={otherCities} selection={selection} />
       {isGuest && otherCities.length > 0 && <SignInOffer {...texts.offer} />}

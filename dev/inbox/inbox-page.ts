@@ -12,9 +12,10 @@ const STYLE_SHEET = `
   h1 { font: 34px Georgia, serif; margin: 0 0 24px; }
   article { margin-bottom: 16px; padding: 16px; background: #FFF; border: 1.5px solid #D3D2D1;
     border-radius: 6px; }
-  header { display: flex; justify-content: space-between; margin-bottom: 12px; }
+  header { display: flex; flex-wrap: wrap; justify-content: space-between; margin-bottom: 12px; }
   time, figcaption { color: #655E54; font-size: 13px; }
-  .actions { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; }
+  .actions { display: flex; flex-wrap: wrap; gap: 8px; align-items: center;
+    justify-content: space-between; }
   .button { padding: 14px 20px; background: #FF7A1A; color: inherit; font-weight: 600;
     text-decoration: none; border: 1.5px solid; border-radius: 4px; box-shadow: 3px 3px; }
   figure { margin: 0; text-align: center; }

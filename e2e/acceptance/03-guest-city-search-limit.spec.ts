@@ -11,5 +11,5 @@ test('3. Guest city search limit', async ({ page, phone }) => {
   await expect(lisbon).toHaveAccessibleName(/Locked/);
   await lisbon.click();
 
-  await expect(page.getByRole('heading', { name: 'Sign in with your e-mail' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sign in by e-mail' })).toBeVisible();
 });

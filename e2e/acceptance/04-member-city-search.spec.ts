@@ -7,7 +7,7 @@ import { getMapCamera } from '../support/map';
 import { createEmail, signIn } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
-/** Five of Lisbon's six sample venues surround this point, 1.7 km from the city's centre. */
+/** Five of Lisbon's six sample venues surround this point, which is not the city's centre. */
 const LISBON_CLUSTER = POSITION_PRESETS.Lisbon;
 
 async function expectMapOnLisbonCluster(page: Page): Promise<void> {

@@ -5,7 +5,7 @@ export const account = {
   signedInAs: (email: string) => `Signed in as ${email}`,
   signedOut: 'You’re signed out.',
   email: {
-    title: 'Sign in with your e-mail',
+    title: 'Sign in by e-mail',
     message:
       'No password. We send you a link, and opening it signs you in or creates your free account.',
     label: 'E-mail address',

@@ -8,6 +8,7 @@ export const search = {
   nameWithMatch: (name: string, matchedName: string) => `${name} (${matchedName})`,
   locked: 'Locked, sign in to open',
   nothingOn: (city: string) => `Nothing is on in ${city} right now.`,
+  awaitingPosition: 'Cities near you unlock as soon as your phone finds its position.',
   start: {
     title: 'Where to next?',
     message: 'Type a city, and we’ll take you to the heart of its art scene.',

@@ -3,7 +3,7 @@ import { formatCount } from '../format-count';
 export const settings = {
   title: 'Settings',
   account: 'Account',
-  guestTitle: 'Take the whole world with you',
+  guestTitle: 'Art in every city',
   guestMessage: 'A free account unlocks every city, and keeps your visits, ratings and reviews.',
   signedIn: 'Signed in',
   units: {

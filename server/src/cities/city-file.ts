@@ -1,17 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import type { City } from './cities.repository.js';
 
-export interface CityRecord {
-  geoId: number;
-  name: string;
-  /** The first-level administrative division; null where a country has none. */
-  region: string | null;
-  /** The division's GeoNames code, which is the postal abbreviation in the United States. */
-  regionCode: string;
-  countryCode: string;
-  lat: number;
-  lng: number;
-  population: number;
+export interface CityRecord extends City {
   alternateNames: string[];
 }
 

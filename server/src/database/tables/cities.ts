@@ -1,7 +1,9 @@
 interface CityTable {
   geoId: number;
   name: string;
+  /** The first-level administrative division; null where a country has none. */
   region: string | null;
+  /** The division's GeoNames code, which is the postal abbreviation in the United States. */
   regionCode: string;
   countryCode: string;
   lat: number;
