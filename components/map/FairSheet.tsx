@@ -1,6 +1,6 @@
 import { BottomSheetTextInput, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
 import { Field } from '@/components/ui/Field';
@@ -28,31 +28,51 @@ function renderEntry({ exhibition, exhibitor }: FairEntry) {
     <SheetExhibitionCard
       exhibition={exhibition}
       subtitle={exhibitor.name}
+      hideDates={exhibitor.parentFairId !== null}
       location={exhibitor.parentFairId ? exhibitor.address : text.inTown(exhibitor.address)}
     />
+  );
+}
+
+function FairFacts({ venue }: { venue: VenueDetails }) {
+  const { fair, exhibitors } = venue;
+  return (
+    <>
+      {fair && (
+        <Text color="textSecondary">
+          {`${formatDateRange(fair.startDate, fair.endDate)} · ${strings.map.exhibitorCount(exhibitors.length)}`}
+        </Text>
+      )}
+      <OpeningStatus venue={venue} suffix={fair ? venue.name : venue.address} />
+    </>
   );
 }
 
 export function FairSheet({ venue }: { venue: VenueDetails }) {
   const { expand } = useBottomSheet();
   const [query, setQuery] = useState('');
+  // While the user filters, the header shrinks so that results fit above the keyboard.
+  const [isFiltering, setIsFiltering] = useState(false);
   const entries = useMemo(() => getFairEntries(venue), [venue]);
   const label = useVenueLabel(venue);
-  const { fair } = venue;
+
+  function startFiltering() {
+    setIsFiltering(true);
+    expand();
+  }
+
+  function stopFiltering() {
+    setQuery('');
+    setIsFiltering(false);
+    Keyboard.dismiss();
+  }
 
   const header = (
     <View style={styles.header}>
-      <SheetHeader label={label} title={fair?.name ?? venue.name}>
-        {fair && (
-          <Text color="textSecondary">
-            {formatDateRange(fair.startDate, fair.endDate)}
-            {' · '}
-            {strings.map.exhibitorCount(venue.exhibitors.length)}
-          </Text>
-        )}
-        <OpeningStatus venue={venue} suffix={fair ? venue.name : venue.address} />
+      <SheetHeader label={label} title={venue.fair?.name ?? venue.name}>
+        {!isFiltering && <FairFacts venue={venue} />}
       </SheetHeader>
-      <TakeMeThereButton venue={venue} />
+      {!isFiltering && <TakeMeThereButton venue={venue} />}
       {entries.length > 0 && (
         <Field
           hideLabel
@@ -66,14 +86,14 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
           returnKeyType="search"
           inputComponent={BottomSheetTextInput}
           onChangeText={setQuery}
-          onFocus={() => expand()}
+          onFocus={startFiltering}
           trailing={
-            query !== '' && (
+            isFiltering && (
               <IconButton
                 plain
                 icon="close-circle"
                 label={strings.common.clear}
-                onPress={() => setQuery('')}
+                onPress={stopFiltering}
               />
             )
           }

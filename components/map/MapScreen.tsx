@@ -18,6 +18,7 @@ import { MapBottomControls } from './MapBottomControls';
 import { MapNotice } from './MapNotice';
 import { MapSheet } from './MapSheet';
 import { MapTopControls } from './MapTopControls';
+import { MapTopFade } from './MapTopFade';
 
 export function MapScreen() {
   const mapRef = useRef<BaseMapHandle>(null);
@@ -55,6 +56,7 @@ export function MapScreen() {
         onGestureStart={navigation.handleGestureStart}
         onPress={navigation.handlePress}
       />
+      <MapTopFade height={layout.mapPadding.top} />
       {layout.showsTopControls && (
         <View style={[styles.controls, { top: layout.insets.top }]}>
           <MapTopControls

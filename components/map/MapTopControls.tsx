@@ -107,7 +107,13 @@ const useStyles = createStyleHook((colors) => ({
   floating: { boxShadow: `0 2px 8px ${colors.shadow}` },
   pressed: { backgroundColor: colors.raised },
   text: { flexShrink: 1 },
-  chips: { gap: spacing.xs, paddingHorizontal: gutter, paddingVertical: spacing.xs },
+  chips: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingHorizontal: gutter,
+    paddingVertical: spacing.xs,
+  },
   banner: { marginHorizontal: gutter, marginBottom: spacing.xs },
   itinerary: { marginHorizontal: gutter },
   hint: {

@@ -12,9 +12,15 @@ interface SheetExhibitionCardProps {
   subtitle: string;
   /** Where an exhibitor is: its booth, or its address in town. */
   location?: string;
+  hideDates?: boolean;
 }
 
-export function SheetExhibitionCard({ exhibition, subtitle, location }: SheetExhibitionCardProps) {
+export function SheetExhibitionCard({
+  exhibition,
+  subtitle,
+  location,
+  hideDates,
+}: SheetExhibitionCardProps) {
   const router = useRouter();
   const { exhibitionIds: visitedIds } = useVisitedIds();
 
@@ -30,7 +36,11 @@ export function SheetExhibitionCard({ exhibition, subtitle, location }: SheetExh
           {location}
         </Text>
       )}
-      <ExhibitionFacts exhibition={exhibition} isVisited={visitedIds.has(exhibition.id)} />
+      <ExhibitionFacts
+        hideDates={hideDates}
+        exhibition={exhibition}
+        isVisited={visitedIds.has(exhibition.id)}
+      />
     </ExhibitionCard>
   );
 }

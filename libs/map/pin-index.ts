@@ -10,7 +10,7 @@ import { createPointFeature } from './geojson';
 /** From this zoom on, every venue has its own pin. */
 export const SINGLE_PIN_ZOOM = 16;
 
-const CLUSTER_RADIUS = 64;
+const CLUSTER_RADIUS = 50;
 /** Room for a pin and its name. */
 const SPREAD_CELL = { width: 104, height: 76 };
 /** A flight to zoom 16 can come to rest at 15.999999. */
