@@ -1,4 +1,4 @@
-import { BottomSheetTextInput, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -84,7 +84,6 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
-          inputComponent={BottomSheetTextInput}
           onChangeText={setQuery}
           onFocus={startFiltering}
           trailing={

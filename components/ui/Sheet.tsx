@@ -67,7 +67,6 @@ export function Sheet({ isOpen, height, isExpandable, onClose, children }: Sheet
       topInset={insets.top}
       enableDynamicSizing={false}
       enablePanDownToClose
-      keyboardBehavior="extend"
       animationConfigs={animationConfigs}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
