@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -16,7 +17,7 @@ export default function RootLayout() {
   const { scheme, colors } = useTheme();
   const isDialogOpen = useAppStore('overlay', (state) => state.dialog !== null);
   return (
-    <>
+    <SafeAreaProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View collapsable={false} aria-hidden={isDialogOpen} style={styles.screens}>
         <Stack
@@ -25,7 +26,7 @@ export default function RootLayout() {
       </View>
       <ToastHost />
       <DialogHost />
-    </>
+    </SafeAreaProvider>
   );
 }
 

@@ -33,7 +33,7 @@ export function DialogHost() {
   return (
     <Animated.View
       entering={FadeIn.duration(durationsMs.transition)}
-      style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      style={[styles.scrim, { paddingTop: insets.top }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
       <View
         role="dialog"
@@ -41,7 +41,7 @@ export function DialogHost() {
         aria-label={dialog.title}
         onAccessibilityEscape={dismiss}
         style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
           <View style={styles.texts}>
             <Text variant="title" role="heading">
               {dialog.title}
@@ -72,16 +72,16 @@ const useStyles = createStyleHook((colors) => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'flex-end',
-    paddingHorizontal: gutter,
     backgroundColor: colors.scrim,
   },
   dialog: {
     flexShrink: 1,
-    borderRadius: radii.sheet,
-    borderWidth: outlineWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: outlineWidth,
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
-  content: { gap: spacing.xs, padding: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.xs, paddingHorizontal: gutter, paddingTop: spacing.lg },
   texts: { gap: spacing.xs, marginBottom: spacing.xs },
 }));

@@ -9,7 +9,6 @@ export function offsetNorth({ lat, lng }: { lat: number; lng: number }, meters: 
   return { lat: lat + meters / METERS_PER_DEGREE_LATITUDE, lng };
 }
 
-/** A navigation resets the override. */
 async function simulateSafeArea(page: Page): Promise<void> {
   const hasNotch = (page.viewportSize()?.width ?? 0) > 320;
   const session = await page.context().newCDPSession(page);
@@ -40,9 +39,8 @@ export function createPhone(page: Page) {
       // localStorage belongs to the origin, so set it from a page of that origin that is not the app.
       await page.goto(`${previewUrl}/metadata.json`);
       await update({ apiUrl, ...changes });
-      await page.goto(previewUrl + path, { waitUntil: 'commit' });
       await simulateSafeArea(page);
-      await page.waitForLoadState();
+      await page.goto(previewUrl + path);
     },
 
     async getOpenedUrl(): Promise<string | null | undefined> {
