@@ -37,6 +37,8 @@ const useStyles = createStyleHook((colors) => ({
     maxHeight: '60%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.page,
     boxShadow: `0 -4px 16px ${colors.shadow}`,
   },

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { durationsMs, gutter, radii, sizes, spacing } from '@/constants/theme';
+import { durationsMs, gutter, radii, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
@@ -11,7 +12,7 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Draws the message that `useShowToast` asked for, under the header so that no keyboard hides it. */
+/** Draws the message that `useShowToast` asked for, above the tab bar, the action bar and the keyboard. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useInsets();
@@ -26,25 +27,20 @@ export function ToastHost() {
   if (!toast) return null;
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeInUp.duration(durationsMs.transition)}
-      style={[styles.toast, { top: insets.top + sizes.field + spacing.xs }]}>
-      <Text color="page" bold>
-        {toast.message}
-      </Text>
-    </Animated.View>
+    <KeyboardStickyView style={[styles.anchor, { bottom: insets.aboveTabBar }]}>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(durationsMs.transition)}
+        style={styles.toast}>
+        <Text color="page" bold>
+          {toast.message}
+        </Text>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  toast: {
-    position: 'absolute',
-    left: gutter,
-    right: gutter,
-    padding: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
+  anchor: { position: 'absolute', left: gutter, right: gutter, pointerEvents: 'none' },
+  toast: { padding: spacing.sm, borderRadius: radii.card, backgroundColor: colors.text },
 }));

@@ -21,7 +21,7 @@ export const guidance = {
   ],
   north: 'N',
   noCompass: 'No compass reading, so the arrow points as on the map, with north up.',
-  longWalk: 'That’s a long walk. Your maps app knows the trains and buses.',
+  longWalk: 'That’s a long walk. Your maps app knows other ways to get there.',
   openInMaps: 'Open in maps app',
   walkAnyway: 'Show the walking route',
   noMapsApp: 'No maps app could be opened.',
