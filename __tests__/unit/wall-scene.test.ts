@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { doRectsOverlap } from '@/libs/wall/camera-window';
 import { layOutCaptions } from '@/libs/wall/captions';

@@ -3,13 +3,9 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse, type ApiClient } from '@/libs/api/api-client';
 
-export function getExhibitionQueryKey(exhibitionId: string) {
-  return ['exhibition', exhibitionId] as const;
-}
-
 export function getExhibitionQueryOptions(api: ApiClient, exhibitionId: string) {
   return queryOptions({
-    queryKey: getExhibitionQueryKey(exhibitionId),
+    queryKey: ['exhibition', exhibitionId],
     queryFn: ({ signal }) =>
       unwrapResponse(
         api.GET('/exhibitions/{id}', { params: { path: { id: exhibitionId } }, signal }),

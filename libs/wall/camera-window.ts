@@ -1,7 +1,7 @@
 import { unprojectPoint, type Camera, type Viewport } from './camera';
 import { findWallIndex, getRightCm, getTopCm, type SceneRect } from './scene';
 
-const ZOOM_STEP_RATIO = 2 ** (1 / 3);
+const ZOOM_STEPS_PER_DOUBLING = 3;
 
 /**
  * The area around the viewport whose content is mounted. It moves in coarse steps, so React renders
@@ -21,8 +21,8 @@ export function getCameraWindow(
   walls: readonly SceneRect[],
 ): CameraWindow {
   'worklet';
-  const zoomStep = Math.floor(Math.log(camera.pixelsPerCm) / Math.log(ZOOM_STEP_RATIO));
-  const minPixelsPerCm = ZOOM_STEP_RATIO ** zoomStep;
+  const zoomStep = Math.floor(Math.log2(camera.pixelsPerCm) * ZOOM_STEPS_PER_DOUBLING);
+  const minPixelsPerCm = 2 ** (zoomStep / ZOOM_STEPS_PER_DOUBLING);
   const stepWidthCm = viewport.width / minPixelsPerCm / 2;
   const stepHeightCm = viewport.height / minPixelsPerCm / 2;
   const center = unprojectPoint(
@@ -36,7 +36,7 @@ export function getCameraWindow(
     widthCm: 6 * stepWidthCm,
     heightCm: 4 * stepHeightCm,
     minPixelsPerCm,
-    maxPixelsPerCm: minPixelsPerCm * ZOOM_STEP_RATIO,
+    maxPixelsPerCm: 2 ** ((zoomStep + 1) / ZOOM_STEPS_PER_DOUBLING),
     wallIndex: findWallIndex(walls, center.xCm),
   };
 }

@@ -10,8 +10,8 @@ import {
 
 // A worklet captures only functions that are defined above it, so callees come first in this file.
 
-export const MIN_PIXELS_PER_CM = 0.5;
-export const MAX_PIXELS_PER_CM = 20;
+const MIN_PIXELS_PER_CM = 0.5;
+const MAX_PIXELS_PER_CM = 20;
 /** The share of the viewport that a work fills when the camera zooms to it. */
 const FOCUS_FILL_RATIO = 0.8;
 /** A preview leaves out further works before it draws them smaller than this. */

@@ -23,7 +23,7 @@ export function mapRange<Item>(count: number, createItem: (index: number) => Ite
   return Array.from({ length: count }, (_, index) => createItem(index));
 }
 
-export function formatPath(points: readonly Point[]): string {
+function formatPath(points: readonly Point[]): string {
   return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 

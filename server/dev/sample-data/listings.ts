@@ -45,10 +45,7 @@ const OPENING_HOURS = [
   'Tuesday to Saturday 11-18',
 ];
 
-export function createVenue(
-  venue: Omit<SampleVenue, 'id' | 'openingHours'>,
-  index: number,
-): SampleVenue {
+function createVenue(venue: Omit<SampleVenue, 'id' | 'openingHours'>, index: number): SampleVenue {
   return {
     ...venue,
     id: createSampleId('venue', venue.city, venue.name),
