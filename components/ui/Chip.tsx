@@ -14,9 +14,11 @@ interface ChipProps {
   icon?: IconName;
   /** 'radio' for one of a group, 'checkbox' for a toggle. */
   role?: 'radio' | 'checkbox';
+  /** Narrower, for a row that must fit a phone's width. */
+  compact?: boolean;
 }
 
-export function Chip({ label, selected, onPress, icon, role = 'radio' }: ChipProps) {
+export function Chip({ label, selected, onPress, icon, role = 'radio', compact }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onAccent' : 'text';
   return (
@@ -31,6 +33,7 @@ export function Chip({ label, selected, onPress, icon, role = 'radio' }: ChipPro
       }}
       style={({ pressed }) => [
         styles.chip,
+        compact && styles.compact,
         pressed && styles.pressed,
         selected && styles.selected,
       ]}>
@@ -54,6 +57,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  compact: { minWidth: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   pressed: { backgroundColor: colors.raised },
   selected: { backgroundColor: colors.accent, borderColor: colors.onAccent },
 }));

@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
@@ -19,8 +19,6 @@ export interface FieldProps extends TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
-  /** Inside a sheet, pass BottomSheetTextInput so that the sheet follows the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 }
 
@@ -33,7 +31,6 @@ export function Field({
   icon,
   trailing,
   containerStyle,
-  inputComponent,
   style,
   onFocus,
   onBlur,
@@ -42,7 +39,6 @@ export function Field({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input: ComponentType<TextInputProps> = inputComponent ?? TextInput;
   const note = error ?? hint;
   useAnnouncement(error);
 
@@ -55,7 +51,7 @@ export function Field({
       )}
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="textSecondary" />}
-        <Input
+        <TextInput
           aria-label={label}
           accessibilityHint={note}
           maxFontSizeMultiplier={2}
