@@ -48,6 +48,22 @@ it("searches from 2 characters, without a member's position", async () => {
   expect(searches.map(({ url }) => url.search)).toEqual(['?q=Li']);
 });
 
+it("lists a guest's nearby cities by distance, before the locked ones", async () => {
+  const cities = [
+    { ...lisbon, geoId: 1, name: 'Linnanpelto', lat: 60.41, lng: 25.33 },
+    { ...lisbon, geoId: 2, name: 'Lintuvaara', lat: 60.24, lng: 24.81 },
+    { ...lisbon, locked: true },
+  ];
+  await renderApp('/search', { api: { 'GET /cities': { cities } } });
+
+  await typeQuery('Li');
+
+  const rows = await screen.findAllByRole('button', { name: /^Li/ });
+  expect(rows).toHaveLength(3);
+  expect(rows[0]).toHaveAccessibleName(/^Lintuvaara.*km$/);
+  expect(rows[2]).toHaveAccessibleName(/^Lisbon.*Locked/);
+});
+
 it('notes on the map that nothing is on in the picked city', async () => {
   const app = await renderMemberSearch({ [FOCUS_ROUTE]: { ...camera, exhibitionCount: 0 } });
 

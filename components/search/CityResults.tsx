@@ -9,6 +9,7 @@ import { useCitySearchQuery } from '@/hooks/search/use-city-search-query';
 import type { CitySelection } from '@/hooks/search/use-city-selection';
 import { useGuestPosition } from '@/hooks/search/use-guest-position';
 import { strings } from '@/libs/i18n/strings';
+import { groupCities } from '@/libs/search/group-cities';
 
 import { CitySection } from './CitySection';
 
@@ -34,8 +35,7 @@ export function CityResults({ text, selection }: { text: string; selection: City
     return <EmptyState icon="search-outline" title={texts.noResults.title} message={message} />;
   }
 
-  const nearbyCities = data.cities.filter((city) => isGuest && !city.locked);
-  const otherCities = data.cities.filter((city) => !nearbyCities.includes(city));
+  const { nearbyCities, otherCities } = groupCities(data.cities, guestPosition);
   return (
     <>
       {isGuest && !guestPosition && (
