@@ -4,6 +4,7 @@ import { findExhibition } from '../support/database';
 import { moveMap, tapPin } from '../support/map';
 import { expect, getButton, saveReview, test } from '../support/member-test';
 import { offsetNorth } from '../support/phone';
+import { getStack } from '../support/stack';
 
 function getOfflineBanner(page: Page) {
   return page.getByText('Offline — showing saved data').filter({ visible: true }).last();
@@ -38,7 +39,11 @@ test('an arrival and a review made offline are stored once after a restart', asy
 test('a visit whose response is lost is stored once', async ({ page, phone, member }) => {
   const exhibition = await findExhibition('Counterweight');
   await phone.openApp(`/exhibitions/${exhibition.id}`, { position: offsetNorth(exhibition, 5) });
-  await page.route('**/visits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(
+    `${getStack().apiUrl}/visits`,
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
   const repeatResponse = page.waitForResponse((response) => response.request().method() === 'POST');
 
   await getButton(page, 'Mark as visited').click();

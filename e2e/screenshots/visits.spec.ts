@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import { findExhibition, findVenue, runSql } from '../support/database';
 import { expect, getButton, saveReview, test } from '../support/member-test';
 import { offsetNorth } from '../support/phone';
+import { signIn } from '../support/sign-in';
 
 const REVIEW_TEXT = 'The long canvas needs the whole room. Go early, it is quiet before noon.';
 
@@ -31,13 +32,9 @@ test('My Visits', async ({ page, phone, member, captureScreen }) => {
   await captureScreen('visits');
 });
 
-test('My Visits, loading and error', async ({ page, phone, member: _member, captureScreen }) => {
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.endsWith('["visits"]'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
+test('My Visits, loading and error', async ({ page, phone, captureScreen }) => {
   await page.route('**/me/visits*', () => {});
+  await signIn(page, phone);
   await phone.openApp('/visits');
   await captureScreen('visits-loading');
   await expect(getButton(page, 'Retry')).toBeVisible();

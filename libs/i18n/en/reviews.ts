@@ -12,6 +12,7 @@ export const reviews = {
   rate: 'Rate',
   rateExhibition: (title: string) => `Rate ${title}`,
   edit: 'Edit review',
+  editOwn: 'Edit your review',
   yourReview: 'Your review',
   question: { before: 'How was\n', after: '?' },
   thumbLabel: 'Your rating',
