@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formattedDateSchema, formattedInstantSchema } from '../http/schemas.js';
 
-export const exhibitionStatusSchema = z
+const exhibitionStatusSchema = z
   .enum(['draft', 'published', 'archived'])
   .meta({ id: 'ExhibitionStatus' });
 

@@ -23,7 +23,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       address text not null default '',
       city text not null default '',
       country_code text not null check (country_code ~ '^[A-Z]{2}$'),
-      time_zone text not null,
+      -- A name that PostgreSQL does not know must fail this write and not every later viewport.
+      time_zone text not null check (timezone(time_zone, timestamp '2000-01-01') is not null),
       opening_hours text not null default '',
       parent_fair_id uuid,
       osm_id text unique,
