@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { outlineWidth, radii, sizes, spacing } from '@/constants/theme';
+import { gutter, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import { strings } from '@/libs/i18n/strings';
@@ -13,7 +13,7 @@ export function ArrivalBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="location" color="onAccent" />
-      <Text color="onAccent" bold numberOfLines={1}>
+      <Text variant="cardTitle" color="onAccent">
         {strings.exhibition.arrived}
       </Text>
     </View>
@@ -22,14 +22,12 @@ export function ArrivalBanner() {
 
 const useStyles = createStyleHook((colors) => ({
   banner: {
-    height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+
     gap: spacing.xs,
-    borderRadius: radii.control,
-    borderWidth: outlineWidth,
-    borderColor: colors.onAccent,
+    paddingHorizontal: gutter,
+    paddingVertical: spacing.sm,
     backgroundColor: colors.accent,
   },
 }));

@@ -12,8 +12,6 @@ import { ColorSchemeContext, createStyleHook, useTheme } from '@/hooks/ui/use-th
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
 
-import { ArrivalBanner } from './ArrivalBanner';
-
 export function useTopBarHeight(): number {
   return useInsets().top + sizes.touchTarget + spacing.xs;
 }
@@ -23,7 +21,7 @@ interface ExhibitionTopBarProps {
   /** The bar is transparent and light over the lit wall, and opaque over the page. */
   isOverWall: boolean;
   showsTitle: boolean;
-  showsArrival: boolean;
+
   canBookmark: boolean;
 }
 
@@ -31,7 +29,7 @@ export function ExhibitionTopBar({
   exhibition,
   isOverWall,
   showsTitle,
-  showsArrival,
+
   canBookmark,
 }: ExhibitionTopBarProps) {
   const styles = useStyles();
@@ -52,8 +50,7 @@ export function ExhibitionTopBar({
       <ColorSchemeContext value={isOverWall ? 'light' : scheme}>
         <IconButton icon="arrow-back" label={strings.common.back} onPress={goBack} />
         <View style={styles.middle}>
-          {showsArrival && <ArrivalBanner />}
-          {showsTitle && !showsArrival && (
+          {showsTitle && (
             <Text aria-hidden variant="large" bold centered numberOfLines={1}>
               {exhibition.title}
             </Text>

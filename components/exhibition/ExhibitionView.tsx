@@ -13,6 +13,7 @@ import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/libs/api/types';
 import { hasEnded } from '@/libs/exhibition/exhibition-dates';
 
+import { ArrivalBanner } from './ArrivalBanner';
 import { ExhibitionActions } from './ExhibitionActions';
 import { ExhibitionHeading } from './ExhibitionHeading';
 import { ExhibitionHero, hasHero } from './ExhibitionHero';
@@ -47,7 +48,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
         exhibition={exhibition}
         isOverWall={hasWall && !isScrolled}
         showsTitle={isScrolled}
-        showsArrival={hasArrived}
+
         canBookmark={exhibition.status !== 'draft' && !isOver}
       />
       <ScrollView
@@ -60,6 +61,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
           height={topBarHeight + wallHeight}
           topInset={topBarHeight + spacing.xs}
         />
+        {hasArrived && <ArrivalBanner />}
         <View style={styles.body}>
           <OfflineBanner />
           <ExhibitionNotice exhibition={exhibition} now={now} />

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { palettes, spacing } from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import type { Schemas } from '@/libs/api/types';
-import { getOverviewCamera, getWorksCamera, projectRect } from '@/libs/wall/camera';
+import {
+  getFirstViewStartCm,
+  getOverviewCamera,
+  getWorksCamera,
+  projectRect,
+} from '@/libs/wall/camera';
 import { createScene, getRightCm, type WallGeometry } from '@/libs/wall/scene';
 import { findFreeSpans, positionSilhouette } from '@/libs/wall/silhouette-position';
 
@@ -44,7 +49,10 @@ export function WallPreview({
   const works = scene.works
     .filter((rect, index) => index === 0 || getRightCm(rect) <= visibleSpan.endCm + 1)
     .slice(0, MAX_WORK_COUNT);
-  const silhouette = positionSilhouette(findFreeSpans(works, visibleSpan), visibleSpan);
+  const silhouette = positionSilhouette(
+    findFreeSpans(works, { ...visibleSpan, startCm: getFirstViewStartCm(scene) }),
+    visibleSpan,
+  );
 
   return (
     <ColorSchemeContext value="light">

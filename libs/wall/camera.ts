@@ -119,7 +119,8 @@ export function getFocusCamera(rect: SceneRect, viewport: Viewport): Camera {
   return centerCamera(rect, clampPixelsPerCm(fit * FOCUS_FILL_RATIO), viewport);
 }
 
-function getFirstViewStartCm({ works, bounds }: Scene<unknown>): number {
+/** Leaves room for the silhouette before the first work. */
+export function getFirstViewStartCm({ works, bounds }: Scene<unknown>): number {
   return works[0] ? works[0].xCm - SILHOUETTE_CLEARANCE_CM : bounds.startCm;
 }
 
