@@ -9,5 +9,7 @@ export default defineConfig(({ mode }) => ({
     maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The teardown drops one database for each test app.
+    teardownTimeout: 180_000,
   },
 }));
