@@ -12,9 +12,8 @@ const STEP_INTERVAL_MS = 300;
 
 /** The line that Guidance is drawing in the app's frame; empty on any other screen. */
 async function readRoutePath(appDocument: Document): Promise<Coordinate[]> {
-  const mapElement = [...appDocument.querySelectorAll<MapElement>('[data-testid=maplibre-map]')].at(
-    -1,
-  );
+  const mapElements = appDocument.querySelectorAll<MapElement>('[data-testid=maplibre-map]');
+  const mapElement = Array.from(mapElements).at(-1);
   const data = await mapElement?.map?.getSource<GeoJSONSource>(ROUTE_OVERLAY_ID)?.getData();
   const geometry = data?.type === 'FeatureCollection' ? data.features[0]?.geometry : undefined;
   return geometry?.type === 'LineString'
