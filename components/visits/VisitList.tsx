@@ -58,7 +58,9 @@ export function VisitList({
       onEndReached={() => {
         if (query.hasNextPage && !query.isError) void query.fetchNextPage({ cancelRefetch: false });
       }}
-      ListHeaderComponent={<VisitsHeader summary={strings.visits.summary(visitCount, cityCount)} />}
+      ListHeaderComponent={
+        <VisitsHeader hasData summary={strings.visits.summary(visitCount, cityCount)} />
+      }
       ListFooterComponent={renderFooter()}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: insets.aboveTabBar }}
     />

@@ -8,7 +8,7 @@ import { strings } from '@/libs/i18n/strings';
 
 import { RefusalNotice } from './RefusalNotice';
 
-export function VisitsHeader({ summary }: { summary?: string }) {
+export function VisitsHeader({ summary, hasData }: { summary?: string; hasData: boolean }) {
   const { refusals } = useUserQueue();
   return (
     <View style={styles.header}>
@@ -22,7 +22,7 @@ export function VisitsHeader({ summary }: { summary?: string }) {
           </Text>
         )}
       </View>
-      <OfflineBanner />
+      {hasData && <OfflineBanner />}
       {refusals.map((refusal) => (
         <RefusalNotice key={refusal.exhibition.id} refusal={refusal} />
       ))}

@@ -48,7 +48,7 @@ export function VisitsScreen() {
         <VisitList {...visits} />
       ) : (
         <ScrollBody contentStyle={{ paddingTop: 0, paddingBottom: insets.aboveTabBar }}>
-          <VisitsHeader />
+          <VisitsHeader hasData={data !== undefined} />
           {renderStateWithoutVisits()}
         </ScrollBody>
       )}

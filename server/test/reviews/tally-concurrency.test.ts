@@ -77,7 +77,7 @@ test('keeps tallies equal to a recount under concurrent operations', async () =>
       const { users, reviews } = await createScene();
 
       const statuses = await Promise.all(
-        operations.map(({ kind, userIndex, reviewIndex }) => {
+        operations.map(async ({ kind, userIndex, reviewIndex }) => {
           const [user, review] = [users[userIndex], reviews[reviewIndex]];
           return user && review && runOperation(kind, user, review);
         }),
