@@ -51,13 +51,14 @@ function createWaypoints(
   candidates: Candidate[],
   getLeg: LegGetter,
   startAt: Date,
+  now: Date,
 ): Waypoint[] {
   const toInstant = (seconds: number) => new Date(startAt.getTime() + seconds * 1000);
   const stays = [...Map.groupBy(viewings, ({ waypointIndex }) => waypointIndex)];
   return stays.map(([waypointIndex, stay], position) => {
     const [first, last] = [stay[0]!, stay.at(-1)!];
     return {
-      venue: toVenue(candidates[first.exhibitionIndex]!.entranceVenue, startAt),
+      venue: toVenue(candidates[first.exhibitionIndex]!.entranceVenue, now),
       leg: getLeg(stays[position - 1]?.[0], waypointIndex) ?? null,
       arrivesAt: toInstant(first.arrivesAt),
       departsAt: toInstant(last.endsAt),
@@ -107,7 +108,7 @@ export async function planItinerary(
     skipped.push({ exhibitionId: exhibition.id, exhibition, reason });
   }
 
-  const waypoints = createWaypoints(viewings, candidates, getLeg, startAt);
+  const waypoints = createWaypoints(viewings, candidates, getLeg, startAt, now);
   return {
     startsAt: startAt,
     endsAt: waypoints.at(-1)?.departsAt ?? startAt,

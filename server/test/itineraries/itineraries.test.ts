@@ -94,6 +94,12 @@ describe('order and times', () => {
     expect(itinerary.endsAt).toBe('2027-02-13T11:40:00.000Z');
   });
 
+  it("sends the venue's schedule from today when startAt is on a later day", async () => {
+    const id = await createExhibition([400, 400]);
+    const { waypoints } = await planItinerary([id], { startAt: '2027-02-11T12:00:00Z' });
+    expect(waypoints[0]?.venue.openingSchedule?.intervals[0]?.opensAt).toBe(toInstant('10:00'));
+  });
+
   it('starts now when startAt is past', async () => {
     const itinerary = await planItinerary([await createExhibition([0, 0])], {
       startAt: toInstant('09:00'),
