@@ -4,13 +4,13 @@ import {
   buildEditorExhibition,
   buildEditorWall,
   buildEditorWork,
-  fillField,
   PICKED_DATE,
   pressButton,
   renderAsEditor,
 } from '../support/editor-exhibition';
 import { createProblem, neverRespond } from '../support/fake-api';
-import { EXHIBITION_ID, VENUE_ID } from '../support/fixtures';
+import { buildVenue, EXHIBITION_ID, VENUE_ID } from '../support/fixtures';
+import { buildEditorVenue, enterText } from '../support/render-listings';
 
 // The first id of each test is the fixture's, and later ones differ from it.
 const mockRandomUuid = jest.fn();
@@ -25,7 +25,7 @@ const PATCH_ROUTE = `PATCH /exhibitions/${EXHIBITION_ID}`;
 const published = buildEditorExhibition({ status: 'published', phase: 'current' });
 
 async function fillRequiredFields() {
-  await fillField('Title', ' Counterweight ');
+  await enterText('Title', ' Counterweight ');
   await pressButton(/^Closes/);
   await pressButton('Pick date');
 }
@@ -87,6 +87,26 @@ describe('a new exhibition', () => {
     expect(app.getBodies('POST /exhibitions')[0]).not.toHaveProperty('status');
   });
 
+  it('takes the fair and the dates of a booth', async () => {
+    const dates = { startDate: '2099-02-26', endDate: PICKED_DATE };
+    const parentFair = {
+      ...buildVenue(),
+      ...dates,
+      id: 'fair-1',
+      venueId: 'hall',
+      venueName: 'Hall',
+    };
+    const listings = { venues: [buildEditorVenue({ parentFair })], exhibitions: [] };
+    const api = { 'GET /editor/listings': listings, 'POST /exhibitions': published };
+    const app = await renderAsEditor(NEW_URL, { api });
+    await enterText('Title', 'Booth A4');
+
+    await pressButton('Publish');
+
+    await screen.findByText(/^Published\./);
+    expect(app.getBodies('POST /exhibitions')).toMatchObject([{ ...dates, fairId: 'fair-1' }]);
+  });
+
   it('cannot be started at a venue that the user does not edit', async () => {
     await renderAsEditor('/editor/exhibitions/new?venueId=another-venue');
 
@@ -121,7 +141,7 @@ describe('a saved exhibition', () => {
 
   it('keeps a pasted text of 5,001 characters and names the limit', async () => {
     await renderAsEditor(EDIT_URL);
-    await fillField('Exhibition text (optional)', 'a'.repeat(5001));
+    await enterText('Exhibition text (optional)', 'a'.repeat(5001));
 
     await pressButton('Publish');
 
@@ -141,7 +161,7 @@ describe('a saved exhibition', () => {
 
   it('asks before leaving with unsaved changes', async () => {
     const app = await renderAsEditor(EDIT_URL);
-    await fillField('Title', 'Renamed');
+    await enterText('Title', 'Renamed');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -152,7 +172,7 @@ describe('a saved exhibition', () => {
 
   it('leaves when the changes are discarded', async () => {
     const app = await renderAsEditor(EDIT_URL);
-    await fillField('Title', 'Renamed');
+    await enterText('Title', 'Renamed');
 
     await pressButton('Back');
     await pressButton('Discard changes');
@@ -162,7 +182,7 @@ describe('a saved exhibition', () => {
 
   it('asks before a preview makes changes to a published exhibition public', async () => {
     const app = await renderAsEditor(EDIT_URL, { exhibition: published });
-    await fillField('Title', 'Renamed');
+    await enterText('Title', 'Renamed');
 
     await pressButton('Preview');
 
@@ -212,8 +232,8 @@ describe('walls', () => {
   it('resizes and reorders a wall', async () => {
     const app = await renderAsEditor(EDIT_URL, { exhibition, api: { 'PATCH /walls/wall-1': {} } });
     await pressButton('Edit wall');
-    await fillField('Width (cm)', '480,5');
-    await fillField('Position among the walls (1 to 2)', '2');
+    await enterText('Width (cm)', '480,5');
+    await enterText('Position among the walls (1 to 2)', '2');
 
     await pressButton('Save wall');
 
@@ -242,7 +262,7 @@ describe('walls', () => {
     expect(await screen.findAllByText(/^Étude \d+$/)).toHaveLength(10);
 
     await pressButton('Find a work');
-    await fillField('Search', 'etude 987');
+    await enterText('Search', 'etude 987');
     await pressButton(/Étude 987/);
 
     await waitFor(() => expect(app.getPathname()).toBe('/editor/works/work-987'));

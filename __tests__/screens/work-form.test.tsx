@@ -5,13 +5,13 @@ import {
   buildEditorWall,
   buildEditorWork,
   buildLocalImage,
-  fillField,
   pressButton,
   renderAsEditor,
   UPLOADED_IMAGE_URL,
 } from '../support/editor-exhibition';
 import { createProblem } from '../support/fake-api';
 import { EXHIBITION_ID } from '../support/fixtures';
+import { enterText } from '../support/render-listings';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -24,9 +24,9 @@ const exhibition = buildEditorExhibition({ walls: [buildEditorWall([work])] });
 
 async function openNewWork(heightCm: string, widthCm: string) {
   const app = await renderAsEditor(NEW_URL, { exhibition, api: { [POST_ROUTE]: work } });
-  await fillField('Title', 'Long Division');
-  await fillField('Height (cm)', heightCm);
-  await fillField('Width (cm)', widthCm);
+  await enterText('Title', 'Long Division');
+  await enterText('Height (cm)', heightCm);
+  await enterText('Width (cm)', widthCm);
   return app;
 }
 
@@ -63,7 +63,7 @@ describe('fields', () => {
     const app = await renderAsEditor(NEW_URL, {
       api: { [wallRoute]: buildEditorWall([]), [POST_ROUTE]: createProblem(500, 'internal_error') },
     });
-    await fillField('Title', 'Long Division');
+    await enterText('Title', 'Long Division');
     await pressButton('Save work');
     await screen.findByText(/Something went wrong on our side/);
     app.api.handlers[POST_ROUTE] = work;
@@ -148,7 +148,7 @@ describe('image', () => {
   it('warns when the size stops matching the saved image', async () => {
     await openSavedWork();
 
-    await fillField('Width (cm)', '140');
+    await enterText('Width (cm)', '140');
 
     expect(await screen.findByText(MISMATCH_TITLE)).toBeOnTheScreen();
   });
@@ -156,8 +156,8 @@ describe('image', () => {
   it('offers to swap a height and width that were typed in the wrong order', async () => {
     await openNewWork('', '');
     await pressButton('Choose a photo');
-    await fillField('Height (cm)', '200');
-    await fillField('Width (cm)', '100');
+    await enterText('Height (cm)', '200');
+    await enterText('Width (cm)', '100');
 
     await pressButton('Swap height and width');
 
@@ -187,7 +187,7 @@ describe('image', () => {
 
   it('leaves an untouched image alone', async () => {
     const app = await openSavedWork();
-    await fillField('Year', '2024');
+    await enterText('Year', '2024');
 
     const [body] = await saveAndGetBodies(app, PATCH_ROUTE);
 

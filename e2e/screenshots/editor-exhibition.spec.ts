@@ -60,6 +60,7 @@ async function drag(page: Page, target: Locator, grip: number, deltaX: number, d
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + deltaX, y + deltaY, { steps: 12 });
+  await expect.poll(() => target.boundingBox()).not.toEqual(box);
   await page.mouse.up();
 }
 

@@ -27,7 +27,6 @@ export function createExhibitionFormSchema({ kind }: Pick<EditorVenue, 'kind'>) 
 }
 
 export type ExhibitionFormValues = z.input<ReturnType<typeof createExhibitionFormSchema>>;
-export type ExhibitionFormOutput = z.output<ReturnType<typeof createExhibitionFormSchema>>;
 
 export function toExhibitionFormValues(exhibition: EditorExhibition): ExhibitionFormValues {
   const { title, startDate, endDate, text } = exhibition;

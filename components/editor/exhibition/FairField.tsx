@@ -4,8 +4,8 @@ import { Notice } from '@/components/ui/Notice';
 import type { ExhibitionFormState } from '@/hooks/editor/use-exhibition-form';
 import { useFairsQuery } from '@/hooks/editor/use-fairs-query';
 import type { Schemas } from '@/libs/api/types';
-import { formatDateRange } from '@/libs/dates/dates';
 import { listSelectableFairs } from '@/libs/editor/exhibition-form';
+import { toFairOption } from '@/libs/editor/listings';
 import type { EditorVenue } from '@/libs/editor/types';
 import { strings } from '@/libs/i18n/strings';
 
@@ -25,12 +25,7 @@ export function FairField({ form, venue, savedFair }: FairFieldProps) {
   const fairId = useWatch({ control, name: 'fairId' });
   if (venue.parentFair) return <Notice message={texts.booth(venue.parentFair.name)} />;
 
-  const fairs = listSelectableFairs(venue, openFairs ?? [], savedFair);
-  const options = fairs.map(({ id, name, city, startDate, endDate }) => ({
-    value: id,
-    label: name,
-    description: `${city} · ${formatDateRange(startDate, endDate)}`,
-  }));
+  const options = listSelectableFairs(venue, openFairs ?? [], savedFair).map(toFairOption);
   if (venue.kind === 'fair') {
     return (
       <FormSelectField

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { strings } from '@/libs/i18n/strings';
+import { filterByQuery } from '@/libs/text/text-search';
 
 import { PickerModal } from './PickerModal';
 
@@ -26,19 +27,9 @@ interface OptionPickerProps {
   onClose: () => void;
 }
 
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
-
 export function OptionPicker({ title, options, value, onSelect, onClose }: OptionPickerProps) {
   const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, description = '' }) =>
-    toSearchKey(`${label} ${description}`).includes(toSearchKey(query)),
-  );
+  const matches = filterByQuery(options, query, ({ label, description }) => [label, description]);
 
   return (
     <PickerModal title={title} onClose={onClose}>
