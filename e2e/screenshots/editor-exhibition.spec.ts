@@ -136,6 +136,19 @@ test('walls and layout', async ({ page, phone, captureScreen }) => {
   await captureScreen('editor-work');
 });
 
+test('cover and preview', async ({ page, phone, captureScreen }) => {
+  await openDraft(page, phone, 1, 3);
+  await choosePhoto(page, 'Choose a photo', 1600, 1200);
+  await page.getByText('Uploaded').scrollIntoViewIfNeeded();
+  await captureScreen('editor-cover');
+  await getButton(page, 'Preview').click();
+  await expect(getButton(page, 'View walls')).toBeVisible();
+  await captureScreen('editor-preview');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Import checklist').click();
+  await expect(page).toHaveURL(/\/import$/);
+});
+
 test('large exhibition', async ({ page, phone, captureScreen }) => {
   await openDraft(page, phone, 40, 24);
   await getButton(page, 'Find a work').scrollIntoViewIfNeeded();
