@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { gutter, radii, spacing } from '@/constants/theme';
+import { gutter, radii, sizes, spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import type { MapVenues } from '@/hooks/map/use-map-venues';
 import { useShowToast } from '@/hooks/ui/use-overlays';
@@ -40,6 +40,7 @@ export function MapBottomControls({ venues, onShowPosition }: MapBottomControlsP
     <View style={styles.row}>
       {isLoading && (
         <Button
+          size="small"
           loading
           label={strings.common.loading}
           onPress={venues.refetch}
@@ -48,6 +49,7 @@ export function MapBottomControls({ venues, onShowPosition }: MapBottomControlsP
       )}
       {venueCountInView > 0 && (
         <Button
+          size="small"
           icon="list"
           label={strings.map.venueCount(venueCountInView)}
           accessibilityLabel={strings.map.list.open(venueCountInView)}
@@ -66,7 +68,7 @@ export function MapBottomControls({ venues, onShowPosition }: MapBottomControlsP
 }
 
 /** The attribution shares this row. */
-const ATTRIBUTION_WIDTH = 104;
+const ATTRIBUTION_WIDTH = 112;
 
 const useStyles = createStyleHook((colors) => ({
   row: {
@@ -78,5 +80,10 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: gutter,
     pointerEvents: 'box-none',
   },
-  floating: { flexShrink: 1, borderRadius: radii.control, boxShadow: `0 2px 8px ${colors.shadow}` },
+  floating: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.control,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
 }));

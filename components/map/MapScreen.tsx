@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { gutter } from '@/constants/theme';
 import { useLocationTracking } from '@/hooks/location/use-location-tracking';
 import { useLacksStreetTiles } from '@/hooks/map/use-lacks-street-tiles';
 import { useMapLayout } from '@/hooks/map/use-map-layout';
@@ -57,14 +59,16 @@ export function MapScreen() {
         onPress={navigation.handlePress}
       />
       <MapTopFade height={layout.mapPadding.top} />
-      {layout.showsTopControls && (
-        <View style={[styles.controls, { top: layout.insets.top }]}>
+      <View style={[styles.controls, { top: layout.insets.top }]}>
+        {layout.showsTopControls ? (
           <MapTopControls
             canFilterByOpenNow={gridClusters.length === 0}
             lacksStreetTiles={lacksStreetTiles}
           />
-        </View>
-      )}
+        ) : (
+          <OfflineBanner style={styles.banner} />
+        )}
+      </View>
       {sheet === null && (
         <View style={[styles.controls, { bottom: layout.insets.aboveTabBar }]}>
           <MapNotice venues={venues} onZoomOut={navigation.zoomOut} />
@@ -84,5 +88,6 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  banner: { marginHorizontal: gutter },
   controls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });

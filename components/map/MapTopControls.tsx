@@ -57,6 +57,7 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}>
         <ChipGroup
+          compact
           label={strings.map.filterLabel}
           options={FILTER_OPTIONS}
           value={filter}
@@ -64,6 +65,7 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
         />
         {canFilterByOpenNow && (
           <Chip
+            compact
             role="checkbox"
             label={strings.map.openNow}
             selected={isOpenNowOnly}

@@ -26,7 +26,7 @@ export interface DeviceState {
 }
 
 export const POSITION_PRESETS = {
-  'Helsinki centre': { lat: 60.1685, lng: 24.944 },
+  'Helsinki centre': { lat: 60.169, lng: 24.9425 },
   'Helsinki, at Galleria Kajo': { lat: 60.16654, lng: 24.94118 },
   'Helsinki, at the fair': { lat: 60.17274, lng: 24.94446 },
   Cologne: { lat: 50.9387, lng: 6.96 },

@@ -62,6 +62,9 @@ test('empty area, error and offline', async ({ page, phone, captureScreen }) => 
   await phone.openApp('/', { isConnected: false });
   await waitForVenues(page);
   await captureScreen('map-offline');
+  await openVenue(page, 'Galleria Kajo');
+  await captureScreen('map-offline-venue-sheet');
+  await closeSheet(page);
 
   await moveMap(page, { lat: 48.85, lng: 2.35, zoom: 6 });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

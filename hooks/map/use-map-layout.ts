@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { sizes, spacing, typography } from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
+import { useAppStore } from '@/hooks/use-app-services';
 
 const TOP_CONTROLS_HEIGHT = sizes.field + sizes.buttonSmall + 2 * spacing.xs;
+const OFFLINE_BANNER_HEIGHT = typography.small.lineHeight + 2 * spacing.xs;
 /** What a sheet leaves of the map, at least, for the selected pin and its name. */
 const MIN_MAP_HEIGHT = 130;
 const LIST_HEIGHT_FRACTION = 0.58;
@@ -16,10 +18,14 @@ const SHORT_SCREEN_HEIGHT = 700;
 export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
   const insets = useInsets();
   const screenHeight = useWindowDimensions().height;
+  const isOffline = useAppStore('connectivity', (state) => state.isOffline);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
   const topControlsFitWithSheet = screenHeight >= SHORT_SCREEN_HEIGHT;
-  const topWithSheet = insets.top + (topControlsFitWithSheet ? TOP_CONTROLS_HEIGHT : 0);
+  const topWithSheet =
+    insets.top +
+    (topControlsFitWithSheet ? TOP_CONTROLS_HEIGHT : 0) +
+    (isOffline ? OFFLINE_BANNER_HEIGHT : 0);
   const maxSheetHeight = screenHeight - topWithSheet - MIN_MAP_HEIGHT;
   const listHeight = topControlsFitWithSheet ? screenHeight * LIST_HEIGHT_FRACTION : maxSheetHeight;
   const sheetHeight = Math.round(

@@ -11,7 +11,7 @@ import {
 
 export const MAX_ZOOM = 19;
 
-export const WORLD_CAMERA: MapCamera = { lat: 35, lng: -20, zoom: 0.8 };
+export const WORLD_CAMERA: MapCamera = { lat: 15, lng: -20, zoom: 0.8 };
 
 const DEFAULT_MAX_FIT_ZOOM = 17;
 

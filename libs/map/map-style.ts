@@ -86,7 +86,7 @@ export function createMapStyle(
     },
     layers: [
       ...createWorldLayers(colors),
-      ...createStreetLayers('streets', colors),
+      ...createStreetLayers('streets', scheme),
       ...createWorldLabelLayers('world-labels', colors, STREET_MIN_ZOOM + 2),
       ...createStreetLabelLayers('streets', colors, STREET_MIN_ZOOM),
     ],

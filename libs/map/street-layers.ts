@@ -1,7 +1,11 @@
 import type { FillLayerSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { layers, LIGHT, type Flavor } from '@protomaps/basemaps';
 
-import type { MapColors } from '@/constants/map-colors';
+import { mapPalettes, type MapColors } from '@/constants/map-colors';
+import type { ColorScheme } from '@/constants/theme';
+
+/** Dark buildings are close to the roads' colour, so they are drawn fainter. */
+const BUILDING_OPACITIES: Record<ColorScheme, number> = { light: 0.7, dark: 0.4 };
 
 /** The first pattern that matches a flavour key gives its colour. All other keys are land. */
 const colorNamesByKeyPattern: [RegExp, keyof MapColors][] = [
@@ -25,20 +29,18 @@ function createFlavor(colors: MapColors): Flavor {
   return { ...LIGHT, ...Object.fromEntries(colorEntries), pois: undefined, landcover: undefined };
 }
 
-const fillPaintByLayerId: Record<string, FillLayerSpecification['paint']> = {
-  // Antialiasing draws a seam wherever two water polygons meet at a tile's edge.
-  water: { 'fill-antialias': false },
-  buildings: { 'fill-opacity': 0.7 },
-};
-
-function overrideFillPaint(layer: LayerSpecification): LayerSpecification {
-  if (layer.type !== 'fill') return layer;
-  return { ...layer, paint: { ...layer.paint, ...fillPaintByLayerId[layer.id] } };
-}
-
 /** The Protomaps base layers without their background, labels and points of interest. */
-export function createStreetLayers(source: string, colors: MapColors): LayerSpecification[] {
-  return layers(source, createFlavor(colors))
+export function createStreetLayers(source: string, scheme: ColorScheme): LayerSpecification[] {
+  const fillPaintByLayerId: Record<string, FillLayerSpecification['paint']> = {
+    // Antialiasing draws a seam wherever two water polygons meet at a tile's edge.
+    water: { 'fill-antialias': false },
+    buildings: { 'fill-opacity': BUILDING_OPACITIES[scheme] },
+  };
+  return layers(source, createFlavor(mapPalettes[scheme]))
     .filter((layer) => layer.type !== 'background')
-    .map(overrideFillPaint);
+    .map((layer) =>
+      layer.type === 'fill'
+        ? { ...layer, paint: { ...layer.paint, ...fillPaintByLayerId[layer.id] } }
+        : layer,
+    );
 }
