@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { AppServices } from '@/hooks/use-app-services';
 
@@ -7,9 +7,17 @@ import type { AppServices } from '@/hooks/use-app-services';
 export function startForegroundSync({ stores }: AppServices) {
   const { refreshPermission } = stores.location.getState();
   void refreshPermission();
-  const subscription = AppState.addEventListener('change', (status) => {
+  const changeSubscription = AppState.addEventListener('change', (status) => {
     focusManager.setFocused(status === 'active');
     if (status === 'active') void refreshPermission();
   });
-  return () => subscription.remove();
+  // Android's quick settings, where location is switched on and off, take only the window's focus.
+  const focusSubscription =
+    Platform.OS === 'android'
+      ? AppState.addEventListener('focus', () => void refreshPermission())
+      : null;
+  return () => {
+    changeSubscription.remove();
+    focusSubscription?.remove();
+  };
 }

@@ -5,6 +5,9 @@ import { nativeLocationAdapter } from '@/adapters/native/location';
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  enableNetworkProviderAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(async () => null),
   watchPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
@@ -35,6 +38,44 @@ it.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])
     });
   },
 );
+
+describe('with the permission granted and location switched off', () => {
+  beforeEach(() => {
+    const response = { status: 'granted', canAskAgain: true };
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+  });
+
+  afterEach(() => jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true));
+
+  it('reports a denial that a prompt can change', async () => {
+    expect(await nativeLocationAdapter.getPermission()).toMatchObject({
+      status: 'denied',
+      canAskAgain: true,
+    });
+  });
+
+  it('grants a request once the user switches location on', async () => {
+    jest.mocked(Location.enableNetworkProviderAsync).mockImplementation(async () => {
+      jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
+    });
+    expect(await nativeLocationAdapter.requestPermission()).toMatchObject({ status: 'granted' });
+  });
+
+  it('denies a request when the user leaves location off', async () => {
+    jest.mocked(Location.enableNetworkProviderAsync).mockRejectedValue(new Error('Declined'));
+    expect(await nativeLocationAdapter.requestPermission()).toMatchObject({ status: 'denied' });
+  });
+});
+
+it('starts a watcher without a system dialog', async () => {
+  await readFix({ coords: { latitude: 60, longitude: 25, accuracy: 8 } });
+  expect(Location.watchPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    expect.any(Function),
+  );
+});
 
 it('passes on a fix with its mocked flag', async () => {
   const fix = await readFix({ coords: { latitude: 60, longitude: 25, accuracy: 8 }, mocked: true });

@@ -4,12 +4,33 @@ import type { LocationAdapter, LocationFix, LocationPermission } from '@/libs/ad
 
 const LAST_KNOWN_MAX_AGE_MS = 5 * 60_000;
 
-function toPermission(response: Location.LocationPermissionResponse): LocationPermission {
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 1000,
+  // Keeps fixes fresh for a visitor who stands still at the door.
+  distanceInterval: 0,
+  // The dialog backgrounds the app, and the return starts a new watcher: declining would reopen it.
+  mayShowUserSettingsDialog: false,
+};
+
+/** Android keeps the permission granted while the device's location is off; iOS reports a denial. */
+async function toPermission(
+  response: Location.LocationPermissionResponse,
+): Promise<LocationPermission> {
+  const isSwitchedOff =
+    response.status === 'granted' && !(await Location.hasServicesEnabledAsync());
   return {
-    status: response.status,
+    status: isSwitchedOff ? 'denied' : response.status,
     isPrecise: response.ios?.accuracy !== 'reduced' && response.android?.accuracy !== 'coarse',
     canAskAgain: response.canAskAgain,
   };
+}
+
+async function requestPermission(): Promise<LocationPermission> {
+  const response = await Location.requestForegroundPermissionsAsync();
+  // Android's prompt to switch location on, if it is off. It rejects when the user declines.
+  if (response.status === 'granted') await Location.enableNetworkProviderAsync().catch(() => null);
+  return toPermission(response);
 }
 
 function toFix({ coords, timestamp, mocked }: Location.LocationObject): LocationFix {
@@ -25,7 +46,7 @@ function toFix({ coords, timestamp, mocked }: Location.LocationObject): Location
 
 /**
  * A watcher can resolve after its screen has gone, so removal waits for it. It rejects when the
- * sensor is missing or switched off; the screens show that state as "no fix" or "no heading".
+ * sensor is unavailable; the screens show that state as "no fix" or "no heading".
  */
 function toUnsubscribe(pending: Promise<Location.LocationSubscription>): () => void {
   const subscription = pending.catch(() => null);
@@ -35,7 +56,7 @@ function toUnsubscribe(pending: Promise<Location.LocationSubscription>): () => v
 export const nativeLocationAdapter: LocationAdapter = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
 
-  requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
+  requestPermission,
 
   watchPosition(onFix) {
     Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }).then(
@@ -43,11 +64,7 @@ export const nativeLocationAdapter: LocationAdapter = {
       () => null,
     );
     return toUnsubscribe(
-      Location.watchPositionAsync(
-        // A distanceInterval of 0 keeps fixes fresh for a visitor who stands still at the door.
-        { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 },
-        (location) => onFix(toFix(location)),
-      ),
+      Location.watchPositionAsync(WATCH_OPTIONS, (location) => onFix(toFix(location))),
     );
   },
 

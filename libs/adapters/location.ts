@@ -9,6 +9,7 @@ export interface LocationFix {
 }
 
 export interface LocationPermission {
+  /** Also 'denied' while location is switched off for the whole device. */
   status: 'undetermined' | 'granted' | 'denied';
   /** False when the user allowed only an approximate location. */
   isPrecise: boolean;
