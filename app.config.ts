@@ -47,7 +47,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // By default a release build answers vernimap://_sitemap with a list of all routes.
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-sqlite',
     '@maplibre/maplibre-react-native',
@@ -60,6 +61,7 @@ const config: ExpoConfig = {
           'Vernimap uses your location to show the exhibitions around you and to walk you to the door.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
