@@ -87,16 +87,19 @@ it('mounts only the nearby works of 1,000', async () => {
 
 it('lets a screen reader step to a work that is not mounted', async () => {
   await openWalls([buildHungWall([buildHungWork(), buildHungWork({ title: 'Far', xCm: 880 })])]);
-  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await finishAnimations();
   expect(getWorkLabels()).toEqual([expect.stringMatching(/^Far/)]);
 });
 
-it('opens a work that a screen reader activates', async () => {
+it.each([
+  ['TalkBack', 'accessibilityAction'],
+  ['VoiceOver', 'accessibilityTap'],
+])('opens a work that %s activates', async (_screenReader, eventName) => {
   await openWalls([buildHungWall([buildHungWork()])]);
-  await fireEvent(screen.getByRole('button', { name: WORK_LABEL }), 'accessibilityAction');
+  await fireEvent(screen.getByRole('button', { name: WORK_LABEL }), eventName);
   expect(await screen.findByText(/Oil on canvas/)).toBeOnTheScreen();
 });
 

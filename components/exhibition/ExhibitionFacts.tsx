@@ -21,7 +21,12 @@ function Fact({
   accessibilityLabel?: string;
 }) {
   return (
-    <View role="img" aria-label={accessibilityLabel ?? label} style={styles.fact}>
+    // iOS flattens a view that only lays out its children, and its label with it.
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={accessibilityLabel ?? label}
+      style={styles.fact}>
       <Icon name={icon} size={typography.small.fontSize} color={color} />
       <Text variant="caption" color={color}>
         {label}

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -27,7 +27,8 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
 
   return (
     <Animated.View
-      role="tablist"
+      // iOS has no trait for a tab; it announces the items of a 'tabbar' as tabs.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       entering={FadeInDown.duration(durationsMs.transition)}
       style={[styles.bar, { bottom: insets.bottom }]}>
       {state.routes.map((route, index) => {

@@ -39,6 +39,8 @@ export function DialogHost() {
         role="dialog"
         aria-modal
         aria-label={dialog.title}
+        // A flattened view is no ancestor of its children, so their escape gesture would miss it.
+        collapsable={false}
         onAccessibilityEscape={dismiss}
         style={styles.dialog}>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>

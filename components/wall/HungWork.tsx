@@ -41,6 +41,8 @@ export const HungWork = memo(function HungWork({
       aria-label={describeWork(work, unitSystem)}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => onActivate(work)}
+      // A double tap is the `activate` action only on Android.
+      onAccessibilityTap={() => onActivate(work)}
       style={style}>
       <WorkFace work={work} size={size} displayWidth={rect.widthCm * maxPixelsPerCm} />
     </Animated.View>

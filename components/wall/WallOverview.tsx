@@ -87,7 +87,8 @@ export function WallOverview({ scene, wallCamera }: WallOverviewProps) {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS sends no increment or decrement to a view with role="slider".
+          accessibilityRole="adjustable"
           aria-label={strings.wall.overview}
           aria-valuemin={0}
           aria-valuemax={works.length}
