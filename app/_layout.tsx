@@ -21,7 +21,13 @@ export default function RootLayout() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View collapsable={false} aria-hidden={isDialogOpen} style={styles.screens}>
         <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.page },
+            // iOS 26 goes back on a swipe anywhere, and yields only to scroll views: not to a map,
+            // a wall or a crop frame. The swipe from the edge remains.
+            fullScreenGestureEnabled: false,
+          }}
         />
       </View>
       <ToastHost />
