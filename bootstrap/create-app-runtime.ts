@@ -8,7 +8,7 @@ import { createStores } from '@/stores/create-stores';
 
 import { startConnectivitySync } from './connectivity-sync';
 import { startForegroundSync } from './foreground-sync';
-import { restoreQueryCache, startQueryPersistence } from './query-persistence';
+import { restoreQueryCache, startPrivateQueryReset } from './query-persistence';
 import { startSessionSync } from './session-sync';
 import { startWriteQueueSync } from './write-queue-sync';
 
@@ -39,7 +39,7 @@ export function createAppRuntime(adapters: DeviceAdapters): AppRuntime {
     const stopFunctions = [
       startConnectivitySync(services, queryClient),
       startForegroundSync(services),
-      startQueryPersistence(services, queryClient),
+      startPrivateQueryReset(services, queryClient),
       startSessionSync(services, queryClient),
       startWriteQueueSync(services, queryClient),
     ];

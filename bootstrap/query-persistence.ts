@@ -13,7 +13,7 @@ export function restoreQueryCache({ adapters, stores }: AppServices, queryClient
 }
 
 /** Drops private responses, from memory and from the offline cache, when the user changes. */
-export function startQueryPersistence({ stores }: AppServices, queryClient: QueryClient) {
+export function startPrivateQueryReset({ stores }: AppServices, queryClient: QueryClient) {
   return stores.session.subscribe(({ user }, previous) => {
     if (user?.id === previous.user?.id) return;
     void queryClient.resetQueries({ predicate: ({ meta }) => meta?.private === true });
