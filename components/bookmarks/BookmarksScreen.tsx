@@ -51,7 +51,9 @@ export function BookmarksScreen() {
       <ScreenHeader title={text.title} />
       <OfflineBanner style={styles.banner} />
       {exhibitions.length === 0 ? (
-        <EmptyState icon="bookmark-outline" title={text.emptyTitle} message={text.emptyMessage} />
+        <ScrollBody>
+          <EmptyState icon="bookmark-outline" title={text.emptyTitle} message={text.emptyMessage} />
+        </ScrollBody>
       ) : (
         <ScrollBody contentStyle={styles.list}>
           {exhibitions.map((exhibition) => (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,10 @@ import { sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 
 import { CoverThumbnail, type ExhibitionCover } from './CoverThumbnail';
+
+/** Narrower than this, a full thumbnail leaves the title too little room for a long word. */
+const MIN_WIDTH_FOR_FULL_THUMBNAIL = 360;
+const SMALL_THUMBNAIL_SIZE = 56;
 
 interface ExhibitionCardProps {
   exhibition: ExhibitionCover & { title: string };
@@ -27,13 +31,15 @@ export function ExhibitionCard({
   onPress,
 }: ExhibitionCardProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_THUMBNAIL;
   return (
     <Card style={styles.card}>
       <Pressable
         role={onPress && 'button'}
         onPress={onPress}
         style={({ pressed }) => [styles.main, pressed && onPress && styles.pressed]}>
-        <CoverThumbnail cover={exhibition} />
+        <CoverThumbnail cover={exhibition} size={isNarrow ? SMALL_THUMBNAIL_SIZE : undefined} />
         <View style={styles.texts}>
           <Text variant="cardTitle" numberOfLines={2}>
             {exhibition.title}

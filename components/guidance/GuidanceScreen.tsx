@@ -3,6 +3,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { gutter } from '@/constants/theme';
 import { useDestination } from '@/hooks/guidance/use-destination';
 import { useOpenDestination } from '@/hooks/guidance/use-open-destination';
@@ -33,7 +34,9 @@ export function GuidanceScreen({
     <Screen>
       <ScreenHeader />
       {error ? (
-        <ErrorState error={error} onRetry={refetch} />
+        <ScrollBody>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollBody>
       ) : (
         <PlaceholderGroup style={{ paddingHorizontal: gutter }}>
           <Placeholder height={320} />

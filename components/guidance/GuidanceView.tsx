@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useArrival } from '@/hooks/guidance/use-arrival';
 import { useGuidance } from '@/hooks/guidance/use-guidance';
@@ -49,12 +50,14 @@ export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewPro
     return (
       <Screen>
         <ScreenHeader title={exhibition?.title ?? venue.name} />
-        <EmptyState
-          icon="navigate-outline"
-          title={text.locationTitle}
-          message={strings.location.neededForGuidance}
-          action={action}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="navigate-outline"
+            title={text.locationTitle}
+            message={strings.location.neededForGuidance}
+            action={action}
+          />
+        </ScrollBody>
       </Screen>
     );
   }

@@ -1,20 +1,18 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { strings } from '@/libs/i18n/strings';
+
+import { RecoveryScreen } from './RecoveryScreen';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { title, message, action } = strings.common.crash;
   return (
-    <Screen>
-      <EmptyState
-        isError
-        icon="construct-outline"
-        title={title}
-        message={message}
-        action={{ label: action, onPress: () => void retry() }}
-      />
-    </Screen>
+    <RecoveryScreen
+      isError
+      icon="construct-outline"
+      title={title}
+      message={message}
+      action={{ label: action, onPress: () => void retry() }}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { gutter, sizes, spacing } from '@/constants/theme';
@@ -7,6 +7,8 @@ import { useInsets } from '@/hooks/ui/use-insets';
 
 /** Leaves room under the focused field for its error and for an ActionBar above the keyboard. */
 const KEYBOARD_CLEARANCE = sizes.buttonLarge + spacing.xxl * 2;
+/** With larger text, an ActionBar's buttons stack in two rows. */
+const LARGE_TEXT_CLEARANCE_RATIO = 1.5;
 
 /** A screen's scrolling content, with gutters. It keeps the focused field above the keyboard. */
 export function ScrollBody({
@@ -17,9 +19,10 @@ export function ScrollBody({
   contentStyle?: StyleProp<ViewStyle>;
 }) {
   const insets = useInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE * (fontScale > 1 ? LARGE_TEXT_CLEARANCE_RATIO : 1)}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }, contentStyle]}>
