@@ -22,7 +22,7 @@ const waypointLayers: OverlayLayer[] = [
     type: 'symbol',
     layout: {
       'text-field': ['get', 'label'],
-      'text-font': [mapFonts.bold],
+      'text-font': [mapFonts.bundledBold],
       'text-size': mapFontSizes.large,
       'text-allow-overlap': true,
     },

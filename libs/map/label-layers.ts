@@ -54,7 +54,12 @@ export function createWorldLabelLayers(source: string, colors: MapColors, maxzoo
       minzoom: 3,
       maxzoom,
       filter: matchKinds('locality'),
-      layout: { 'text-field': englishName, 'text-size': mapFontSizes.regular, 'text-padding': 14 },
+      layout: {
+        'text-field': englishName,
+        'text-size': mapFontSizes.regular,
+        'text-font': [mapFonts.bundledRegular],
+        'text-padding': 14,
+      },
     },
     {
       ...places,
@@ -62,7 +67,11 @@ export function createWorldLabelLayers(source: string, colors: MapColors, maxzoo
       minzoom: 1.5,
       maxzoom: 6,
       filter: matchKinds('country'),
-      layout: { ...uppercaseLayout, 'text-field': englishName, 'text-font': [mapFonts.bold] },
+      layout: {
+        ...uppercaseLayout,
+        'text-field': englishName,
+        'text-font': [mapFonts.bundledBold],
+      },
     },
   ];
   return layers.map((layer) => createLabelLayer(colors, layer));

@@ -67,10 +67,10 @@ export function createMapStyle(
   const colors = mapPalettes[scheme];
   return {
     version: 8,
-    // Digits and Latin text come from the app's own fonts, so that counts need no server.
+    // For counts and world labels, which must stay readable without the server.
     'font-faces': {
-      [mapFonts.regular]: [{ url: bundledUrls.regularFont, 'unicode-range': [LATIN_RANGE] }],
-      [mapFonts.bold]: [{ url: bundledUrls.boldFont, 'unicode-range': [LATIN_RANGE] }],
+      [mapFonts.bundledRegular]: [{ url: bundledUrls.regularFont, 'unicode-range': [LATIN_RANGE] }],
+      [mapFonts.bundledBold]: [{ url: bundledUrls.boldFont, 'unicode-range': [LATIN_RANGE] }],
     },
     glyphs: `${apiUrl}/glyphs/{fontstack}/{range}`,
     sources: {

@@ -17,7 +17,7 @@ const pinLayout: SymbolLayerSpecification['layout'] = {
 
 const countLayout: SymbolLayerSpecification['layout'] = {
   'text-field': ['get', 'countLabel'],
-  'text-font': [mapFonts.bold],
+  'text-font': [mapFonts.bundledBold],
   'text-size': mapFontSizes.count,
   'text-allow-overlap': true,
 };
