@@ -5,7 +5,7 @@ import type { Schemas } from '@/libs/api/types';
 import { createProblem } from '../support/fake-api';
 import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
-import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
 const PATH = `/exhibitions/${EXHIBITION_ID}`;
 const ROUTE = `GET ${PATH}`;
@@ -29,14 +29,14 @@ it('shows the tally', async () => {
 
 it('keeps a work without dimensions in the list of works', async () => {
   await openExhibition({
-    walls: [buildHungWall([buildHungWork({ title: 'Sketch', widthCm: null })])],
+    walls: [buildWallWithWorks([buildWallWork({ title: 'Sketch', widthCm: null })])],
   });
   expect(await screen.findByRole('button', { name: 'Sketch, Aino Virta, 2025' })).toBeOnTheScreen();
 });
 
 it('opens a work with its size in inches too for an imperial user', async () => {
   await openExhibition(
-    { walls: [buildHungWall([buildHungWork({ widthCm: 200 })])] },
+    { walls: [buildWallWithWorks([buildWallWork({ widthCm: 200 })])] },
     { regionCode: 'US' },
   );
   await fireEvent.press(await screen.findByRole('button', { name: /^Square/ }));
@@ -44,7 +44,7 @@ it('opens a work with its size in inches too for an imperial user', async () => 
 });
 
 it('opens Wall View from the header', async () => {
-  await openExhibition({ walls: [buildHungWall([buildHungWork()])] });
+  await openExhibition({ walls: [buildWallWithWorks([buildWallWork()])] });
   await fireEvent.press(await screen.findByRole('button', { name: 'See the walls at true scale' }));
   expect(await screen.findByText('Wall 1 of 1 · 10 × 3 m')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import type { Schemas } from '@/libs/api/types';
 
 import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
-import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
 const STAGE = { width: 390, height: 636 };
 const WORK_LABEL = /Aino Virta/;
@@ -58,7 +58,7 @@ function getImageUris(): string[] {
 
 function buildRow(workCount: number, prefix: string) {
   return Array.from({ length: workCount }, (_, index) =>
-    buildHungWork({ title: `${prefix}${index}`, xCm: 80 + index * 160 }),
+    buildWallWork({ title: `${prefix}${index}`, xCm: 80 + index * 160 }),
   );
 }
 
@@ -67,9 +67,9 @@ it('says so when the exhibition has no walls', async () => {
   expect(await screen.findByText('No walls yet')).toBeOnTheScreen();
 });
 
-it('reads the works in hanging order with their sizes', async () => {
-  const right = buildHungWork({ title: 'Right', xCm: 200, widthCm: 60 });
-  await openWalls([buildHungWall([right, buildHungWork({ title: 'Left' })])]);
+it('reads the works in layout order with their sizes', async () => {
+  const right = buildWallWork({ title: 'Right', xCm: 200, widthCm: 60 });
+  await openWalls([buildWallWithWorks([right, buildWallWork({ title: 'Left' })])]);
   expect(getWorkLabels()).toEqual([
     'Left, Aino Virta, 2025, 100 × 100 cm',
     'Right, Aino Virta, 2025, 100 × 60 cm',
@@ -79,14 +79,16 @@ it('reads the works in hanging order with their sizes', async () => {
 it('mounts only the nearby works of 1,000', async () => {
   await openWalls(
     Array.from({ length: 100 }, (_, index) =>
-      buildHungWall(buildRow(10, `${index}-`), { widthCm: 1700 }),
+      buildWallWithWorks(buildRow(10, `${index}-`), { widthCm: 1700 }),
     ),
   );
   expect(getWorkLabels().length).toBeLessThan(5);
 });
 
 it('lets a screen reader step to a work that is not mounted', async () => {
-  await openWalls([buildHungWall([buildHungWork(), buildHungWork({ title: 'Far', xCm: 880 })])]);
+  await openWalls([
+    buildWallWithWorks([buildWallWork(), buildWallWork({ title: 'Far', xCm: 880 })]),
+  ]);
   await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
@@ -98,13 +100,13 @@ it.each([
   ['TalkBack', 'accessibilityAction'],
   ['VoiceOver', 'accessibilityTap'],
 ])('opens a work that %s activates', async (_screenReader, eventName) => {
-  await openWalls([buildHungWall([buildHungWork()])]);
+  await openWalls([buildWallWithWorks([buildWallWork()])]);
   await fireEvent(screen.getByRole('button', { name: WORK_LABEL }), eventName);
   expect(await screen.findByText(/Oil on canvas/)).toBeOnTheScreen();
 });
 
 it('loads a larger image after zooming in', async () => {
-  await openWalls([buildHungWall([buildHungWork()])]);
+  await openWalls([buildWallWithWorks([buildWallWork()])]);
   expect(getImageUris()).toEqual([expect.stringContaining('width=640')]);
   await zoomToMaximum();
   expect(getImageUris()).toEqual([expect.stringContaining('width=2560')]);
@@ -112,7 +114,7 @@ it('loads a larger image after zooming in', async () => {
 
 it('lays out no SVG or image larger than the viewport for a 1,000 × 300 cm wall at 20 px/cm', async () => {
   await openWalls([
-    buildHungWall([buildHungWork({ xCm: 0, yCm: 0, widthCm: 1000, heightCm: 300 })]),
+    buildWallWithWorks([buildWallWork({ xCm: 0, yCm: 0, widthCm: 1000, heightCm: 300 })]),
   ]);
   await zoomToMaximum();
   expect(getDrawnWorkWidth()).toBe(1000 * 20);
@@ -127,7 +129,7 @@ it('lays out no SVG or image larger than the viewport for a 1,000 × 300 cm wall
 });
 
 it('returns to the first view on Reset view', async () => {
-  await openWalls([buildHungWall([buildHungWork()])]);
+  await openWalls([buildWallWithWorks([buildWallWork()])]);
   await zoomToMaximum();
   await fireEvent.press(screen.getByRole('button', { name: 'Reset view' }));
   await finishAnimations();

@@ -3,7 +3,7 @@ import type { Schemas } from '@/libs/api/types';
 import { EXHIBITION_ID } from './fixtures';
 
 /** A 100 × 100 cm work with an image. Its id is its title. */
-export function buildHungWork(overrides: Partial<Schemas['Work']> = {}): Schemas['Work'] {
+export function buildWallWork(overrides: Partial<Schemas['Work']> = {}): Schemas['Work'] {
   const title = overrides.title ?? 'Square';
   return {
     id: title,
@@ -24,7 +24,7 @@ export function buildHungWork(overrides: Partial<Schemas['Work']> = {}): Schemas
   };
 }
 
-export function buildHungWall(
+export function buildWallWithWorks(
   works: Schemas['Work'][],
   overrides: Partial<Schemas['Wall']> = {},
 ): Schemas['Wall'] {

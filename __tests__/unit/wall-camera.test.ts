@@ -13,7 +13,7 @@ import { getCameraWindow, isSameWindow } from '@/libs/wall/camera-window';
 import { createScene, getRightCm, getTopCm } from '@/libs/wall/scene';
 import { positionSilhouette } from '@/libs/wall/silhouette-position';
 
-import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
 const PROPERTY_OPTIONS = { seed: 170, numRuns: 200 };
 const VIEWPORT = { width: 390, height: 600 };
@@ -111,25 +111,25 @@ it.each([
   { heightsCm: [5000], expected: 0.5 },
   { heightsCm: [10], expected: 20 },
 ])('starts at $expected px/cm for walls $heightsCm cm high', ({ heightsCm, expected }) => {
-  const scene = createScene(heightsCm.map((heightCm) => buildHungWall([], { heightCm })));
+  const scene = createScene(heightsCm.map((heightCm) => buildWallWithWorks([], { heightCm })));
   expect(getInitialCamera(scene, VIEWPORT).pixelsPerCm).toBe(expected);
 });
 
 it('starts at the first work of a long wall', () => {
-  const scene = createScene([buildHungWall([buildHungWork({ xCm: 600 })])]);
+  const scene = createScene([buildWallWithWorks([buildWallWork({ xCm: 600 })])]);
   const camera = getInitialCamera(scene, VIEWPORT);
   expect(scene.works.map((work) => projectRect(work, camera, VIEWPORT).left)).toEqual([140]);
 });
 
 it('pans vertically only when the walls are taller than the viewport', () => {
-  const { bounds } = createScene([buildHungWall([])]);
+  const { bounds } = createScene([buildWallWithWorks([])]);
   const getScrollY = (pixelsPerCm: number) =>
     clampScroll({ pixelsPerCm, scrollX: 0, scrollY: 9999 }, bounds, VIEWPORT).scrollY;
   expect([getScrollY(2), getScrollY(4)]).toEqual([0, 600]);
 });
 
 it('changes the mounted window twice in a pan of one screen', () => {
-  const { walls } = createScene([buildHungWall([])]);
+  const { walls } = createScene([buildWallWithWorks([])]);
   const getWindowAt = (scrollX: number) =>
     getCameraWindow({ pixelsPerCm: 2, scrollX, scrollY: 0 }, VIEWPORT, walls);
   const offsets = Array.from({ length: VIEWPORT.width }, (_, index) => index);
@@ -137,7 +137,7 @@ it('changes the mounted window twice in a pan of one screen', () => {
 });
 
 it('fits a 7 m canvas whole into a preview', () => {
-  const scene = createScene([buildHungWall([buildHungWork({ widthCm: 716, heightCm: 491 })])]);
+  const scene = createScene([buildWallWithWorks([buildWallWork({ widthCm: 716, heightCm: 491 })])]);
   const camera = getWorksCamera(scene, VIEWPORT);
   const [frame] = scene.works.map((work) => projectRect(work, camera, VIEWPORT));
   expect(frame && frame.left + frame.width).toBeLessThan(VIEWPORT.width);

@@ -6,43 +6,43 @@ import { formatBodyHeight, formatWorkSize, selectScaleBar } from '@/libs/wall/le
 import { createScene, findWallIndex, findWorkAt } from '@/libs/wall/scene';
 import { findFreeSpans, positionSilhouette } from '@/libs/wall/silhouette-position';
 
-import { buildHungWall, buildHungWork } from '../support/wall-fixtures';
+import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
 describe('createScene', () => {
   it('leaves out works without dimensions and unscaled works', () => {
     const works = [
-      buildHungWork({ title: 'Unmeasured', heightCm: null }),
-      buildHungWork({ title: 'Video', displayType: 'unscaled' }),
-      buildHungWork({ title: 'Painting' }),
+      buildWallWork({ title: 'Unmeasured', heightCm: null }),
+      buildWallWork({ title: 'Video', displayType: 'unscaled' }),
+      buildWallWork({ title: 'Painting' }),
     ];
-    expect(createScene([buildHungWall(works)]).works.map(({ work }) => work.title)).toEqual([
+    expect(createScene([buildWallWithWorks(works)]).works.map(({ work }) => work.title)).toEqual([
       'Painting',
     ]);
   });
 
   it('stands a floor work on the floor', () => {
     const { works } = createScene([
-      buildHungWall([buildHungWork({ displayType: 'floor', yCm: 90 })]),
+      buildWallWithWorks([buildWallWork({ displayType: 'floor', yCm: 90 })]),
     ]);
     expect(works[0]?.yCm).toBe(0);
   });
 
   it('starts the next wall after a work that overhangs its own', () => {
     const { walls } = createScene([
-      buildHungWall([buildHungWork({ xCm: 950 })]),
-      buildHungWall([]),
+      buildWallWithWorks([buildWallWork({ xCm: 950 })]),
+      buildWallWithWorks([]),
     ]);
     expect(walls[1]?.xCm).toBeGreaterThan(1050);
   });
 });
 
 it('finds the wall at a position, before the first and past the last too', () => {
-  const { walls } = createScene([buildHungWall([]), buildHungWall([])]);
+  const { walls } = createScene([buildWallWithWorks([]), buildWallWithWorks([])]);
   expect([-500, 990, 1100, 9000].map((xCm) => findWallIndex(walls, xCm))).toEqual([0, 0, 1, 1]);
 });
 
 it('finds a small work from a tap just beside it', () => {
-  const { works } = createScene([buildHungWall([buildHungWork({ widthCm: 5, heightCm: 5 })])]);
+  const { works } = createScene([buildWallWithWorks([buildWallWork({ widthCm: 5, heightCm: 5 })])]);
   expect(findWorkAt(works, { xCm: 90, yCm: 102 }, 10)).toBe(works[0]);
   expect(findWorkAt(works, { xCm: 100, yCm: 102 }, 10)).toBeUndefined();
 });

@@ -14,7 +14,7 @@ import { describeWork, fitWork, listWorks } from '@/libs/wall/works';
 const THUMBNAIL_BOX = { width: 260, height: 140 };
 const MIN_ITEM_WIDTH = 96;
 
-/** Every work in hanging order, those without dimensions included. */
+/** Every work in layout order, those without dimensions included. */
 export function WorkList({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
   const unitSystem = useUnitSystem();
   const openWork = useOpenWork(exhibition.id);

@@ -9,12 +9,12 @@ import { getRightCm, type Scene } from '@/libs/wall/scene';
 import { findFreeSpans } from '@/libs/wall/silhouette-position';
 
 import { Floor } from './Floor';
-import { HungWork } from './HungWork';
 import { ScaleBar } from './ScaleBar';
 import { StandingSilhouette } from './StandingSilhouette';
 import { getCaptionHeight, WallCaption } from './WallCaption';
 import { WallLighting } from './WallLighting';
 import { WallSurface } from './WallSurface';
+import { WallWork } from './WallWork';
 
 export const FLOOR_HEIGHT = 36;
 
@@ -50,7 +50,7 @@ export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: W
         <WallCaption key={caption.sceneWork.work.id} caption={caption} {...projection} />
       ))}
       {works.map((sceneWork) => (
-        <HungWork
+        <WallWork
           key={sceneWork.work.id}
           sceneWork={sceneWork}
           maxPixelsPerCm={maxPixelsPerCm}

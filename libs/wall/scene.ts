@@ -32,7 +32,7 @@ export interface Span {
 /** All walls of an exhibition side by side, in one coordinate system. */
 export interface Scene<Work> {
   walls: SceneRect[];
-  /** In hanging order. */
+  /** In layout order. */
   works: SceneWork<Work>[];
   bounds: SceneBounds;
 }
@@ -47,7 +47,7 @@ export const SILHOUETTE_WIDTH_CM = 46;
 export const SILHOUETTE_CLEARANCE_CM = 70;
 
 /** Left to right, and top to bottom among works that start at the same `xCm`. */
-export function sortInHangingOrder<Work extends WorkGeometry>(works: readonly Work[]): Work[] {
+export function sortInLayoutOrder<Work extends WorkGeometry>(works: readonly Work[]): Work[] {
   const getRank = (work: Work) => (getWorkRect(work) ? 0 : 1);
   return [...works].sort(
     (first, second) =>
@@ -80,7 +80,7 @@ export function createScene<Work extends WorkGeometry>(
   const wallRects = walls.map(({ widthCm, heightCm, works: wallWorks }) => {
     const xCm = endCm + SILHOUETTE_CLEARANCE_CM;
     endCm = xCm + widthCm;
-    for (const work of sortInHangingOrder(wallWorks)) {
+    for (const work of sortInLayoutOrder(wallWorks)) {
       const rect = getWorkRect(work);
       if (!rect) continue;
       works.push({ ...rect, xCm: xCm + rect.xCm, work });

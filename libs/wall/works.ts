@@ -2,13 +2,13 @@ import type { Schemas } from '@/libs/api/types';
 import type { UnitSystem } from '@/libs/units/units';
 
 import { formatWorkSize } from './lengths';
-import { sortInHangingOrder } from './scene';
+import { sortInLayoutOrder } from './scene';
 
 type Work = Schemas['Work'];
 
 /** Every work, wall by wall. Those that are not drawn to scale follow the others of their wall. */
 export function listWorks(walls: readonly { works: readonly Work[] }[]): Work[] {
-  return walls.flatMap((wall) => sortInHangingOrder(wall.works));
+  return walls.flatMap((wall) => sortInLayoutOrder(wall.works));
 }
 
 export function getSizeLabel({ widthCm, heightCm }: Work, unitSystem: UnitSystem): string | null {

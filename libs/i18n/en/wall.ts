@@ -5,7 +5,7 @@ export const wall = {
   resetView: 'Reset view',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  overview: 'Works in hanging order',
+  overview: 'Works in layout order',
   silhouette: (height: string) => `A person ${height} tall, for scale`,
   scaleBar: (length: string) => `Scale bar, ${length}`,
   backToExhibition: 'Back to the show',

@@ -11,7 +11,7 @@ import { WorkFace } from './WorkFace';
 
 const LAYOUT_LONG_SIDE = 200;
 
-interface HungWorkProps extends Projection {
+interface WallWorkProps extends Projection {
   sceneWork: SceneWork<Schemas['Work']>;
   /** The largest factor that the image must be sharp at. */
   maxPixelsPerCm: number;
@@ -19,12 +19,12 @@ interface HungWorkProps extends Projection {
   onActivate: (work: Schemas['Work']) => void;
 }
 
-export const HungWork = memo(function HungWork({
+export const WallWork = memo(function WallWork({
   sceneWork,
   maxPixelsPerCm,
   onActivate,
   ...projection
-}: HungWorkProps) {
+}: WallWorkProps) {
   const unitSystem = useUnitSystem();
   const { work, ...rect } = sceneWork;
   const layoutPixelsPerCm = LAYOUT_LONG_SIDE / Math.max(rect.widthCm, rect.heightCm);
