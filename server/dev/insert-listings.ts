@@ -1,9 +1,8 @@
 import { DateTime } from 'luxon';
 import type { Database } from '../src/database/connection.js';
 import { layOutEvenly } from '../src/layout/wall-layout.js';
-import { findTimeZone } from '../src/venues/time-zone.js';
 import { createRandom } from './random.js';
-import type { SampleExhibition, SampleVenue } from './sample-data/listings.js';
+import type { SampleExhibition } from './sample-data/listings.js';
 import { createSampleId } from './sample-data/sample-id.js';
 import { getImageName } from './sample-images.js';
 
@@ -67,11 +66,6 @@ function createWalls(exhibition: SampleExhibition, year: number) {
     );
     return { wall, workRows };
   });
-}
-
-export async function insertVenues(database: Database, venues: SampleVenue[]): Promise<void> {
-  const rows = venues.map((venue) => ({ ...venue, timeZone: findTimeZone(venue) }));
-  await database.insertInto('venues').values(rows).execute();
 }
 
 /** Inserts `exhibitions` with their walls and works. Their venues and images must exist. */

@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Database } from '../src/database/connection.js';
-import { getImagePath, writeFileAtomically } from '../src/media/image-files.js';
+import { getImagePath } from '../src/media/image-files.js';
+import { writeFileAtomically } from '../src/write-file-atomically.js';
 import { createArtworkRenderer, type Artwork } from './artwork/render-artwork.js';
 import { sampleArtworks } from './sample-data/series.js';
 

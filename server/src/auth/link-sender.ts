@@ -36,7 +36,7 @@ export function createLinkSender({ config, database, pool, getNow, rateLimits }:
       const delivery = transport.sendMail({ from: config.mailFrom, to: email, ...mail });
       await Promise.race([delivery, rejectAfterTimeout()]);
     } catch (cause) {
-      // An outage must not use up the address's allowance.
+      // An outage must not count against the address's rate limit.
       await emailLimiter.reward(hashToken(email));
       throw new HttpError(502, 'mail_failed', 'The SMTP server did not accept the message', {
         cause,

@@ -1,7 +1,8 @@
 import type { Database } from '../database/connection.js';
+import { HOUR_MS } from '../durations.js';
 import { generateToken, hashToken } from '../sessions/tokens.js';
 
-const LINK_LIFETIME_MS = 3_600_000;
+const LINK_LIFETIME_MS = HOUR_MS;
 
 /** Returns the link's token. Only its hash is stored. */
 export async function createLink(database: Database, email: string, now: Date): Promise<string> {

@@ -24,14 +24,14 @@ function readField({ columns }: ChecklistTable, { cells }: Row, field: Checklist
 
 /** False for a room heading, a total, a note, or the header repeated on a new page. */
 function isWorkRow(table: ChecklistTable, row: Row): boolean {
-  const read = (field: ChecklistField) => readField(table, row, field).text;
-  if (table.columns.every(({ field, header }) => read(field) === header)) return false;
-  const hasSize = read('dimensions') !== '' || read('height') !== '';
-  if (!read('title') && !read('artist') && !hasSize) return false;
+  const readText = (field: ChecklistField) => readField(table, row, field).text;
+  if (table.columns.every(({ field, header }) => readText(field) === header)) return false;
+  const hasSize = readText('dimensions') !== '' || readText('height') !== '';
+  if (!readText('title') && !readText('artist') && !hasSize) return false;
 
   const [firstText = '', ...otherTexts] = row.cells.filter(Boolean);
   if (TOTAL_LABEL.test(firstText) && !/\p{L}{4}|\d ?[x×]/u.test(otherTexts.join())) return false;
-  return otherTexts.length > 0 || (read('title') !== '' && !HEADING_LABEL.test(firstText));
+  return otherTexts.length > 0 || (readText('title') !== '' && !HEADING_LABEL.test(firstText));
 }
 
 function readSize(table: ChecklistTable, row: Row, defaultUnit: LengthUnit | undefined) {
@@ -60,14 +60,14 @@ function toChecklistRow(
     const reason = `has ${cells.length} cells, but the header has ${table.headers.length}`;
     throw createRowError('checklist_row_too_wide', rowNumber, reason);
   }
-  const read = (field: ChecklistField) => readField(table, row, field).text;
+  const readText = (field: ChecklistField) => readField(table, row, field).text;
   const { heightCm, widthCm, issue, text } = readSize(table, row, defaultUnit);
-  const fullName = `${read('artistFirstName')} ${read('artistLastName')}`.trim();
+  const fullName = `${readText('artistFirstName')} ${readText('artistLastName')}`.trim();
   const work = {
-    artist: parseArtist(read('artist')) || fullName,
-    title: read('title') || DEFAULT_TITLE,
-    year: parseYear(read('year')),
-    medium: read('medium'),
+    artist: parseArtist(readText('artist')) || fullName,
+    title: readText('title') || DEFAULT_TITLE,
+    year: parseYear(readText('year')),
+    medium: readText('medium'),
     heightCm,
     widthCm,
   };

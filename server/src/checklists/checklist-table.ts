@@ -28,6 +28,8 @@ export function createRowError(code: string, rowNumber: number, reason: string):
 }
 
 function decodeText(file: Uint8Array): string {
+  // Excel's "Unicode Text" format is UTF-16LE after a byte-order mark.
+  if (file[0] === 0xff && file[1] === 0xfe) return new TextDecoder('utf-16le').decode(file);
   if (isUtf8(file) && !file.includes(0)) return new TextDecoder().decode(file);
   throw new HttpError(422, 'checklist_not_utf8', 'file is not UTF-8 text; save it as CSV UTF-8');
 }

@@ -1,6 +1,6 @@
-export const CENTIMETRES_PER_UNIT = { mm: 0.1, cm: 1, m: 100, in: 2.54, ft: 30.48 } as const;
+export const CENTIMETERS_PER_UNIT = { mm: 0.1, cm: 1, m: 100, in: 2.54, ft: 30.48 } as const;
 
-export type LengthUnit = keyof typeof CENTIMETRES_PER_UNIT;
+export type LengthUnit = keyof typeof CENTIMETERS_PER_UNIT;
 export type Axis = 'height' | 'width' | 'depth';
 
 /** One length as written, such as `H 6' 6 3/4"`. */

@@ -30,13 +30,13 @@ export function findNameMatches(
 ): Promise<NameMatch[]> {
   const names = database.selectFrom('cityNames').select(['cityNames.geoId', 'searchKey']);
   const prefixMatches = names.where('searchKey', 'like', `${prefixKey}%`);
-  const heaviestMatches = prefixMatches.orderBy('weight', 'desc').limit(MAX_PREFIX_MATCH_COUNT);
+  const topWeightedMatches = prefixMatches.orderBy('weight', 'desc').limit(MAX_PREFIX_MATCH_COUNT);
   const nearbyMatches = prefixMatches
     .innerJoin('cities', 'cities.geoId', 'cityNames.geoId')
     .where(area ? isInCircle('cities', area) : sql.lit(false));
   const matches = names
     .where('searchKey', 'in', exactKeys)
-    .union(sql<{ geoId: number; searchKey: string }>`${heaviestMatches}`)
+    .union(sql<{ geoId: number; searchKey: string }>`${topWeightedMatches}`)
     .union(nearbyMatches);
 
   return database

@@ -1,6 +1,7 @@
 import haversineDistance from 'haversine-distance';
 import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../dependencies.js';
+import { MINUTE_MS } from '../durations.js';
 import { createNotFoundError, HttpError } from '../http/problem.js';
 import { type City, findCity, findNameMatches, type NameMatch } from './cities.repository.js';
 import { type CityResult, MIN_QUERY_LENGTH } from './cities.schemas.js';
@@ -12,12 +13,12 @@ import { findDensestCluster } from './densest-cluster.js';
 import type { Position } from './radius-filter.js';
 
 const MAX_RESULT_COUNT = 10;
-/** The matches whose exhibitions are counted, which can lift them into the results. */
+/** The matches whose exhibitions are counted, which can raise their score into the results. */
 const MAX_CANDIDATE_COUNT = 25;
 const GUEST_RADIUS_METERS = 50_000;
 const CLUSTER_ZOOM = 14.5;
 const CITY_CENTER_ZOOM = 12;
-const COUNT_CACHE_OPTIONS = { max: 20_000, ttl: 60_000 };
+const COUNT_CACHE_OPTIONS = { max: 20_000, ttl: MINUTE_MS };
 
 export interface Caller {
   isMember: boolean;
@@ -47,12 +48,12 @@ function toCityResult(
   };
 }
 
-function compareLocks(first: { locked: boolean }, second: { locked: boolean }): number {
+function compareUnlockedFirst(first: { locked: boolean }, second: { locked: boolean }): number {
   return Number(first.locked) - Number(second.locked);
 }
 
 export function createCityService({ database, getNow }: Dependencies) {
-  // Large cities head most result lists, and counting one reads thousands of rows.
+  // Large cities are in most result lists, and counting one reads thousands of rows.
   const countCache = new LRUCache<number, number>(COUNT_CACHE_OPTIONS);
 
   async function getExhibitionCounts(cities: City[]): Promise<Map<number, number | undefined>> {
@@ -77,7 +78,7 @@ export function createCityService({ database, getNow }: Dependencies) {
     });
     const candidates = rankMatches(matches, query)
       .map((candidate) => ({ ...candidate, locked: isLocked(candidate, caller) }))
-      .sort(compareLocks)
+      .sort(compareUnlockedFirst)
       .slice(0, MAX_CANDIDATE_COUNT);
     const counts = await getExhibitionCounts(candidates);
     return candidates
@@ -85,14 +86,14 @@ export function createCityService({ database, getNow }: Dependencies) {
         const exhibitionCount = counts.get(candidate.geoId) ?? 0;
         return { ...candidate, exhibitionCount, score: computeScore(candidate, exhibitionCount) };
       })
-      .sort((first, second) => compareLocks(first, second) || second.score - first.score)
+      .sort((first, second) => compareUnlockedFirst(first, second) || second.score - first.score)
       .slice(0, MAX_RESULT_COUNT)
       .map((match) => toCityResult(match, text));
   }
 
   async function getCityFocus(geoId: number, caller: Caller) {
     const city = await findCity(database, geoId);
-    if (!city) throw createNotFoundError('City', geoId);
+    if (!city) throw createNotFoundError('city', geoId);
     if (isLocked(city, caller)) {
       throw new HttpError(
         403,

@@ -17,12 +17,14 @@ function selectExhibitionCount(now: Date) {
     expressionBuilder<Tables, 'cities'>()
       .selectFrom('venues')
       .innerJoin('exhibitions', 'exhibitions.venueId', 'venues.id')
-      .leftJoin('fairs', 'fairs.id', 'venues.parentFairId')
+      .leftJoin('fairs', 'fairs.id', 'exhibitions.fairId')
       .where('venues.deletedAt', 'is', null)
       .where(isInCircle('venues', CITY_EXTENT))
       .where(isExhibitionCurrent(now))
-      // The map shows a booth only while its fair is current.
-      .where(sql<boolean>`(fairs.id is null or ${isFairCurrent(now)})`)
+      // A booth or a fair's own venue is on the map only while the fair is current.
+      .where(
+        sql<boolean>`(venues.parent_fair_id is null and venues.kind <> 'fair' or ${isFairCurrent(now)})`,
+      )
       .select(sql<number>`count(*)`.as('exhibitionCount'))
   );
 }

@@ -2,8 +2,8 @@ import type { NameMatch } from './cities.repository.js';
 import { type CityQuery, matchesQualifier } from './city-query.js';
 
 // A whole name outranks the prefix of a city up to this many times larger, so "Bern" finds Bern
-// first while "Li" does not find the town of Li. Current exhibitions give a prefix the same lift.
-const PROMOTION_FACTOR = 10;
+// first while "Li" does not find the town of Li. Current exhibitions give a prefix the same boost.
+const BOOST_FACTOR = 10;
 
 export interface Candidate extends NameMatch {
   isWholeName: boolean;
@@ -11,8 +11,8 @@ export interface Candidate extends NameMatch {
 
 export function computeScore(candidate: Candidate, exhibitionCount = 0): number {
   const isOwnName = candidate.alternateSpellings === '';
-  const isPromoted = candidate.isWholeName || (isOwnName && exhibitionCount > 0);
-  return candidate.weight * (isPromoted ? PROMOTION_FACTOR : 1);
+  const isBoosted = candidate.isWholeName || (isOwnName && exhibitionCount > 0);
+  return candidate.weight * (isBoosted ? BOOST_FACTOR : 1);
 }
 
 function matchesWholeName(match: NameMatch, { searchKey, qualifiedNames }: CityQuery): boolean {

@@ -5,22 +5,16 @@ import type { Database } from '../database/connection.js';
 import { grantEditor, revokeEditor } from '../editors/editors.repository.js';
 import { idSchema, parseDecimal } from '../http/schemas.js';
 import { parseInput } from '../http/validation.js';
-import { findUserId, upsertUser } from '../users/users.repository.js';
-import { emailSchema } from '../users/users.schemas.js';
+import { upsertUser } from '../users/users.repository.js';
 import { importVenues } from '../venues/venue-import.js';
 import { findVenuesByName, insertVenues } from '../venues/venues-editing.repository.js';
 import { type VenueInput, venueInputSchema } from '../venues/venues-editing.schemas.js';
 import { findVenueRow } from '../venues/venues.repository.js';
 import { venueKindSchema } from '../venues/venues.schemas.js';
 import { resolveFileArgument, runWithContext } from './context.js';
+import { getUserByEmailArgument, parseEmailArgument } from './user-arguments.js';
 
 const venueOptionsSchema = venueInputSchema.required({ lat: true, lng: true });
-
-function parseEmail(argument: string): string {
-  const email = emailSchema.safeParse(argument).data;
-  if (!email) throw new Error(`email ${JSON.stringify(argument)} is not an e-mail address`);
-  return email;
-}
 
 async function runCreateVenue(database: Database, options: unknown): Promise<void> {
   const venue = parseInput(venueOptionsSchema, options) as VenueInput & {
@@ -40,17 +34,15 @@ async function runCreateVenue(database: Database, options: unknown): Promise<voi
 async function runGrantEditor(database: Database, email: string, venueId: string): Promise<void> {
   const id = idSchema.safeParse(venueId.trim()).data;
   const venue = id && (await findVenueRow(database, id));
-  if (!venue) throw new Error(`No venue has the id ${JSON.stringify(venueId)}`);
+  if (!venue) throw new Error(`VENUE_ID ${JSON.stringify(venueId)} is not the id of a venue`);
   await grantEditor(database, await upsertUser(database, email), venue.id);
   console.log(`${email} can edit ${venue.name}.`);
 }
 
-async function runRevokeEditor(database: Database, email: string): Promise<void> {
-  const userId = await findUserId(database, email);
-  if (!userId) throw new Error(`No user has the email ${JSON.stringify(email)}`);
-  console.log(
-    `Revoked the rights of ${email} to ${await revokeEditor(database, userId)} venue(s).`,
-  );
+async function runRevokeEditor(database: Database, emailArgument: string): Promise<void> {
+  const { id, email } = await getUserByEmailArgument(database, emailArgument);
+  const venueCount = await revokeEditor(database, id);
+  console.log(`Revoked the rights of ${email} to ${venueCount} venue(s).`);
 }
 
 async function runImportVenues(database: Database, filePath: string): Promise<void> {
@@ -86,30 +78,30 @@ export function registerEditorCommands(program: Command): void {
   program
     .command('find-venues')
     .description('print the id, name, address and city of the venues whose name contains a text')
-    .argument('<text>')
+    .argument('<TEXT>')
     .action((text: string) => runWithContext(({ database }) => runFindVenues(database, text)));
 
   program
     .command('grant-editor')
     .description('let a user edit a venue; the account is created if there is none')
-    .argument('<email>')
-    .argument('<venue-id>')
+    .argument('<EMAIL>')
+    .argument('<VENUE_ID>')
     .action((email: string, venueId: string) =>
-      runWithContext(({ database }) => runGrantEditor(database, parseEmail(email), venueId)),
+      runWithContext(({ database }) =>
+        runGrantEditor(database, parseEmailArgument(email), venueId),
+      ),
     );
 
   program
     .command('revoke-editor')
     .description("remove all of a user's editor rights")
-    .argument('<email>')
-    .action((email: string) =>
-      runWithContext(({ database }) => runRevokeEditor(database, parseEmail(email))),
-    );
+    .argument('<EMAIL>')
+    .action((email: string) => runWithContext(({ database }) => runRevokeEditor(database, email)));
 
   program
     .command('import-venues')
     .description('add the galleries, museums and art spaces of an OpenStreetMap extract')
-    .argument('<file>', 'an .osm.pbf file')
+    .argument('<FILE>', 'an .osm.pbf file')
     .action((file: string) =>
       runWithContext(({ database }) => runImportVenues(database, resolveFileArgument(file))),
     );

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { idSchema } from '../http/schemas.js';
-import { findReportedReviews, hideReview } from '../reviews/review-reports.repository.js';
+import { findReportedReviews } from '../reviews/review-reports.repository.js';
+import { hideReview } from '../reviews/reviews.service.js';
 import { runWithContext } from './context.js';
 
 type ReportedReview = Awaited<ReturnType<typeof findReportedReviews>>[number];
@@ -33,7 +34,7 @@ export function registerReviewCommands(program: Command): void {
     .action((reviewId: string) =>
       runWithContext(async ({ database }) => {
         const { data: id } = idSchema.safeParse(reviewId.trim());
-        if (!id || !(await hideReview(database, id))) {
+        if (!id || !(await hideReview(database, id, new Date()))) {
           throw new Error(`REVIEW_ID ${JSON.stringify(reviewId)} is not the id of a review`);
         }
         console.log(`Hid review ${id}.`);

@@ -6,8 +6,7 @@ import * as auth from './migrations/003-auth.js';
 import * as cities from './migrations/004-cities.js';
 import * as streets from './migrations/005-streets.js';
 import * as reviewReports from './migrations/006-review-reports.js';
-import * as editing from './migrations/007-editing.js';
-import * as workSummaries from './migrations/008-work-summaries.js';
+import * as workSummaries from './migrations/007-work-summaries.js';
 
 const migrations: Record<string, Migration> = {
   '001-listings': listings,
@@ -16,8 +15,7 @@ const migrations: Record<string, Migration> = {
   '004-cities': cities,
   '005-streets': streets,
   '006-review-reports': reviewReports,
-  '007-editing': editing,
-  '008-work-summaries': workSummaries,
+  '007-work-summaries': workSummaries,
 };
 
 /**

@@ -18,9 +18,9 @@ const exhibitionFieldsSchema = z.object({
     .describe('Null or empty for the artists of the works.'),
   coverImageUrl: imageUrlInputSchema.optional(),
   status: z
-    .enum(['draft', 'published'])
+    .enum(['draft', 'published', 'archived'])
     .optional()
-    .describe('A published exhibition whose endDate has passed is saved as archived.'),
+    .describe('Archived requires an endDate that has passed, and published then becomes archived.'),
 });
 
 export const exhibitionInputSchema = exhibitionFieldsSchema

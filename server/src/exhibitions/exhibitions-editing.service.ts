@@ -39,6 +39,12 @@ function resolveStatus(isDraft: boolean, endDate: string, venueDate: string) {
   return endDate < venueDate ? 'archived' : 'published';
 }
 
+function assertEnded(endDate: string, venueDate: string): void {
+  if (endDate < venueDate) return;
+  const message = `status "archived" requires an endDate before ${venueDate}, not ${endDate}`;
+  throw createValidationError({ parameter: 'status', message });
+}
+
 export async function updateExhibition(
   { database, user, now }: EditingContext,
   id: string,
@@ -50,6 +56,7 @@ export async function updateExhibition(
   assertSameParent('venueId', exhibition.venueId, venueId);
   assertDateOrder(updated);
   const venueDate = getLocalDate(now, exhibition.timeZone);
+  if (patch.status === 'archived') assertEnded(updated.endDate, venueDate);
   await updateExhibitionRow(database, id, {
     ...changes,
     artistNames: updated.artistNames || null,

@@ -1,9 +1,8 @@
-import { credentialCleanupJob } from '../auth/credential-cleanup.job.js';
+import { deleteExpiredCredentials } from '../auth/expired-credentials.js';
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import { archiveEndedExhibitions } from '../exhibitions/exhibitions-editing.repository.js';
 import { removeUnreferencedImages } from '../media/media.service.js';
 import type { Job } from './scheduler.js';
-
-const MINUTE_MS = 60_000;
 
 export const jobs: Job[] = [
   {
@@ -12,6 +11,6 @@ export const jobs: Job[] = [
     intervalMs: 15 * MINUTE_MS,
     run: ({ database, getNow }) => archiveEndedExhibitions(database, getNow()),
   },
-  { name: 'remove-unreferenced-images', intervalMs: 60 * MINUTE_MS, run: removeUnreferencedImages },
-  credentialCleanupJob,
+  { name: 'remove-unreferenced-images', intervalMs: HOUR_MS, run: removeUnreferencedImages },
+  { name: 'delete-expired-credentials', intervalMs: HOUR_MS, run: deleteExpiredCredentials },
 ];

@@ -8,7 +8,7 @@ import {
   type LayoutWork,
   occupiesWall,
   type Position,
-  roundToMillimetre,
+  roundToMillimeter,
   type WallSize,
 } from './wall-layout.js';
 
@@ -20,7 +20,11 @@ export function removeFromLayout(wall: WallSize, works: PlacedWork[], id: string
   return isEvenLayout(wall, works) ? layOutEvenly(wall, remainingWorks) : [];
 }
 
-function keepCentre(wall: WallSize, previous: PlacedWork & WallSize, work: PlacedWork & WallSize) {
+function resizeAroundCenter(
+  wall: WallSize,
+  previous: PlacedWork & WallSize,
+  work: PlacedWork & WallSize,
+) {
   const fields = ['widthCm', 'heightCm', 'displayType'] as const;
   if (fields.every((field) => previous[field] === work[field])) return previous;
   const xCm = previous.xCm + (previous.widthCm - work.widthCm) / 2;
@@ -28,7 +32,7 @@ function keepCentre(wall: WallSize, previous: PlacedWork & WallSize, work: Place
     previous.displayType === work.displayType
       ? previous.yCm + (previous.heightCm - work.heightCm) / 2
       : getDefaultYCm(wall, work);
-  return { ...work, xCm: roundToMillimetre(xCm), yCm: roundToMillimetre(Math.max(0, yCm)) };
+  return { ...work, xCm: roundToMillimeter(xCm), yCm: roundToMillimeter(Math.max(0, yCm)) };
 }
 
 /**
@@ -51,7 +55,7 @@ export function placeInLayout(
 
   const position =
     previous && occupiesWall(work)
-      ? keepCentre(wall, previous, work)
+      ? resizeAroundCenter(wall, previous, work)
       : findFreePosition(wall, otherWorks, work);
   const { xCm = position.xCm, yCm = position.yCm } = requested;
   return [{ ...work, xCm, yCm: work.displayType === 'floor' ? 0 : yCm }];

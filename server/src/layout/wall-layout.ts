@@ -1,5 +1,5 @@
 /** Galleries conventionally centre works at this height above the floor. */
-const CENTRE_LINE_CM = 150;
+const CENTER_LINE_CM = 150;
 const PREFERRED_GAP_CM = 40;
 const MIN_GAP_CM = 10;
 const POSITION_TOLERANCE_CM = 0.2;
@@ -29,15 +29,15 @@ export function occupiesWall<Work extends LayoutWork>(work: Work): work is Sized
   return work.displayType !== 'unscaled' && work.widthCm !== null && work.heightCm !== null;
 }
 
-export function roundToMillimetre(lengthCm: number): number {
+export function roundToMillimeter(lengthCm: number): number {
   return Math.round(lengthCm * 10) / 10;
 }
 
 /** The bottom edge that centres a work on the centre line, kept between floor and ceiling. */
 export function getDefaultYCm(wall: WallSize, work: LayoutWork): number {
   if (!occupiesWall(work) || work.displayType === 'floor') return 0;
-  const centredYCm = CENTRE_LINE_CM - work.heightCm / 2;
-  return roundToMillimetre(Math.max(0, Math.min(centredYCm, wall.heightCm - work.heightCm)));
+  const centeredYCm = CENTER_LINE_CM - work.heightCm / 2;
+  return roundToMillimeter(Math.max(0, Math.min(centeredYCm, wall.heightCm - work.heightCm)));
 }
 
 /**
@@ -56,7 +56,7 @@ export function layOutEvenly<Work extends LayoutWork>(
     if (!occupiesWall(work)) return { ...work, ...ORIGIN };
     const xCm = cursorCm + gapCm;
     cursorCm = xCm + work.widthCm;
-    return { ...work, xCm: roundToMillimetre(xCm), yCm: getDefaultYCm(wall, work) };
+    return { ...work, xCm: roundToMillimeter(xCm), yCm: getDefaultYCm(wall, work) };
   });
 }
 
@@ -82,22 +82,22 @@ export function findFreePosition(
   if (!occupiesWall(work)) return ORIGIN;
   let widestSpan = { startCm: 0, widthCm: 0 };
   let cursorCm = 0;
-  const considerSpanTo = (endCm: number) => {
+  const updateWidestSpan = (endCm: number) => {
     const widthCm = Math.min(endCm, wall.widthCm) - cursorCm;
     if (widthCm > widestSpan.widthCm) widestSpan = { startCm: cursorCm, widthCm };
   };
   for (const existing of sortLeftToRight(existingWorks.filter(occupiesWall))) {
-    considerSpanTo(existing.xCm);
+    updateWidestSpan(existing.xCm);
     cursorCm = Math.max(cursorCm, existing.xCm + existing.widthCm);
   }
-  considerSpanTo(wall.widthCm);
+  updateWidestSpan(wall.widthCm);
 
   const appendedXCm = cursorCm === 0 ? 0 : cursorCm + MIN_GAP_CM;
   const xCm =
     widestSpan.widthCm >= work.widthCm
       ? widestSpan.startCm + (widestSpan.widthCm - work.widthCm) / 2
       : appendedXCm;
-  return { xCm: roundToMillimetre(xCm), yCm: getDefaultYCm(wall, work) };
+  return { xCm: roundToMillimeter(xCm), yCm: getDefaultYCm(wall, work) };
 }
 
 /**
@@ -127,12 +127,12 @@ export function distributeAcrossWalls<Work extends LayoutWork>(
       group.requiredHeightCm = Math.max(group.requiredHeightCm, work.heightCm + MIN_GAP_CM);
     }
   }
-  const fitSide = (sideCm: number, requiredCm: number) =>
+  const enlargeSide = (sideCm: number, requiredCm: number) =>
     requiredCm > sideCm ? Math.min(maxSideCm, Math.ceil(requiredCm)) : sideCm;
   return groups.map((group) => {
     const wall = {
-      widthCm: fitSide(wallSize.widthCm, group.requiredWidthCm),
-      heightCm: fitSide(wallSize.heightCm, group.requiredHeightCm),
+      widthCm: enlargeSide(wallSize.widthCm, group.requiredWidthCm),
+      heightCm: enlargeSide(wallSize.heightCm, group.requiredHeightCm),
     };
     return { ...wall, works: layOutEvenly(wall, group.works) };
   });

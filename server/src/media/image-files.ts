@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 export const IMAGE_WIDTHS = [160, 320, 640, 1280, 2560] as const;
@@ -9,18 +8,6 @@ export type ImageWidth = (typeof IMAGE_WIDTHS)[number];
 /** The path of the stored image, or of its cached copy at `width`. */
 export function getImagePath(mediaDirectory: string, name: string, width?: ImageWidth): string {
   return path.join(mediaDirectory, width ? String(width) : '', name);
-}
-
-/** Other processes see the whole file or none of it. */
-export async function writeFileAtomically(filePath: string, content: Buffer): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
-    await writeFile(temporaryPath, content, { flush: true });
-    await rename(temporaryPath, filePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
 }
 
 export async function readFileIfPresent(filePath: string): Promise<Buffer | undefined> {

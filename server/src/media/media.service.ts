@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import type { Dependencies } from '../dependencies.js';
+import { DAY_MS } from '../durations.js';
+import { writeFileAtomically } from '../write-file-atomically.js';
 import {
   getImagePath,
   type ImageWidth,
   readFileIfPresent,
   removeImageFiles,
-  writeFileAtomically,
 } from './image-files.js';
 import { normalizeImage, resizeImage } from './image-processing.js';
 import { deleteUnreferencedImages, insertImage } from './media.repository.js';
 
-const UNREFERENCED_IMAGE_RETENTION_MS = 24 * 3_600_000;
+const UNREFERENCED_IMAGE_RETENTION_MS = DAY_MS;
 
 const pendingResizes = new Map<string, Promise<Buffer>>();
 

@@ -1,10 +1,10 @@
 import type { Database } from '../database/connection.js';
 import type { ChallengePurpose } from '../database/tables/auth.js';
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
 import { generateToken, hashToken } from '../sessions/tokens.js';
 import { CODE_LIFETIME_MINUTES, hashCode, MAX_CODE_ATTEMPTS } from './codes.js';
 
-const MINUTE_MS = 60_000;
-const CHALLENGE_LIFETIME_MS = 60 * MINUTE_MS;
+const CHALLENGE_LIFETIME_MS = HOUR_MS;
 
 export interface Challenge {
   userId: string;

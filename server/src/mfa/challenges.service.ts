@@ -44,7 +44,7 @@ export function createChallengeService(dependencies: Dependencies) {
         `code is older than ${CODE_LIFETIME_MINUTES} minutes or has had ${MAX_CODE_ATTEMPTS} attempts`,
       );
     }
-    // Counting first and refunding a success keeps concurrent guesses within the limit.
+    // Counting first and decrementing after a success keeps concurrent guesses within the limit.
     await consumeRateLimit(failureLimiter, userId);
     if (!matchesCodeHash(code, challengeToken, codeHash)) {
       throw new HttpError(403, 'wrong_code', 'code does not match the challenge');

@@ -52,7 +52,7 @@ export function createCodeSender({ config, pool, rateLimits }: Dependencies) {
     await consumeRateLimit(ipLimiter, hashToken(clientAddress));
     await consumeRateLimit(userLimiter, userId);
     await consumeRateLimit(numberLimiter, numberKey);
-    // Last, so that refused requests cannot use up everybody's total.
+    // Last, so that refused requests do not count against the shared daily limit.
     await consumeRateLimit(dailyLimiter, 'total');
 
     const code = generateCode();
@@ -60,7 +60,7 @@ export function createCodeSender({ config, pool, rateLimits }: Dependencies) {
     try {
       await postMessage(config.smsGatewayUrl, { to: phoneNumber, text });
     } catch (cause) {
-      // An outage must not use up the user's allowance.
+      // An outage must not count against the user's or the number's rate limit.
       await Promise.all([userLimiter.reward(userId), numberLimiter.reward(numberKey)]);
       throw new HttpError(502, 'sms_failed', 'The SMS gateway did not accept the message', {
         cause,

@@ -1,6 +1,7 @@
 import type { Database } from '../database/connection.js';
+import { MINUTE_MS } from '../durations.js';
 
-const REAUTHENTICATION_LIFETIME_MS = 5 * 60_000;
+const REAUTHENTICATION_LIFETIME_MS = 5 * MINUTE_MS;
 
 export async function findPhoneNumber(database: Database, userId: string) {
   const phone = await database

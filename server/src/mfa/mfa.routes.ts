@@ -6,7 +6,7 @@ import { getUser } from '../users/users.repository.js';
 import { userSchema } from '../users/users.schemas.js';
 import { createChallengeService } from './challenges.service.js';
 import { codeSubmissionSchema, enrollmentSchema } from './mfa.schemas.js';
-import { disableMfa, enableMfa, requireFreshCode } from './mfa.service.js';
+import { disableMfa, enableMfa, assertReauthenticated } from './mfa.service.js';
 import { parseMobileNumber } from './phone-number.js';
 
 export function registerMfaRoutes(api: Api, dependencies: Dependencies): void {
@@ -22,7 +22,7 @@ export function registerMfaRoutes(api: Api, dependencies: Dependencies): void {
     body: enrollmentSchema,
     responses: { 200: challengeSchema },
   }).handle(async ({ user, body, request }) => {
-    await requireFreshCode(dependencies, user);
+    await assertReauthenticated(dependencies, user);
     const phoneNumber = parseMobileNumber(body.phoneNumber, body.regionCode);
     const challenge = { userId: user.id, phoneNumber, purpose: 'enrollment' } as const;
     return { status: 200, body: await challenges.start(challenge, getClientAddress(request)) };
@@ -50,7 +50,7 @@ export function registerMfaRoutes(api: Api, dependencies: Dependencies): void {
     authentication: 'required',
     responses: { 200: userSchema },
   }).handle(async ({ user }) => {
-    await requireFreshCode(dependencies, user);
+    await assertReauthenticated(dependencies, user);
     await disableMfa(database, user.id);
     return { status: 200, body: await getUser(database, user.id) };
   });

@@ -10,7 +10,7 @@ import {
 } from './mfa.repository.js';
 
 /** Throws a 403 when two-factor is on and this session has not just entered a code. */
-export async function requireFreshCode({ database, getNow }: Dependencies, user: SessionUser) {
+export async function assertReauthenticated({ database, getNow }: Dependencies, user: SessionUser) {
   if (!(await findPhoneNumber(database, user.id))) return;
   if (await isReauthenticated(database, user.sessionId, getNow())) return;
   throw new HttpError(

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 
 /** The lock keeps the review from being deleted before the transaction ends. */
@@ -37,19 +36,8 @@ export function findReportedReviews(database: Database) {
       fn.max('reviewReports.createdAt').as('lastReportedAt'),
     ])
     .where('reviews.hiddenAt', 'is', null)
-    .where('exhibitions.deletedAt', 'is', null)
     .groupBy(['reviews.id', 'exhibitions.id'])
     .orderBy('reportCount', 'desc')
     .orderBy('lastReportedAt', 'desc')
     .execute();
-}
-
-/** Resolves to false when the review does not exist. */
-export async function hideReview(database: Database, reviewId: string): Promise<boolean> {
-  const result = await database
-    .updateTable('reviews')
-    .set({ hiddenAt: sql`coalesce(hidden_at, now())` })
-    .where('id', '=', reviewId)
-    .executeTakeFirstOrThrow();
-  return result.numUpdatedRows > 0;
 }

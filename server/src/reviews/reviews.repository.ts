@@ -8,6 +8,22 @@ import type { ReviewInput } from './reviews.schemas.js';
 
 const isHidden = sql<boolean>`reviews.hidden_at is not null`.as('isHidden');
 
+/**
+ * Every write to `reviews` takes this lock first, as the deletion of an exhibition or a user does.
+ * The trigger alone would take it after the review's, and the opposite orders would deadlock.
+ */
+export async function lockExhibition(transaction: Database, exhibitionId: string): Promise<void> {
+  await transaction
+    .selectFrom('exhibitions')
+    .where('id', '=', exhibitionId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function findReview(database: Database, id: string) {
+  return database.selectFrom('reviews').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export function findOwnReview(database: Database, userId: string, exhibitionId: string) {
   return database
     .selectFrom('reviews')
@@ -18,23 +34,37 @@ export function findOwnReview(database: Database, userId: string, exhibitionId: 
     .executeTakeFirst();
 }
 
-/** An edit leaves a hidden review hidden. */
+/** A hidden review stays hidden, whether it is edited or deleted and written again. */
 export function upsertReview(
   database: Database,
-  { id: visitId, userId, exhibitionId }: Selectable<Tables['visits']>,
+  { id: visitId, userId, exhibitionId, reviewHiddenAt: hiddenAt }: Selectable<Tables['visits']>,
   input: ReviewInput,
   now: Date,
 ) {
   return database
     .insertInto('reviews')
-    .values({ ...input, visitId, userId, exhibitionId, createdAt: now, updatedAt: now })
+    .values({ ...input, visitId, userId, exhibitionId, hiddenAt, createdAt: now, updatedAt: now })
     .onConflict((conflict) => conflict.column('visitId').doUpdateSet({ ...input, updatedAt: now }))
     .returningAll()
     .returning(isHidden)
     .executeTakeFirstOrThrow();
 }
 
-export async function deleteReview(
+/** Hides the visit's review and any that replaces it. */
+export async function hideVisitReview(transaction: Database, visitId: string, now: Date) {
+  await transaction
+    .updateTable('visits')
+    .set({ reviewHiddenAt: now })
+    .where('id', '=', visitId)
+    .execute();
+  await transaction
+    .updateTable('reviews')
+    .set({ hiddenAt: now })
+    .where('visitId', '=', visitId)
+    .execute();
+}
+
+export async function deleteReviewRow(
   database: Database,
   userId: string,
   exhibitionId: string,

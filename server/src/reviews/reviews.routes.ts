@@ -2,9 +2,8 @@ import { pageQuerySchema } from '../database/pagination.js';
 import type { Dependencies } from '../dependencies.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { deleteReview } from './reviews.repository.js';
 import { ownReviewSchema, reviewInputSchema, reviewPageSchema } from './reviews.schemas.js';
-import { listReviews, reportReview, saveReview } from './reviews.service.js';
+import { deleteReview, listReviews, reportReview, saveReview } from './reviews.service.js';
 
 export function registerReviewRoutes(api: Api, { database, getNow }: Dependencies): void {
   registerEndpoint(api, {

@@ -1,9 +1,17 @@
 import type { Database } from '../database/connection.js';
 import { createNotFoundError, HttpError } from '../http/problem.js';
-import { runWithUserLock } from '../visits/user-lock.js';
+import { runWithUserLock } from '../users/user-lock.js';
 import { selectListedExhibition, selectVisit } from '../visits/visits.repository.js';
 import { insertReport, lockReview } from './review-reports.repository.js';
-import { countPublicReviews, findReviewPage, upsertReview } from './reviews.repository.js';
+import {
+  countPublicReviews,
+  deleteReviewRow,
+  findReview,
+  findReviewPage,
+  hideVisitReview,
+  lockExhibition,
+  upsertReview,
+} from './reviews.repository.js';
 import type { ReviewInput } from './reviews.schemas.js';
 
 async function getListedExhibition(database: Database, exhibitionId: string) {
@@ -22,12 +30,9 @@ export function saveReview(
   now: Date,
 ) {
   return runWithUserLock(database, userId, async (transaction) => {
+    await lockExhibition(transaction, exhibitionId);
     await getListedExhibition(transaction, exhibitionId);
-    // The lock serialises one user's saves: `reviews` has two unique keys, and an upsert
-    // resolves a race on only one of them.
-    const visit = await selectVisit(transaction, userId, exhibitionId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const visit = await selectVisit(transaction, userId, exhibitionId).executeTakeFirst();
     if (!visit) {
       throw new HttpError(
         403,
@@ -36,6 +41,24 @@ export function saveReview(
       );
     }
     return upsertReview(transaction, visit, input, now);
+  });
+}
+
+export function deleteReview(database: Database, userId: string, exhibitionId: string) {
+  return database.transaction().execute(async (transaction) => {
+    await lockExhibition(transaction, exhibitionId);
+    await deleteReviewRow(transaction, userId, exhibitionId);
+  });
+}
+
+/** Resolves to false when the review does not exist. */
+export function hideReview(database: Database, reviewId: string, now: Date): Promise<boolean> {
+  return database.transaction().execute(async (transaction) => {
+    const review = await findReview(transaction, reviewId);
+    if (!review) return false;
+    await lockExhibition(transaction, review.exhibitionId);
+    await hideVisitReview(transaction, review.visitId, now);
+    return true;
   });
 }
 

@@ -18,7 +18,7 @@ export function getUser(database: Database, userId: string): Promise<User> {
       )`.as('editorVenueIds'),
     ])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
 }
 
 /** `email` must be in the form that `emailSchema` yields. */

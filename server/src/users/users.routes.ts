@@ -1,6 +1,6 @@
 import type { Dependencies } from '../dependencies.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
-import { requireFreshCode } from '../mfa/mfa.service.js';
+import { assertReauthenticated } from '../mfa/mfa.service.js';
 import { deleteUser, getUser, updateUser } from './users.repository.js';
 import { supportSchema, userSchema, userUpdateSchema } from './users.schemas.js';
 
@@ -37,7 +37,7 @@ export function registerUserRoutes(api: Api, dependencies: Dependencies): void {
     authentication: 'required',
     responses: { 204: null },
   }).handle(async ({ user }) => {
-    await requireFreshCode(dependencies, user);
+    await assertReauthenticated(dependencies, user);
     await deleteUser(database, user);
     return { status: 204 };
   });

@@ -19,10 +19,10 @@ interface NamedPosition {
 }
 
 /** Finds a museum mapped as both a point and a building, and a venue that an editor has created. */
-async function hasNamesakeNearby(database: Database, venue: NamedPosition): Promise<boolean> {
+async function hasNearbyDuplicate(database: Database, venue: NamedPosition): Promise<boolean> {
   const getRange = (degrees: number) =>
     [degrees - DUPLICATE_RADIUS_DEGREES, degrees + DUPLICATE_RADIUS_DEGREES] as const;
-  const neighbours = await database
+  const nearbyVenues = await database
     .selectFrom('venues')
     .select(['name', 'lat', 'lng'])
     .where((where) => where.between('lng', ...getRange(venue.lng)))
@@ -30,10 +30,10 @@ async function hasNamesakeNearby(database: Database, venue: NamedPosition): Prom
     .where('deletedAt', 'is', null)
     .execute();
   const searchKey = toSearchKey(venue.name);
-  return neighbours.some(
-    (neighbour) =>
-      haversineDistance(neighbour, venue) <= DUPLICATE_RADIUS_METERS &&
-      toSearchKey(neighbour.name) === searchKey,
+  return nearbyVenues.some(
+    (nearbyVenue) =>
+      haversineDistance(nearbyVenue, venue) <= DUPLICATE_RADIUS_METERS &&
+      toSearchKey(nearbyVenue.name) === searchKey,
   );
 }
 
@@ -44,7 +44,7 @@ async function importElement(database: Database, extract: OsmExtract, element: O
   if (!kind || !center) return 'skippedCount';
 
   const venue = { name: tags.name?.trim() ?? '', lng: center[0], lat: center[1] };
-  if (await hasNamesakeNearby(database, venue)) return 'existingCount';
+  if (await hasNearbyDuplicate(database, venue)) return 'existingCount';
   const city = await findNearestCity(database, venue);
   if (!city) return 'skippedCount';
   const insertedIds = await insertVenues(database, [

@@ -44,21 +44,24 @@ export function selectEditionIds(database: Database, venueId: string) {
   return database.selectFrom('fairs').select('id').where('venueId', '=', venueId);
 }
 
-export function findExhibitionIds(database: Database, venueIds: string[]) {
-  return database
+/** Locks in the order of `id`, as the deletion of a user does, so that the two cannot deadlock. */
+export async function lockExhibitionIds(database: Database, venueIds: string[]) {
+  const rows = await database
     .selectFrom('exhibitions')
     .select('id')
     .where('venueId', 'in', venueIds)
     .where('deletedAt', 'is', null)
-    .execute()
-    .then((rows) => rows.map(({ id }) => id));
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 /** Deletes the venues' exhibitions and editor rights too. The rows stay, for visits. */
 export async function deleteVenueRows(database: Database, ids: string[], now: Date) {
   if (ids.length === 0) return;
   await database.updateTable('venues').set({ deletedAt: now }).where('id', 'in', ids).execute();
-  await deleteExhibitionRows(database, await findExhibitionIds(database, ids), now);
+  await deleteExhibitionRows(database, await lockExhibitionIds(database, ids), now);
   await database.deleteFrom('venueEditors').where('venueId', 'in', ids).execute();
 }
 

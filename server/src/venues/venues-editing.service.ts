@@ -8,7 +8,7 @@ import { deleteFair } from '../fairs/fairs-editing.service.js';
 import { createValidationError, HttpError } from '../http/problem.js';
 import {
   deleteVenueRows,
-  findExhibitionIds,
+  lockExhibitionIds,
   insertVenues,
   type NewVenue,
   selectEditionIds,
@@ -27,20 +27,20 @@ function assertBoothIsNotFair({ kind, parentFairId }: VenuePatch): void {
 async function applyBoothDefaults(database: Database, input: VenueInput): Promise<NewVenue> {
   const { parentFairId } = input;
   const fair = parentFairId && (await getReferencedFair(database, 'parentFairId', parentFairId));
-  const hall = fair ? await findVenueRow(database, fair.venueId) : undefined;
+  const fairVenue = fair ? await findVenueRow(database, fair.venueId) : undefined;
 
-  function getRequired<Field extends 'lat' | 'lng' | 'countryCode'>(parameter: Field) {
-    const value = input[parameter] ?? hall?.[parameter];
+  function getRequiredField<Field extends 'lat' | 'lng' | 'countryCode'>(parameter: Field) {
+    const value = input[parameter] ?? fairVenue?.[parameter];
     if (value !== undefined) return value;
     throw createValidationError({ parameter, message: `${parameter} is required` });
   }
   return {
-    city: hall?.city,
-    openingHours: hall?.openingHours,
+    city: fairVenue?.city,
+    openingHours: fairVenue?.openingHours,
     ...input,
-    lat: getRequired('lat'),
-    lng: getRequired('lng'),
-    countryCode: getRequired('countryCode'),
+    lat: getRequiredField('lat'),
+    lng: getRequiredField('lng'),
+    countryCode: getRequiredField('countryCode'),
   };
 }
 
@@ -53,7 +53,7 @@ async function assertKindCanChange(
   if ((venue.kind === 'fair') === (kind === 'fair')) return;
   const records =
     kind === 'fair'
-      ? await findExhibitionIds(database, [venue.id])
+      ? await lockExhibitionIds(database, [venue.id])
       : await selectEditionIds(database, venue.id).execute();
   if (records.length === 0) return;
   const recordType = kind === 'fair' ? 'exhibitions' : 'fairs';

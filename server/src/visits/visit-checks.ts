@@ -1,4 +1,5 @@
 import haversineDistance from 'haversine-distance';
+import { DAY_MS, MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/problem.js';
 import { getLocalDate } from '../venues/local-time.js';
 import { visitLimits } from './visit-limits.js';
@@ -39,16 +40,16 @@ function checkDistance(arrival: Arrival, { lat, lng, fairLat, fairLng }: VisitTa
 }
 
 function checkArrivalAge({ arrivedAt }: Arrival, now: Date): void {
-  const ageMinutes = (now.getTime() - arrivedAt.getTime()) / 60_000;
+  const ageMs = now.getTime() - arrivedAt.getTime();
   const subject = `arrivedAt ${arrivedAt.toISOString()}`;
-  if (ageMinutes > MAX_ARRIVAL_AGE_DAYS * 24 * 60) {
+  if (ageMs > MAX_ARRIVAL_AGE_DAYS * DAY_MS) {
     throw new HttpError(
       403,
       'arrival_too_old',
       `${subject} is more than ${MAX_ARRIVAL_AGE_DAYS} days old`,
     );
   }
-  if (ageMinutes < -MAX_CLOCK_SKEW_MINUTES) {
+  if (ageMs < -MAX_CLOCK_SKEW_MINUTES * MINUTE_MS) {
     throw new HttpError(
       403,
       'arrival_in_future',

@@ -7,6 +7,9 @@ import { selectExhibitionSummaries } from '../exhibitions/exhibitions.repository
 
 const isListed = sql<boolean>`(exhibitions.deleted_at is null and exhibitions.status <> 'draft')`;
 
+/** The cover of a draft may be a work that has never been public. */
+const NO_COVER_IMAGE = { coverImageUrl: null, coverImageAspectRatio: null, coverImageColor: null };
+
 /** Selects the exhibitions that the public can see, joined to `venues`. */
 export function selectListedExhibition(database: Database, exhibitionId: string) {
   return database
@@ -90,7 +93,7 @@ export async function findVisitPage(database: Database, userId: string, cursor?:
   );
   const visits = rows.map(({ arrivedAt, thumb, text, ...exhibition }) => ({
     arrivedAt,
-    exhibition,
+    exhibition: exhibition.isListed ? exhibition : { ...exhibition, ...NO_COVER_IMAGE },
     review: thumb === null || text === null ? null : { thumb, text },
   }));
   return { visits, nextCursor };

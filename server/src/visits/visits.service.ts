@@ -1,7 +1,7 @@
 import type { Database } from '../database/connection.js';
 import { createNotFoundError } from '../http/problem.js';
 import { findOwnReview } from '../reviews/reviews.repository.js';
-import { runWithUserLock } from './user-lock.js';
+import { runWithUserLock } from '../users/user-lock.js';
 import { checkArrival } from './visit-checks.js';
 import { findVisitTarget, insertVisit, selectVisit } from './visits.repository.js';
 import type { VisitInput } from './visits.schemas.js';

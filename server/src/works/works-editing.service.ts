@@ -28,7 +28,7 @@ async function loadSiblingWall(database: Database, work: AuthorizedWork, wallId:
   throw new HttpError(403, 'parent_immutable', detail);
 }
 
-async function closeGap(database: Database, work: AuthorizedWork): Promise<void> {
+async function removeFromWallLayout(database: Database, work: AuthorizedWork): Promise<void> {
   const wall = await loadSiblingWall(database, work, work.wallId);
   await savePositions(database, removeFromLayout(wall, wall.works, work.id));
 }
@@ -38,7 +38,7 @@ export async function updateWork({ database, user }: EditingContext, id: string,
   const { imageUrl, xCm, yCm, wallId = work.wallId, ...changes } = patch;
   const wall = await loadSiblingWall(database, work, wallId);
   const imageName = await resolveImageName(database, 'imageUrl', imageUrl);
-  if (wallId !== work.wallId) await closeGap(database, work);
+  if (wallId !== work.wallId) await removeFromWallLayout(database, work);
   await updateWorkRow(database, id, { ...changes, wallId, imageName });
   const movedWorks = placeInLayout(wall, wall.works, { ...work, ...changes }, { xCm, yCm });
   await savePositions(database, movedWorks);
@@ -57,6 +57,6 @@ export async function createWork(context: EditingContext, wallId: string, input:
 }
 
 export async function deleteWork({ database, user }: EditingContext, id: string): Promise<void> {
-  await closeGap(database, await authorizeWork(database, user, id));
+  await removeFromWallLayout(database, await authorizeWork(database, user, id));
   await deleteRow(database, 'works', id);
 }

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { resetMfa } from '../../src/mfa/mfa.service.js';
+import { registerAccountCommands } from '../../src/cli/account-commands.js';
+import { createCommandRunner } from '../support/commands.js';
 import { parseMobileNumber } from '../../src/mfa/phone-number.js';
 import { createSession } from '../../src/sessions/sessions.repository.js';
 import { createAccountsApp, createPhoneNumber, toHeaders, withWrongCode } from './accounts-app.js';
@@ -136,10 +137,12 @@ describe('changes while two-factor is on', () => {
   });
 });
 
-describe('resetMfa', () => {
+describe('reset-mfa', () => {
+  const runCommand = createCommandRunner(registerAccountCommands, app.config.databaseUrl);
+
   it('ends all sessions and lets the user sign in without a code', async () => {
     const user = await createMfaUser();
-    await resetMfa(app.database, user.id);
+    await runCommand('reset-mfa', user.email);
     await request.get('/me').set(user.headers).expect(401);
     const { body } = await post('/auth/verify', { token: await app.requestLinkToken(user.email) });
     expect(body.user.mfaEnabled).toBe(false);

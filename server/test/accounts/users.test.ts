@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { credentialCleanupJob } from '../../src/auth/credential-cleanup.job.js';
+import { deleteExpiredCredentials } from '../../src/auth/expired-credentials.js';
 import type { Database } from '../../src/database/connection.js';
 import { createAccountsApp } from './accounts-app.js';
 
@@ -86,14 +86,14 @@ describe('GET /support', () => {
   });
 });
 
-describe('credentialCleanupJob', () => {
+describe('deleteExpiredCredentials', () => {
   it('deletes expired links and challenges, and later idle sessions', async () => {
     const cleanupApp = await createAccountsApp();
     const user = await cleanupApp.createMfaUser();
     await cleanupApp.startSignInChallenge(user.email);
 
     cleanupApp.setElapsedMinutes(60);
-    await credentialCleanupJob.run(cleanupApp.dependencies);
+    await deleteExpiredCredentials(cleanupApp.dependencies);
     expect(await cleanupApp.database.selectFrom('signInLinks').selectAll().execute()).toEqual([]);
     expect(await listTablesWithRows(cleanupApp.database, user.id)).toEqual([
       'sessions',
@@ -101,7 +101,7 @@ describe('credentialCleanupJob', () => {
     ]);
 
     cleanupApp.setElapsedMinutes(90 * 24 * 60);
-    await credentialCleanupJob.run(cleanupApp.dependencies);
+    await deleteExpiredCredentials(cleanupApp.dependencies);
     expect(await listTablesWithRows(cleanupApp.database, user.id)).toEqual(['mfaPhones']);
   });
 });

@@ -66,6 +66,12 @@ describe('parseChecklist', () => {
     expect(parseText(text).rows.map(({ work }) => work)).toEqual([expectedWork]);
   });
 
+  test('reads a UTF-16 file with a byte-order mark', () => {
+    const file = Buffer.from(`\uFEFF${HEADER}\r\n${ROW}\r\n`, 'utf16le');
+
+    expect(parseChecklist(file).rows.map(({ work }) => work)).toEqual([expectedWork]);
+  });
+
   test('reports skipped rows and ignored columns with spreadsheet row numbers', () => {
     expect(parseText(`${HEADER},Price\n\nRoom 1\n${ROW},900`)).toMatchObject({
       ignoredHeaders: ['Price'],

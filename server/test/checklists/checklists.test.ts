@@ -9,7 +9,7 @@ const app = await createTestApp();
 const wallSize = { wallWidthCm: 600, wallHeightCm: 300 };
 const work = { title: 'Harbour', heightCm: 100, widthCm: 200 };
 
-async function setUp() {
+async function createExhibitionFixture() {
   const client = await createEditorClient(app);
   const { id } = await app.factories.createExhibition({ venueId: client.venue.id });
   const url = `/exhibitions/${id}/checklist`;
@@ -22,7 +22,7 @@ async function setUp() {
 }
 
 test('imports previewed works across new walls after the existing ones', async () => {
-  const { id, preview, importWorks } = await setUp();
+  const { id, preview, importWorks } = await createExhibitionFixture();
   await app.factories.createWall({ exhibitionId: id });
   const file = 'Title;Size (cm)\nA;100 x 200\nB;100 x 200\nC;100 x 200\nD;variable';
   const rows: ChecklistRow[] = (await preview(Buffer.from(file)).expect(200)).body.rows;
@@ -43,7 +43,7 @@ test('imports previewed works across new walls after the existing ones', async (
 });
 
 test('imports once for concurrent requests with one id', async () => {
-  const { importWorks, getWalls } = await setUp();
+  const { importWorks, getWalls } = await createExhibitionFixture();
   const body = { id: randomUUID(), works: [work] };
 
   await Promise.all([importWorks(body).expect(201), importWorks(body).expect(201)]);
@@ -52,7 +52,7 @@ test('imports once for concurrent requests with one id', async () => {
 });
 
 test('imports nothing when the works need more than 100 walls', async () => {
-  const { importWorks, getWalls } = await setUp();
+  const { importWorks, getWalls } = await createExhibitionFixture();
 
   const { body } = await importWorks({ works: Array(201).fill(work) });
 
@@ -61,7 +61,7 @@ test('imports nothing when the works need more than 100 walls', async () => {
 });
 
 test('imports 1,000 works', async () => {
-  const { importWorks } = await setUp();
+  const { importWorks } = await createExhibitionFixture();
 
   const { body } = await importWorks({ wallWidthCm: 2440, works: Array(1000).fill(work) });
 
@@ -69,7 +69,7 @@ test('imports 1,000 works', async () => {
 });
 
 test('rejects a file above 2 MB with 413', async () => {
-  const { preview } = await setUp();
+  const { preview } = await createExhibitionFixture();
 
   expect((await preview(Buffer.alloc(2 * 1024 * 1024 + 1, 'a'))).status).toBe(413);
 });

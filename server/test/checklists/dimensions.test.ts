@@ -65,7 +65,7 @@ test.each([
 });
 
 test('reads any size in cm with either decimal separator and any spacing', async () => {
-  const side = fc.integer({ min: 100, max: 9999 }).map((millimetres) => millimetres / 10);
+  const side = fc.integer({ min: 100, max: 9999 }).map((lengthMm) => lengthMm / 10);
   const property = fc.property(
     side,
     side,

@@ -47,6 +47,19 @@ describe('GET /cities/:geoId/focus', () => {
     expect(await getFocus(city)).toEqual({ lat: 0, lng: city.lng, zoom: 12, exhibitionCount: 0 });
   });
 
+  it('counts only the in-town exhibitions of a fair that is not current', async () => {
+    const city = await createCity();
+    const position = { lat: 0, lng: city.lng };
+    const fairVenue = await factories.createVenue({ ...position, kind: 'fair' });
+    const fair = await factories.createFair({ venueId: fairVenue.id, startDate: '2027-02-20' });
+    const booth = await factories.createVenue({ ...position, parentFairId: fair.id });
+    const gallery = await factories.createVenue(position);
+    for (const venue of [fairVenue, booth, gallery]) {
+      await factories.createExhibition({ venueId: venue.id, fairId: fair.id });
+    }
+    expect((await getFocus(city)).exhibitionCount).toBe(1);
+  });
+
   it('finds a cluster that spans the antimeridian', async () => {
     const city = await createCity(179.99);
     await createExhibitions(0, 179.9995, 1);

@@ -17,9 +17,9 @@ async function createRecords(status: 'draft' | 'published') {
 }
 
 type Records = Awaited<ReturnType<typeof createRecords>>;
-type Call = [method: 'get' | 'post' | 'patch' | 'delete', path: string, body?: object];
+type ApiRequest = [method: 'get' | 'post' | 'patch' | 'delete', path: string, body?: object];
 
-function listVenueCalls({ venue, fair }: Records): Call[] {
+function listVenueRequests({ venue, fair }: Records): ApiRequest[] {
   return [
     ['patch', '/venues/:id', { name: 'Renamed' }],
     ['delete', '/venues/:id'],
@@ -30,7 +30,7 @@ function listVenueCalls({ venue, fair }: Records): Call[] {
   ];
 }
 
-const exhibitionCalls: Call[] = [
+const exhibitionRequests: ApiRequest[] = [
   ['get', '/editor/exhibitions/:id'],
   ['patch', '/exhibitions/:id', { title: 'Renamed' }],
   ['delete', '/exhibitions/:id'],
@@ -50,14 +50,18 @@ const exhibitionCalls: Call[] = [
   ['delete', '/works/:id'],
 ];
 
-const anyEditorCalls: Call[] = [
+const anyEditorRequests: ApiRequest[] = [
   ['get', '/editor/listings'],
   ['get', '/editor/city-suggestion?lat=60&lng=25'],
   ['post', '/media'],
   ['post', '/venues', { name: 'Spring', kind: 'gallery', lat: 60, lng: 25, countryCode: 'FI' }],
 ];
 
-function send([method, path, body]: Call, records: Records, headers: Record<string, string>) {
+function sendRequest(
+  [method, path, body]: ApiRequest,
+  records: Records,
+  headers: Record<string, string>,
+) {
   const url = path.replace(
     /(\w+)s\/:id/,
     (_match, recordType: keyof Records) => `${recordType}s/${records[recordType].id}`,
@@ -73,14 +77,14 @@ function readListings() {
 }
 
 async function expectRefusal(
-  call: Call,
+  apiRequest: ApiRequest,
   records: Records,
   headers: Record<string, string>,
   status: number,
 ) {
   const listingsBefore = await readListings();
 
-  expect((await send(call, records, headers)).status).toBe(status);
+  expect((await sendRequest(apiRequest, records, headers)).status).toBe(status);
   expect(await readListings()).toEqual(listingsBefore);
 }
 
@@ -90,8 +94,8 @@ const member = await factories.createUser();
 const otherVenue = await factories.createVenue({ kind: 'fair' });
 const otherGallery = await factories.createVenue();
 const otherEditor = await factories.createEditor(otherVenue.id, otherGallery.id);
-const recordCalls = [...listVenueCalls(published), ...exhibitionCalls];
-const allCalls = [...recordCalls, ...anyEditorCalls];
+const recordRequests = [...listVenueRequests(published), ...exhibitionRequests];
+const allRequests = [...recordRequests, ...anyEditorRequests];
 
 test('covers every write endpoint for listings and media', () => {
   const writeEndpoints = createApi(dependencies)
@@ -100,25 +104,25 @@ test('covers every write endpoint for listings and media', () => {
     .filter(({ path }) => !path.includes('/review'))
     .map(({ method, path }) => `${method} ${path}`);
 
-  expect(allCalls.map(([method, path]) => `${method} ${path}`)).toEqual(
+  expect(allRequests.map(([method, path]) => `${method} ${path}`)).toEqual(
     expect.arrayContaining(writeEndpoints),
   );
 });
 
-test.for(allCalls)('answers a guest with 401: %s %s', (call) =>
-  expectRefusal(call, published, {}, 401),
+test.for(allRequests)('answers a guest with 401: %s %s', (apiRequest) =>
+  expectRefusal(apiRequest, published, {}, 401),
 );
 
-test.for(allCalls)('answers a member with 403: %s %s', (call) =>
-  expectRefusal(call, published, member.headers, 403),
+test.for(allRequests)('answers a member with 403: %s %s', (apiRequest) =>
+  expectRefusal(apiRequest, published, member.headers, 403),
 );
 
-test.for(recordCalls)("answers another venue's editor with 403: %s %s", (call) =>
-  expectRefusal(call, published, otherEditor.headers, 403),
+test.for(recordRequests)("answers another venue's editor with 403: %s %s", (apiRequest) =>
+  expectRefusal(apiRequest, published, otherEditor.headers, 403),
 );
 
-test.for(exhibitionCalls)("answers 404 for another editor's draft: %s %s", (call) =>
-  expectRefusal(call, draft, otherEditor.headers, 404),
+test.for(exhibitionRequests)("answers 404 for another editor's draft: %s %s", (apiRequest) =>
+  expectRefusal(apiRequest, draft, otherEditor.headers, 404),
 );
 
 describe("with rights to one venue and the ids of another's records", async () => {
@@ -126,15 +130,17 @@ describe("with rights to one venue and the ids of another's records", async () =
   const { headers } = await factories.createEditor(own.venue.id, own.fair.venueId);
   const { venue, fair, exhibition, wall, work } = published;
 
-  test.for<Call>([
+  test.for<ApiRequest>([
     ['patch', '/venues/:id', { parentFairId: fair.id }],
     ['patch', '/fairs/:id', { venueId: fair.venueId }],
     ['patch', '/exhibitions/:id', { venueId: venue.id }],
     ['patch', '/walls/:id', { exhibitionId: exhibition.id }],
     ['patch', '/works/:id', { wallId: wall.id }],
-  ])('refuses to change a parent id: %s %s', (call) => expectRefusal(call, own, headers, 403));
+  ])('refuses to change a parent id: %s %s', (apiRequest) =>
+    expectRefusal(apiRequest, own, headers, 403),
+  );
 
-  test.for<Call>([
+  test.for<ApiRequest>([
     ['post', '/venues', { ...venue, name: 'Taken' }],
     ['post', '/fairs', { id: fair.id, venueId: own.fair.venueId, name: 'Taken', ...dates }],
     [
@@ -144,7 +150,7 @@ describe("with rights to one venue and the ids of another's records", async () =
     ],
     ['post', '/exhibitions/:id/walls', { id: wall.id, ...size }],
     ['post', '/walls/:id/works', { id: work.id, title: 'Taken' }],
-  ])('refuses to create a record with a taken id: %s %s', (call) =>
-    expectRefusal(call, own, headers, 403),
+  ])('refuses to create a record with a taken id: %s %s', (apiRequest) =>
+    expectRefusal(apiRequest, own, headers, 403),
   );
 });

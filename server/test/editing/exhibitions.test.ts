@@ -9,7 +9,7 @@ const { factories, request, database } = app;
 
 const ended = { startDate: '2027-01-01', endDate: '2027-02-09' };
 
-async function setUp(venueValues?: Parameters<typeof createEditorClient>[1]) {
+async function createVenueFixture(venueValues?: Parameters<typeof createEditorClient>[1]) {
   const client = await createEditorClient(app, venueValues);
   const venueId = client.venue.id;
   const input = { venueId, title: 'Blue', startDate: '2027-02-01', endDate: '2027-02-28' };
@@ -18,7 +18,7 @@ async function setUp(venueValues?: Parameters<typeof createEditorClient>[1]) {
 
 describe('creating and updating', () => {
   test('lists an exhibition at its venue only once it is published', async () => {
-    const { client, venueId, input } = await setUp();
+    const { client, venueId, input } = await createVenueFixture();
     const { body } = await client.post('/exhibitions', input).expect(201);
     expect((await request.get(`/venues/${venueId}`)).body.exhibitions).toEqual([]);
 
@@ -29,8 +29,16 @@ describe('creating and updating', () => {
     ]);
   });
 
+  test('accepts the status archived for an exhibition that has ended', async () => {
+    const { client, input } = await createVenueFixture();
+
+    const response = await client.post('/exhibitions', { ...input, ...ended, status: 'archived' });
+
+    expect(response).toMatchObject({ status: 201, body: { status: 'archived' } });
+  });
+
   test('creates one exhibition for concurrent requests with one id', async () => {
-    const { client, input } = await setUp();
+    const { client, input } = await createVenueFixture();
     const id = randomUUID();
 
     await Promise.all(
@@ -44,11 +52,12 @@ describe('creating and updating', () => {
     ['endDate', '2027-01-03'],
     ['startDate', '2027-02-30'],
     ['text', 'a'.repeat(5001)],
+    ['status', 'archived'],
     ['fairId', randomUUID()],
     ['coverImageUrl', 'https://example.test/cover.jpg'],
     ['coverImageUrl', '/media/unknown.jpg'],
   ])('rejects an invalid %s and saves nothing', async (parameter, value) => {
-    const { client, input } = await setUp();
+    const { client, input } = await createVenueFixture();
 
     const { body } = await client.post('/exhibitions', { ...input, [parameter]: value });
 
@@ -57,7 +66,7 @@ describe('creating and updating', () => {
   });
 
   test('keeps the fields that a patch omits', async () => {
-    const { client, input } = await setUp();
+    const { client, input } = await createVenueFixture();
     const coverImageUrl = `/media/${(await factories.createImage()).name}`;
     const fields = { text: 'Oil.', artistNames: 'Aino Laine', coverImageUrl, status: 'published' };
     const { body } = await client.post('/exhibitions', { ...input, ...fields });
@@ -67,13 +76,13 @@ describe('creating and updating', () => {
 
   test("gives a booth's exhibition the booth's fair", async () => {
     const fair = await factories.createFair();
-    const { client, input } = await setUp({ parentFairId: fair.id });
+    const { client, input } = await createVenueFixture({ parentFairId: fair.id });
 
     expect((await client.post('/exhibitions', input)).body.fairId).toBe(fair.id);
   });
 
   test('rejects an exhibition at a fair venue outside its editions', async () => {
-    const { client, input } = await setUp({ kind: 'fair' });
+    const { client, input } = await createVenueFixture({ kind: 'fair' });
 
     expect((await client.post('/exhibitions', input)).body.errors).toMatchObject([
       { parameter: 'fairId' },
@@ -81,7 +90,7 @@ describe('creating and updating', () => {
   });
 
   test('publishes an archived exhibition again when endDate moves to today', async () => {
-    const { client, venueId } = await setUp();
+    const { client, venueId } = await createVenueFixture();
     const { id } = await factories.createExhibition({ venueId, ...ended, status: 'archived' });
 
     const { body } = await client.patch(`/exhibitions/${id}`, { endDate: '2027-02-10' });
@@ -91,7 +100,7 @@ describe('creating and updating', () => {
 });
 
 test('deleting an exhibition removes its walls and works and hides its reviews', async () => {
-  const { client, venueId } = await setUp();
+  const { client, venueId } = await createVenueFixture();
   const { id: exhibitionId } = await factories.createExhibition({ venueId });
   const work = await factories.createWork({
     wallId: (await factories.createWall({ exhibitionId })).id,
@@ -109,7 +118,7 @@ test('deleting an exhibition removes its walls and works and hides its reviews',
 
 describe('GET /editor/listings', () => {
   test('gives each exhibition its phase', async () => {
-    const { client, venueId } = await setUp();
+    const { client, venueId } = await createVenueFixture();
     await factories.createExhibition({ venueId, endDate: '2027-04-30', status: 'draft' });
     await factories.createExhibition({ venueId, startDate: '2027-02-11', endDate: '2027-03-31' });
     await factories.createExhibition({ venueId });
@@ -123,7 +132,7 @@ describe('GET /editor/listings', () => {
   });
 
   test('counts the works that lack dimensions or an image, except unscaled ones', async () => {
-    const { client, venueId } = await setUp();
+    const { client, venueId } = await createVenueFixture();
     const { id: exhibitionId } = await factories.createExhibition({ venueId });
     const { id: wallId } = await factories.createWall({ exhibitionId });
     await factories.createWork({ wallId, widthCm: null });

@@ -3,11 +3,12 @@ import { expect, test } from 'vitest';
 import { insertCities } from '../../src/cities/load-cities.js';
 import { formatAddress } from '../../src/venues/osm-venue-tags.js';
 import { importVenues } from '../../src/venues/venue-import.js';
+import { TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
 const EXTRACT_PATH = path.resolve(import.meta.dirname, '../../data/osm/helsinki.osm.pbf');
 
-async function setUp() {
+async function createImportFixture() {
   const { database, factories } = await createTestApp();
   const city = { geoId: 1, name: 'Helsinki', region: null, regionCode: '01', countryCode: 'FI' };
   await insertCities(database, [
@@ -18,7 +19,7 @@ async function setUp() {
 }
 
 test("adds an extract's museums with address, hours and time zone", async () => {
-  const { database, readVenues } = await setUp();
+  const { database, readVenues } = await createImportFixture();
 
   await importVenues(database, EXTRACT_PATH);
 
@@ -32,12 +33,12 @@ test("adds an extract's museums with address, hours and time zone", async () => 
 });
 
 test('neither duplicates, overwrites nor restores venues when repeated', async () => {
-  const { database, readVenues } = await setUp();
+  const { database, readVenues } = await createImportFixture();
   await importVenues(database, EXTRACT_PATH);
   await database.updateTable('venues').set({ name: 'Renamed', openingHours: '' }).execute();
   await database
     .updateTable('venues')
-    .set({ deletedAt: new Date() })
+    .set({ deletedAt: TEST_NOW })
     .where('kind', '=', 'museum')
     .execute();
   const editedVenues = await readVenues();
@@ -48,7 +49,7 @@ test('neither duplicates, overwrites nor restores venues when repeated', async (
 });
 
 test('skips a venue that an editor has created under the same name nearby', async () => {
-  const { database, factories, readVenues } = await setUp();
+  const { database, factories, readVenues } = await createImportFixture();
   await factories.createVenue({ name: 'ATENEUM', lat: 60.1701, lng: 24.9441 });
 
   await importVenues(database, EXTRACT_PATH);

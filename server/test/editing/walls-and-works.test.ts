@@ -10,7 +10,7 @@ const { factories, database } = app;
 const wallSize = { widthCm: 800, heightCm: 300 };
 const square = { title: 'Square', widthCm: 100, heightCm: 100 };
 
-async function setUp() {
+async function createWallFixture() {
   const client = await createEditorClient(app);
   const { id: exhibitionId } = await factories.createExhibition({ venueId: client.venue.id });
   const wallsUrl = `/exhibitions/${exhibitionId}/walls`;
@@ -28,7 +28,7 @@ async function setUp() {
 
 describe('walls', () => {
   test('numbers concurrently added walls without gaps or repeats', async () => {
-    const { addWall, getWalls } = await setUp();
+    const { addWall, getWalls } = await createWallFixture();
 
     await Promise.all([addWall(), addWall(), addWall()]);
 
@@ -36,7 +36,7 @@ describe('walls', () => {
   });
 
   test('shifts the other walls when one moves', async () => {
-    const { client, wallId, addWall, getWalls } = await setUp();
+    const { client, wallId, addWall, getWalls } = await createWallFixture();
     const [secondId, thirdId] = [await addWall(), await addWall()];
 
     await client.patch(`/walls/${thirdId}`, { order: 0 }).expect(200);
@@ -45,7 +45,7 @@ describe('walls', () => {
   });
 
   test('renumbers the remaining walls after a deletion', async () => {
-    const { client, wallId, addWall, getWalls } = await setUp();
+    const { client, wallId, addWall, getWalls } = await createWallFixture();
     const id = await addWall();
 
     await client.delete(`/walls/${wallId}`).expect(204);
@@ -54,7 +54,7 @@ describe('walls', () => {
   });
 
   test('creates one wall for concurrent requests with one id', async () => {
-    const { addWall, getWalls } = await setUp();
+    const { addWall, getWalls } = await createWallFixture();
     const id = randomUUID();
 
     await Promise.all([addWall({ id }), addWall({ id })]);
@@ -63,7 +63,7 @@ describe('walls', () => {
   });
 
   test('rejects wall 101 and names the limit', async () => {
-    const { client, exhibitionId, wallsUrl } = await setUp();
+    const { client, exhibitionId, wallsUrl } = await createWallFixture();
     const walls = Array(99).fill({ exhibitionId, order: 1, ...wallSize });
     await database.insertInto('walls').values(walls).execute();
 
@@ -73,7 +73,7 @@ describe('walls', () => {
   });
 
   test('keeps an even layout even when the wall is resized', async () => {
-    const { client, wallId, addWork, getPositions } = await setUp();
+    const { client, wallId, addWork, getPositions } = await createWallFixture();
     await addWork();
 
     await client.patch(`/walls/${wallId}`, { widthCm: 300 });
@@ -82,7 +82,7 @@ describe('walls', () => {
   });
 
   test('lays works out evenly in their order from left to right', async () => {
-    const { client, wallId, addWork } = await setUp();
+    const { client, wallId, addWork } = await createWallFixture();
     const rightId = await addWork({ xCm: 700, yCm: 10 });
     const leftId = await addWork({ xCm: 5, yCm: 190 });
 
@@ -97,7 +97,7 @@ describe('walls', () => {
 
 describe('works', () => {
   test('appends a new work on the right and keeps the layout even', async () => {
-    const { addWork, getWalls } = await setUp();
+    const { addWork, getWalls } = await createWallFixture();
 
     const [firstId, secondId] = [await addWork(), await addWork()];
 
@@ -108,7 +108,7 @@ describe('works', () => {
   });
 
   test('leaves a work that was positioned by hand where it is', async () => {
-    const { addWork, getPositions } = await setUp();
+    const { addWork, getPositions } = await createWallFixture();
     await addWork({ xCm: 0, yCm: 20 });
 
     await addWork();
@@ -122,7 +122,7 @@ describe('works', () => {
   });
 
   test('positions a work once it has dimensions', async () => {
-    const { client, addWork } = await setUp();
+    const { client, addWork } = await createWallFixture();
     const id = await addWork({ widthCm: null });
 
     const { body } = await client.patch(`/works/${id}`, { widthCm: 200 });
@@ -131,7 +131,7 @@ describe('works', () => {
   });
 
   test('resizes a work that was positioned by hand around its centre', async () => {
-    const { client, addWork } = await setUp();
+    const { client, addWork } = await createWallFixture();
     const id = await addWork({ xCm: 100, yCm: 50 });
 
     const { body } = await client.patch(`/works/${id}`, { widthCm: 50, heightCm: 60 });
@@ -140,7 +140,7 @@ describe('works', () => {
   });
 
   test('keeps an exact position when only the caption changes', async () => {
-    const { client, addWork } = await setUp();
+    const { client, addWork } = await createWallFixture();
     const id = await addWork({ xCm: 12.34, yCm: -5 });
 
     const { body } = await client.patch(`/works/${id}`, { title: 'Renamed' });
@@ -149,7 +149,7 @@ describe('works', () => {
   });
 
   test('stands a floor work at yCm 0 whatever the request says', async () => {
-    const { addWork, getPositions } = await setUp();
+    const { addWork, getPositions } = await createWallFixture();
 
     await addWork({ displayType: 'floor', xCm: 10, yCm: 90 });
 
@@ -157,7 +157,7 @@ describe('works', () => {
   });
 
   test('lays out both walls when a work moves between them', async () => {
-    const { client, addWall, addWork, getPositions } = await setUp();
+    const { client, addWall, addWork, getPositions } = await createWallFixture();
     const wallId = await addWall({ widthCm: 300 });
     await addWork();
 
@@ -167,7 +167,7 @@ describe('works', () => {
   });
 
   test('closes the gap that a deleted work leaves in an even layout', async () => {
-    const { client, addWork, getPositions } = await setUp();
+    const { client, addWork, getPositions } = await createWallFixture();
     await addWork();
 
     await client.delete(`/works/${await addWork()}`).expect(204);
@@ -176,7 +176,7 @@ describe('works', () => {
   });
 
   test('creates one work for concurrent requests with one id', async () => {
-    const { addWork, getPositions } = await setUp();
+    const { addWork, getPositions } = await createWallFixture();
     const id = randomUUID();
 
     await Promise.all([addWork({ id }), addWork({ id })]);
@@ -185,7 +185,7 @@ describe('works', () => {
   });
 
   test('attaches and removes an uploaded image', async () => {
-    const { client, addWork } = await setUp();
+    const { client, addWork } = await createWallFixture();
     const imageUrl = `/media/${(await factories.createImage()).name}`;
     const id = await addWork({ imageUrl });
     expect((await client.get(`/editor/works/${id}`)).body.imageUrl).toBe(imageUrl);
@@ -200,7 +200,7 @@ describe('works', () => {
     ['heightCm', 10_001],
     ['imageUrl', 'https://example.test/work.jpg'],
   ])('rejects an invalid %s and saves nothing', async (parameter, value) => {
-    const { client, wallId, getPositions } = await setUp();
+    const { client, wallId, getPositions } = await createWallFixture();
 
     const { body } = await client.post(`/walls/${wallId}/works`, { ...square, [parameter]: value });
 
@@ -209,7 +209,7 @@ describe('works', () => {
   });
 
   test('rejects work 1,001', async () => {
-    const { client, wallId } = await setUp();
+    const { client, wallId } = await createWallFixture();
     await database
       .insertInto('works')
       .values(Array(1000).fill({ wallId, ...square }))

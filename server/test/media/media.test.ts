@@ -6,7 +6,7 @@ import { createTestApp } from '../support/test-app.js';
 
 const MEGABYTE = 1024 * 1024;
 
-async function setUp(options?: Parameters<typeof createTestApp>[0]) {
+async function createUploadFixture(options?: Parameters<typeof createTestApp>[0]) {
   const app = await createTestApp(options);
   const editor = await app.factories.createEditor((await app.factories.createVenue()).id);
   const upload = (file: Buffer, filename = 'work.jpg') =>
@@ -18,7 +18,7 @@ function createCanvas(width = 400, height = 200, background = '#2858a8') {
   return sharp({ create: { width, height, channels: 4, background } });
 }
 
-const { request, editor, upload } = await setUp();
+const { request, editor, upload } = await createUploadFixture();
 const jpeg = await createCanvas().jpeg().toBuffer();
 
 async function fetchMetadata(url: string) {
@@ -109,7 +109,9 @@ describe('POST /media', () => {
   });
 
   test('rejects uploads beyond the daily limit with 429', async () => {
-    const limited = await setUp({ rateLimits: { uploads: { points: 1, duration: 86_400 } } });
+    const limited = await createUploadFixture({
+      rateLimits: { uploads: { points: 1, duration: 86_400 } },
+    });
     await limited.upload(jpeg).expect(201);
 
     expect((await limited.upload(jpeg)).status).toBe(429);
@@ -150,7 +152,7 @@ describe('GET /media/:name', () => {
 
 describe('removeUnreferencedImages', () => {
   test('removes an unreferenced image and its copies after a day, from two processes', async () => {
-    const app = await setUp();
+    const app = await createUploadFixture();
     await app.request.get(`${(await app.upload(jpeg)).body.imageUrl}?width=160`).expect(200);
     app.setNow('2027-02-11T12:00:01Z');
 
@@ -161,7 +163,7 @@ describe('removeUnreferencedImages', () => {
   });
 
   test('keeps recent uploads and the images of works and covers', async () => {
-    const app = await setUp();
+    const app = await createUploadFixture();
     const createdAt = new Date('2027-01-01');
     await app.upload(jpeg);
     const { name: imageName } = await app.factories.createImage({ createdAt });

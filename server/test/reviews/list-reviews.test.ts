@@ -5,7 +5,7 @@ import { createTestApp } from '../support/test-app.js';
 
 const { request, factories, database } = await createTestApp();
 
-async function createScene() {
+async function createExhibitionFixture() {
   const { id: exhibitionId } = await factories.createExhibition();
   return {
     addReview: (values: Parameters<typeof factories.createReview>[0] = {}) =>
@@ -15,7 +15,7 @@ async function createScene() {
 }
 
 test("shows a review with the venue's month of the visit and nothing about its author", async () => {
-  const { addReview, listReviews } = await createScene();
+  const { addReview, listReviews } = await createExhibitionFixture();
   const review = await addReview();
   await database
     .updateTable('visits')
@@ -31,7 +31,7 @@ test("shows a review with the venue's month of the visit and nothing about its a
 });
 
 test('continues after a page whose last review has been deleted', async () => {
-  const { addReview, listReviews } = await createScene();
+  const { addReview, listReviews } = await createExhibitionFixture();
   const oldest = await addReview({ createdAt: new Date('2020-01-01T00:00:00Z') });
   await Promise.all(Array.from({ length: PAGE_SIZE }, () => addReview()));
   const { body: first } = await listReviews();
@@ -43,7 +43,7 @@ test('continues after a page whose last review has been deleted', async () => {
 });
 
 test("leaves out hidden reviews, bare thumbs and the caller's own review", async () => {
-  const { addReview, listReviews } = await createScene();
+  const { addReview, listReviews } = await createExhibitionFixture();
   const user = await factories.createUser();
   await addReview({ hiddenAt: TEST_NOW });
   await addReview({ text: '' });
@@ -62,7 +62,7 @@ test('answers 404 for the reviews of a deleted exhibition', async () => {
 });
 
 test('hides a reported review from the reporter only', async () => {
-  const { addReview, listReviews } = await createScene();
+  const { addReview, listReviews } = await createExhibitionFixture();
   const reporter = await factories.createUser();
   const review = await addReview();
 

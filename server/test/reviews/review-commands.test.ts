@@ -1,18 +1,10 @@
-import { Command } from 'commander';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { registerReviewCommands } from '../../src/cli/review-commands.js';
+import { createCommandRunner } from '../support/commands.js';
 import { createTestApp } from '../support/test-app.js';
 
 const { request, factories, config } = await createTestApp();
-
-async function runCommand(...args: string[]): Promise<string> {
-  vi.stubEnv('DATABASE_URL', config.databaseUrl);
-  const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  const program = new Command();
-  registerReviewCommands(program);
-  await program.parseAsync(args, { from: 'user' });
-  return String(log.mock.lastCall?.[0]);
-}
+const runCommand = createCommandRunner(registerReviewCommands, config.databaseUrl);
 
 async function createReportedReview(text: string) {
   const review = await factories.createReview({ text });
@@ -22,11 +14,6 @@ async function createReportedReview(text: string) {
   await sendReport();
   return { ...review, sendReport };
 }
-
-afterEach(() => {
-  vi.restoreAllMocks();
-  vi.unstubAllEnvs();
-});
 
 test("list-reports counts a member's repeated report once", async () => {
   const review = await createReportedReview('Spam');

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { hideReview } from '../../src/reviews/review-reports.repository.js';
+import { hideReview } from '../../src/reviews/reviews.service.js';
 import { TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
 const { request, factories, database } = await createTestApp();
 
-async function createScene(values: Parameters<typeof factories.createExhibition>[0] = {}) {
+async function createVisitFixture(values: Parameters<typeof factories.createExhibition>[0] = {}) {
   const user = await factories.createUser();
   const { id: exhibitionId } = await factories.createExhibition(values);
   const visit = await factories.createVisit({ userId: user.id, exhibitionId });
@@ -21,7 +21,7 @@ async function createScene(values: Parameters<typeof factories.createExhibition>
 }
 
 test('saves a review with trimmed text and counts it', async () => {
-  const { visit, putReview, getExhibition } = await createScene();
+  const { visit, putReview, getExhibition } = await createVisitFixture();
 
   const response = await putReview({ thumb: 'up', text: '  Go early.\n' });
 
@@ -30,13 +30,13 @@ test('saves a review with trimmed text and counts it', async () => {
 });
 
 test('saves a thumb without text', async () => {
-  const { putReview } = await createScene();
+  const { putReview } = await createVisitFixture();
 
   expect((await putReview({ thumb: 'down' })).body).toMatchObject({ thumb: 'down', text: '' });
 });
 
 test('replaces the review and moves its thumb in the tally', async () => {
-  const { putReview, getExhibition } = await createScene();
+  const { putReview, getExhibition } = await createVisitFixture();
   const first = await putReview({ thumb: 'up' });
 
   const second = await putReview({ thumb: 'down' });
@@ -46,7 +46,7 @@ test('replaces the review and moves its thumb in the tally', async () => {
 });
 
 test('counts a repeated delete once', async () => {
-  const { putReview, deleteReview, getExhibition } = await createScene();
+  const { putReview, deleteReview, getExhibition } = await createVisitFixture();
   await putReview({ thumb: 'up' });
 
   const statuses = [(await deleteReview()).status, (await deleteReview()).status];
@@ -56,7 +56,7 @@ test('counts a repeated delete once', async () => {
 });
 
 test('refuses a member without a visit', async () => {
-  const { path } = await createScene();
+  const { path } = await createVisitFixture();
   const otherUser = await factories.createUser();
 
   const response = await request.put(path).set(otherUser.headers).send({ thumb: 'up' });
@@ -68,7 +68,7 @@ test.each([
   ['499 letters and an emoji', `${'a'.repeat(499)}🎨`],
   ['500 letters between spaces', ` ${'a'.repeat(500)} `],
 ])('accepts %s', async (_subject, text) => {
-  const { putReview } = await createScene();
+  const { putReview } = await createVisitFixture();
 
   expect((await putReview({ thumb: 'up', text })).body.text).toBe(text.trim());
 });
@@ -77,28 +77,39 @@ test.each([
   ['501 characters', { thumb: 'up', text: 'a'.repeat(501) }, 'text'],
   ['a missing thumb', { text: 'Good.' }, 'thumb'],
 ])('rejects %s', async (_subject, body, parameter) => {
-  const { putReview } = await createScene();
+  const { putReview } = await createVisitFixture();
 
   expect(await putReview(body)).toMatchObject({ status: 400, body: { errors: [{ parameter }] } });
 });
 
 test('accepts a review of an ended exhibition', async () => {
-  const { putReview } = await createScene({ endDate: '2027-02-05', status: 'archived' });
+  const { putReview } = await createVisitFixture({ endDate: '2027-02-05', status: 'archived' });
 
   expect((await putReview({ thumb: 'up' })).status).toBe(200);
 });
 
 test('answers 404 for a deleted exhibition', async () => {
-  const { putReview } = await createScene({ deletedAt: TEST_NOW });
+  const { putReview } = await createVisitFixture({ deletedAt: TEST_NOW });
 
   expect((await putReview({ thumb: 'up' })).status).toBe(404);
 });
 
 test('keeps a hidden review hidden and uncounted after an edit', async () => {
-  const { putReview, getExhibition } = await createScene();
-  await hideReview(database, (await putReview({ thumb: 'up' })).body.id);
+  const { putReview, getExhibition } = await createVisitFixture();
+  await hideReview(database, (await putReview({ thumb: 'up' })).body.id, TEST_NOW);
 
   const response = await putReview({ thumb: 'down' });
+
+  expect(response.body.isHidden).toBe(true);
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });
+});
+
+test('keeps a hidden review hidden when its author deletes it and writes it again', async () => {
+  const { putReview, deleteReview, getExhibition } = await createVisitFixture();
+  await hideReview(database, (await putReview({ thumb: 'up' })).body.id, TEST_NOW);
+  await deleteReview().expect(204);
+
+  const response = await putReview({ thumb: 'up', text: 'Again.' });
 
   expect(response.body.isHidden).toBe(true);
   expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });

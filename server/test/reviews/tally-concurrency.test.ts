@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { hideReview } from '../../src/reviews/review-reports.repository.js';
+import { grantEditor } from '../../src/editors/editors.repository.js';
+import { hideReview } from '../../src/reviews/reviews.service.js';
 import { createTestApp } from '../support/test-app.js';
 
-const { request, factories, database } = await createTestApp();
+const { request, factories, database, getNow } = await createTestApp();
 
 const USER_COUNT = 4;
 const EXHIBITION_COUNT = 3;
@@ -15,7 +16,7 @@ const operationArbitrary = fc.record({
 });
 
 /** Every user has reviewed every exhibition, each user in a different order. */
-async function createScene() {
+async function createFixture() {
   const users = await Promise.all(Array.from({ length: USER_COUNT }, () => factories.createUser()));
   const exhibitions = await Promise.all(
     Array.from({ length: EXHIBITION_COUNT }, () => factories.createExhibition()),
@@ -26,21 +27,21 @@ async function createScene() {
       reviews.push(await factories.createReview({ userId: user.id, exhibitionId: exhibition.id }));
     }
   }
-  return { users, reviews };
+  return { users, exhibitions, reviews };
 }
 
-type Scene = Awaited<ReturnType<typeof createScene>>;
+type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
 /** Resolves to the HTTP status, or to undefined for an operation that is not a request. */
 async function runOperation(
   kind: string,
-  user: Scene['users'][number],
-  review: Scene['reviews'][number],
+  user: Fixture['users'][number],
+  review: Fixture['reviews'][number],
 ): Promise<number | undefined> {
   const path = `/exhibitions/${review.exhibitionId}/review`;
   switch (kind) {
     case 'hide':
-      await hideReview(database, review.id);
+      await hideReview(database, review.id, getNow());
       return undefined;
     case 'delete-account':
       await database.deleteFrom('users').where('id', '=', user.id).execute();
@@ -74,7 +75,7 @@ test('keeps tallies equal to a recount under concurrent operations', async () =>
   const property = fc.asyncProperty(
     fc.array(operationArbitrary, { minLength: 30, maxLength: 40 }),
     async (operations) => {
-      const { users, reviews } = await createScene();
+      const { users, reviews } = await createFixture();
 
       const statuses = await Promise.all(
         operations.map(async ({ kind, userIndex, reviewIndex }) => {
@@ -92,11 +93,31 @@ test('keeps tallies equal to a recount under concurrent operations', async () =>
 });
 
 test('deletes accounts that share exhibitions concurrently without a deadlock', async () => {
-  const { users } = await createScene();
+  const { users } = await createFixture();
 
   await Promise.all(
     users.map(({ id }) => database.deleteFrom('users').where('id', '=', id).execute()),
   );
 
+  await expectTalliesToEqualRecount();
+});
+
+test('deletes exhibitions without a deadlock while their reviews change', async () => {
+  const { users, exhibitions, reviews } = await createFixture();
+  const editor = await factories.createUser();
+  for (const { venueId } of exhibitions) await grantEditor(database, editor.id, venueId);
+
+  const statuses = await Promise.all([
+    ...exhibitions.map(
+      async ({ id }) => (await request.delete(`/exhibitions/${id}`).set(editor.headers)).status,
+    ),
+    ...users.flatMap((user, index) =>
+      reviews
+        .filter(({ userId }) => userId === user.id)
+        .map((review) => runOperation(index % 2 === 0 ? 'down' : 'delete', user, review)),
+    ),
+  ]);
+
+  expect(statuses).not.toContain(500);
   await expectTalliesToEqualRecount();
 });

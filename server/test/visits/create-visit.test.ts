@@ -11,7 +11,9 @@ function moveNorth(meters: number) {
   return { ...ENTRANCE, lat: ENTRANCE.lat + meters / METERS_PER_DEGREE };
 }
 
-async function createScene(values: Parameters<typeof factories.createExhibition>[0] = {}) {
+async function createExhibitionFixture(
+  values: Parameters<typeof factories.createExhibition>[0] = {},
+) {
   const user = await factories.createUser();
   const venue = await factories.createVenue(ENTRANCE);
   const exhibition = await factories.createExhibition({ venueId: venue.id, ...values });
@@ -26,7 +28,7 @@ async function createScene(values: Parameters<typeof factories.createExhibition>
 beforeEach(() => setNow(TEST_NOW));
 
 test('records a visit at the current time', async () => {
-  const { user, exhibition, postVisit } = await createScene();
+  const { user, exhibition, postVisit } = await createExhibitionFixture();
 
   const response = await postVisit();
 
@@ -42,7 +44,7 @@ test('records a visit at the current time', async () => {
 });
 
 test('returns the first visit on a repeat that would no longer pass the checks', async () => {
-  const { postVisit } = await createScene();
+  const { postVisit } = await createExhibitionFixture();
   const first = await postVisit();
 
   const repeat = await postVisit(moveNorth(500));
@@ -52,7 +54,7 @@ test('returns the first visit on a repeat that would no longer pass the checks',
 });
 
 test('creates one visit from concurrent requests', async () => {
-  const { postVisit } = await createScene();
+  const { postVisit } = await createExhibitionFixture();
 
   const responses = await Promise.all([postVisit(), postVisit(), postVisit(), postVisit()]);
 
@@ -74,7 +76,7 @@ test.each([
   ['arrivedAt is 7 days old', { arrivedAt: '2027-02-03T12:00:00Z' }],
   ['arrivedAt is 5 minutes ahead', { arrivedAt: '2027-02-10T14:05:00+02:00' }],
 ])('accepts a visit when %s', async (_condition, body) => {
-  const { postVisit } = await createScene();
+  const { postVisit } = await createExhibitionFixture();
 
   expect((await postVisit(body)).status).toBe(201);
 });
@@ -85,7 +87,7 @@ test.each([
   ['arrivedAt is over 7 days old', { arrivedAt: '2027-02-03T11:59:59Z' }, 'arrival_too_old'],
   ['arrivedAt is over 5 minutes ahead', { arrivedAt: '2027-02-10T12:05:01Z' }, 'arrival_in_future'],
 ])('rejects a visit when %s', async (_condition, body, code) => {
-  const { user, postVisit } = await createScene();
+  const { user, postVisit } = await createExhibitionFixture();
 
   const response = await postVisit(body);
 
@@ -102,7 +104,10 @@ test.each([
   ['just after the last local day', '2027-02-28T22:00:00Z', 403, 'exhibition_ended'],
 ])('checks the dates %s', async (_condition, now, status, code) => {
   setNow(now);
-  const { postVisit } = await createScene({ startDate: '2027-02-01', endDate: '2027-02-28' });
+  const { postVisit } = await createExhibitionFixture({
+    startDate: '2027-02-01',
+    endDate: '2027-02-28',
+  });
 
   const response = await postVisit();
 
@@ -110,7 +115,10 @@ test.each([
 });
 
 test('accepts a queued arrival after the exhibition has been archived', async () => {
-  const { postVisit } = await createScene({ endDate: '2027-02-08', status: 'archived' });
+  const { postVisit } = await createExhibitionFixture({
+    endDate: '2027-02-08',
+    status: 'archived',
+  });
 
   const response = await postVisit({ arrivedAt: '2027-02-08T15:00:00.000Z' });
 
@@ -121,7 +129,7 @@ test.each([
   ['a draft', { status: 'draft' as const }],
   ['a deleted exhibition', { deletedAt: TEST_NOW }],
 ])('answers 404 for %s', async (_subject, values) => {
-  const { postVisit } = await createScene(values);
+  const { postVisit } = await createExhibitionFixture(values);
 
   expect((await postVisit()).status).toBe(404);
 });
@@ -136,7 +144,7 @@ test.each([
     ...moveNorth(200),
     parentFairId: isBooth ? fair.id : null,
   });
-  const { postVisit } = await createScene({ venueId: venue.id, fairId: fair.id });
+  const { postVisit } = await createExhibitionFixture({ venueId: venue.id, fairId: fair.id });
 
   expect((await postVisit(ENTRANCE)).status).toBe(status);
 });
@@ -147,7 +155,7 @@ test.each([
   ['arrivedAt', '2027-02-10 12:00'],
   ['exhibitionId', 'abc'],
 ])('names an invalid %s', async (parameter, value) => {
-  const { postVisit } = await createScene();
+  const { postVisit } = await createExhibitionFixture();
 
   const response = await postVisit({ [parameter]: value });
 

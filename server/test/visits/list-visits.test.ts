@@ -74,6 +74,17 @@ test('marks a deleted exhibition as not listed', async () => {
   expect(body.visits).toMatchObject([{ exhibition: { id: exhibition.id, isListed: false } }]);
 });
 
+test('withholds the cover image of an exhibition that is a draft again', async () => {
+  const user = await factories.createUser();
+  const { name: coverImageName } = await factories.createImage();
+  const exhibition = await factories.createExhibition({ status: 'draft', coverImageName });
+  await factories.createVisit({ userId: user.id, exhibitionId: exhibition.id });
+
+  const { body } = await request.get('/me/visits').set(user.headers);
+
+  expect(body.visits).toMatchObject([{ exhibition: { coverImageUrl: null, isListed: false } }]);
+});
+
 test('names a malformed cursor', async () => {
   const user = await factories.createUser();
 

@@ -55,6 +55,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       text text not null default '' check (char_length(text) <= 5000),
       artist_names text,
       cover_image_name text references images,
+      work_artist_names text not null default '',
+      first_work_image_name text,
       start_date date not null,
       end_date date not null,
       status text not null default 'draft' check (status in ('draft', 'published', 'archived')),

@@ -32,6 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lat latitude not null,
       lng longitude not null,
       accuracy_m double precision not null check (accuracy_m >= 0),
+      review_hidden_at timestamptz,
       unique (user_id, exhibition_id)
     );
     create index visits_user_arrival on visits (user_id, arrived_at desc, id desc);

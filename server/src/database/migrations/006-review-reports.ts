@@ -14,14 +14,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- deletions could deadlock. This takes those locks first, in the order that every writer uses.
     create function lock_user_reviews() returns trigger language plpgsql as $$
     begin
+      perform from exhibitions
+        where id in (select exhibition_id from reviews where user_id = old.id)
+        order by id for no key update;
       perform from reviews where user_id = old.id order by id for update;
       perform from review_reports
         where user_id = old.id
           or review_id = any (array(select id from reviews where user_id = old.id))
         order by review_id, user_id for update;
-      perform from exhibitions
-        where id in (select exhibition_id from reviews where user_id = old.id)
-        order by id for no key update;
       return old;
     end $$;
     create trigger users_lock_reviews before delete on users

@@ -1,6 +1,5 @@
 import type { AuthTables } from './auth.js';
 import type { CityTables } from './cities.js';
-import type { EditingTables } from './editing.js';
 import type { ListingTables } from './listings.js';
 import type { MemberTables } from './members.js';
 import type { ReviewReportTables } from './review-reports.js';
@@ -11,5 +10,4 @@ export type Tables = ListingTables &
   AuthTables &
   CityTables &
   StreetTables &
-  ReviewReportTables &
-  EditingTables;
+  ReviewReportTables;

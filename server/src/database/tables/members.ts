@@ -28,6 +28,8 @@ interface VisitTable {
   lat: number;
   lng: number;
   accuracyM: number;
+  /** Set by `hide-review`. It outlives the review, so that a rewritten one is hidden too. */
+  reviewHiddenAt: Date | null;
 }
 
 interface ReviewTable {

@@ -1,15 +1,11 @@
 import { type Kysely, sql } from 'kysely';
 
 /**
- * An exhibition's default artists and cover come from its works. Reading them from the works took
- * three quarters of a viewport's database time, so triggers copy them to the exhibition.
+ * An exhibition's default artists and cover come from its works. Triggers copy them to the
+ * exhibition, because reading them from the works would dominate a viewport's query time.
  */
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    alter table exhibitions
-      add column work_artist_names text not null default '',
-      add column first_work_image_name text;
-
     create function summarize_works(exhibition_ids uuid[]) returns void language sql as $$
       -- Locking first lets the update see the works of a transaction that it waited for.
       select from exhibitions where id in (select unnest(exhibition_ids))
@@ -48,7 +44,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       execute function summarize_changed_walls();
     create trigger walls_deleted after delete on walls referencing old table as changed_rows
       execute function summarize_changed_walls();
-
-    select summarize_works(array(select distinct exhibition_id from walls));
   `.execute(database);
 }
