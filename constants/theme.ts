@@ -49,7 +49,16 @@ const darkColors: Colors = {
 
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
-export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, xxxl: 40 } as const;
+export const spacing = {
+  xxs: 4,
+  xs: 8,
+  sm: 12,
+  md: 16,
+  lg: 20,
+  xl: 24,
+  xxl: 32,
+  xxxl: 40,
+} as const;
 
 export const gutter = spacing.md;
 
