@@ -5,7 +5,7 @@ export const wall = {
   resetView: 'Reset view',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  overview: 'Works in layout order',
+  overview: 'Works in hanging order',
   silhouette: (height: string) => `A person ${height} tall, for scale`,
   scaleBar: (length: string) => `Scale bar, ${length}`,
   backToExhibition: 'Back to the show',
