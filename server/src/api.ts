@@ -21,6 +21,7 @@ import { registerUserRoutes } from './users/users.routes.js';
 import { registerVenueEditingRoutes } from './venues/venues-editing.routes.js';
 import { registerVenueRoutes } from './venues/venues.routes.js';
 import { registerVisitRoutes } from './visits/visits.routes.js';
+import { registerWallEditingRoutes } from './works/walls-editing.routes.js';
 import { registerWorkEditingRoutes } from './works/works-editing.routes.js';
 
 const routeRegistrars: ((api: Api, dependencies: Dependencies) => void)[] = [
@@ -44,6 +45,7 @@ const routeRegistrars: ((api: Api, dependencies: Dependencies) => void)[] = [
   registerVenueEditingRoutes,
   registerFairEditingRoutes,
   registerExhibitionEditingRoutes,
+  registerWallEditingRoutes,
   registerWorkEditingRoutes,
   registerChecklistRoutes,
 ];

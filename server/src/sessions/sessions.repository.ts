@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { DAY_MS, HOUR_MS } from '../durations.js';
 import { generateToken, hashToken } from './tokens.js';
 
-const HOUR_MS = 3_600_000;
-const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * HOUR_MS;
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 export interface SessionUser {
   id: string;
