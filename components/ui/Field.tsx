@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputInstance,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -19,7 +26,7 @@ export interface FieldProps extends TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 export function Field({
