@@ -30,6 +30,9 @@ interface Label {
   walkingSeconds: number;
 }
 
+/** About a millisecond of work, after which other requests get their turn. */
+const SETS_PER_TIME_SLICE = 25;
+
 function extendLabel(problem: SchedulingProblem, label: Label, exhibitionIndex: number) {
   const { waypointIndex, windows } = problem.exhibitions[exhibitionIndex]!;
   const from = label.viewing?.waypointIndex;
@@ -54,10 +57,12 @@ function isAtLeastAsGood(first: Label, second: Label): boolean {
 }
 
 /** Adds one viewing to every schedule. Keys are bit sets of the exhibitions viewed. */
-function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<number, Label[]>) {
+async function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<number, Label[]>) {
   const { exhibitions } = problem;
   const extended = new Map<number, Label[]>();
+  let setCount = 0;
   for (const [viewedSet, labels] of labelsBySet) {
+    if (++setCount % SETS_PER_TIME_SLICE === 0) await yieldToEventLoop();
     const isViewed = (index: number) => (viewedSet & (1 << index)) !== 0;
     const viewed = exhibitions.filter((_, index) => isViewed(index));
     for (const [index, { waypointIndex }] of exhibitions.entries()) {
@@ -85,10 +90,9 @@ function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<number, La
 export async function findBestSchedule(problem: SchedulingProblem): Promise<Viewing[]> {
   let labelsBySet = new Map<number, Label[]>([[0, [{ endsAt: 0, walkingSeconds: 0 }]]]);
   for (;;) {
-    const extended = extendSchedules(problem, labelsBySet);
+    const extended = await extendSchedules(problem, labelsBySet);
     if (extended.size === 0) break;
     labelsBySet = extended;
-    await yieldToEventLoop();
   }
   const [best] = [...labelsBySet.values()]
     .flat()

@@ -21,8 +21,8 @@ const NO_NODE = -1;
 const MAX_CELL_COUNT = 1000;
 const MAX_NODE_COUNT = 2_000_000;
 const BATCH_SIZE = 64;
-/** About a millisecond of work, after which other requests get their turn. */
-const BATCHES_PER_TIME_SLICE = 100;
+/** Less than a millisecond of work, after which other requests get their turn. */
+const BATCHES_PER_TIME_SLICE = 40;
 /** No path strays further from its target's latitude, so the estimate never exceeds the truth. */
 const LATITUDE_MARGIN_DEGREES = 0.2;
 

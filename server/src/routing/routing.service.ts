@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import getDistanceMeters from 'haversine-distance';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies.js';
@@ -51,6 +52,7 @@ async function searchRouteMatrix(graph: StreetGraph, positions: LngLat[]): Promi
     const search = new PathSearch(graph, origin);
     for (const destination of points.slice(order + 1)) {
       if (getDistanceMeters(origin.position, destination.position) > MAX_ROUTE_METERS) continue;
+      await yieldToEventLoop();
       const route = await findRouteBetween(search, origin, destination);
       matrix[origin.index]![destination.index] = route;
       matrix[destination.index]![origin.index] = route && {
