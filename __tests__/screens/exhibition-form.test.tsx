@@ -243,6 +243,17 @@ describe('walls', () => {
     ]);
   });
 
+  it('asks before it closes a changed wall, and keeps what was typed', async () => {
+    await renderAsEditor(EDIT_URL, { exhibition });
+    await pressButton('Edit wall');
+    await enterText('Width (cm)', '480');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Width (cm)')).toHaveDisplayValue('480');
+  });
+
   it('says that deleting a wall deletes its works', async () => {
     await renderAsEditor(EDIT_URL, { exhibition });
     await pressButton('Edit wall');

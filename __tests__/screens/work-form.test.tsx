@@ -79,6 +79,25 @@ describe('fields', () => {
     ]);
   });
 
+  it('starts a new wall for a work that does not fit beside the others', async () => {
+    const wallRoute = `POST /exhibitions/${EXHIBITION_ID}/walls`;
+    const app = await openNewWork('100', '500');
+    app.api.handlers[wallRoute] = buildEditorWall([], 1);
+    app.api.handlers['POST /walls/wall-2/works'] = work;
+
+    const bodies = await saveAndGetBodies(app, 'POST /walls/wall-2/works');
+
+    expect(bodies).toMatchObject([{ title: 'Long Division' }]);
+  });
+
+  it('keeps a work that does not fit on the wall that the editor chose', async () => {
+    const app = await openNewWork('100', '500');
+    await pressButton('Wall: Where there is space');
+    await pressButton(/^Wall 1/);
+
+    expect(await saveAndGetBodies(app, POST_ROUTE)).toHaveLength(1);
+  });
+
   it('starts the next work empty but for the artist and medium that all works share', async () => {
     await openNewWork('100', '200');
 

@@ -40,5 +40,6 @@ export function useWallForm(exhibition: EditorExhibition, wall: EditorWall | und
     });
   }
 
-  return { form, save, wallCount, isSubmitting: form.formState.isSubmitting };
+  const { isDirty, isSubmitting } = form.formState;
+  return { form, save, wallCount, hasChanges: isDirty, isSubmitting };
 }

@@ -3,10 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
-import type { EditorExhibition, EditorWork } from '@/libs/editor/types';
-import { DEFAULT_WALL_SIZE } from '@/libs/editor/wall-form';
+import type { EditorExhibition, EditorWall, EditorWork } from '@/libs/editor/types';
+import { findWallWithSpace, getNewWallSize, type WorkShape } from '@/libs/editor/wall-assignment';
+import { getWallName } from '@/libs/editor/wall-form';
 import {
   getNewWorkFormValues,
   toWorkFormValues,
@@ -20,18 +22,19 @@ import { useRefreshExhibition } from './use-editor-exhibition-query';
 import { useFormSubmit } from './use-form-submit';
 import { useImageField } from './use-image-field';
 
-const { image: imageTexts, walls: wallTexts } = strings.editorExhibition;
+const { image: imageTexts, walls: wallTexts, work: workTexts } = strings.editorExhibition;
 
 export interface WorkFormOptions {
   exhibition: EditorExhibition;
   /** Undefined for a new work. */
   work?: EditorWork;
-  /** The wall that a new work starts on. */
-  wallId?: string;
+  /** The first wall that is tried for a new work. */
+  startWallId?: string;
 }
 
-export function useWorkForm({ exhibition, work, wallId: initialWallId }: WorkFormOptions) {
+export function useWorkForm({ exhibition, work, startWallId }: WorkFormOptions) {
   const { api } = useAppServices();
+  const showToast = useShowToast();
   const refreshExhibition = useRefreshExhibition(exhibition.id);
   // Chosen once, so that a retry creates no second record.
   const [newIds] = useState(() => ({ wall: randomUUID(), work: randomUUID() }));
@@ -39,7 +42,7 @@ export function useWorkForm({ exhibition, work, wallId: initialWallId }: WorkFor
   const savedValues = work && toWorkFormValues(work);
   const form = useForm({
     resolver: zodResolver(workFormSchema),
-    defaultValues: savedValues ?? getNewWorkFormValues(exhibition, initialWallId),
+    defaultValues: savedValues ?? getNewWorkFormValues(exhibition),
     values: savedValues,
     resetOptions: { keepDirtyValues: true },
   });
@@ -47,25 +50,37 @@ export function useWorkForm({ exhibition, work, wallId: initialWallId }: WorkFor
     messagesByCode: { ...imageTexts.errors, ...wallTexts.errors },
   });
 
-  async function createFirstWall(): Promise<string> {
+  async function findOrCreateWall(wallId: string, shape: WorkShape): Promise<EditorWall> {
+    const { walls } = exhibition;
+    // An attempt whose response was lost may have created the wall or the work already.
+    const wall =
+      walls.find(({ id }) => id === wallId) ??
+      walls.find(({ works }) => works.some(({ id }) => id === newIds.work)) ??
+      findWallWithSpace(walls, startWallId, shape);
+    if (wall) return wall;
     const params = { path: { id: exhibition.id } };
-    const body = { ...DEFAULT_WALL_SIZE, id: newIds.wall };
-    return (await unwrapResponse(api.POST('/exhibitions/{id}/walls', { params, body }))).id;
+    const body = { ...getNewWallSize(walls, shape), id: newIds.wall };
+    return unwrapResponse(api.POST('/exhibitions/{id}/walls', { params, body }));
   }
 
-  async function sendWork({ wallId, ...values }: WorkFormOutput): Promise<EditorWork> {
-    const fields = { ...values, imageUrl: await image.resolveImageUrl() };
-    const params = { path: { id: work?.id ?? (wallId || (await createFirstWall())) } };
-    return unwrapResponse(
-      work
-        ? api.PATCH('/works/{id}', { params, body: { ...fields, wallId } })
-        : api.POST('/walls/{id}/works', { params, body: { ...fields, id: newIds.work } }),
-    );
+  async function createWork({ wallId, ...values }: WorkFormOutput): Promise<EditorWork> {
+    const imageUrl = await image.resolveImageUrl();
+    const wall = await findOrCreateWall(wallId, values);
+    const body = { ...values, imageUrl, id: newIds.work };
+    const params = { path: { id: wall.id } };
+    const saved = await unwrapResponse(api.POST('/walls/{id}/works', { params, body }));
+    showToast(workTexts.added(values.title, getWallName(wall)));
+    return saved;
+  }
+
+  async function updateWork(id: string, values: WorkFormOutput): Promise<EditorWork> {
+    const body = { ...values, imageUrl: await image.resolveImageUrl() };
+    return unwrapResponse(api.PATCH('/works/{id}', { params: { path: { id } }, body }));
   }
 
   function save(onSaved: (saved: EditorWork) => void): Promise<void> {
     return submit(async (values) => {
-      const saved = await sendWork(values);
+      const saved = await (work ? updateWork(work.id, values) : createWork(values));
       await refreshExhibition();
       playSuccessHaptic();
       onSaved(saved);

@@ -6,6 +6,7 @@ import { strings } from '@/libs/i18n/strings';
 import { formatDecimal } from './decimals';
 import { createOptionalLengthSchema, createTextSchema } from './field-schemas';
 import type { EditorExhibition, EditorWork } from './types';
+import type { WorkShape } from './wall-assignment';
 
 const texts = strings.editorExhibition.work;
 const { WorkInput } = bounds;
@@ -33,7 +34,7 @@ export const workFormSchema = z.object({
   year: yearSchema,
   medium: createTextSchema(WorkInput.medium),
   displayType: z.enum(DISPLAY_TYPES),
-  /** Empty while the exhibition has no wall. */
+  /** Empty for a new work whose wall is chosen automatically. */
   wallId: z.string(),
 });
 
@@ -60,10 +61,7 @@ function findOnlyValue(values: string[]): string {
 }
 
 /** Fills in the artist and the medium if all the exhibition's works so far share them. */
-export function getNewWorkFormValues(
-  { walls }: EditorExhibition,
-  wallId = walls.at(-1)?.id ?? '',
-): WorkFormValues {
+export function getNewWorkFormValues({ walls }: EditorExhibition): WorkFormValues {
   const works = walls.flatMap((wall) => wall.works);
   return {
     title: '',
@@ -73,15 +71,20 @@ export function getNewWorkFormValues(
     year: '',
     medium: findOnlyValue(works.map((work) => work.medium)),
     displayType: 'wall',
-    wallId,
+    wallId: '',
   };
 }
 
 const shapeSchema = workFormSchema.pick({ widthCm: true, heightCm: true, displayType: true });
 
-/** Width divided by height, or null if the values give the work no shape on the wall. */
-export function getWorkAspectRatio(values: Partial<WorkFormValues>): number | null {
+/** A side that is not valid yet counts as missing. */
+export function parseWorkShape(values: WorkFormValues): WorkShape {
   const { data } = shapeSchema.safeParse(values);
-  if (!data?.widthCm || !data.heightCm || data.displayType === 'unscaled') return null;
-  return data.widthCm / data.heightCm;
+  return data ?? { widthCm: null, heightCm: null, displayType: values.displayType };
+}
+
+/** Width divided by height, or null if the values give the work no shape on the wall. */
+export function getWorkAspectRatio(values: WorkFormValues): number | null {
+  const { widthCm, heightCm, displayType } = parseWorkShape(values);
+  return widthCm && heightCm && displayType !== 'unscaled' ? widthCm / heightCm : null;
 }

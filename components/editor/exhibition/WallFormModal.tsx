@@ -2,7 +2,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
+import { useConfirmDiscard } from '@/hooks/editor/use-unsaved-changes-guard';
 import { useWallForm } from '@/hooks/editor/use-wall-form';
+import { useAppStore } from '@/hooks/use-app-services';
 import type { EditorExhibition, EditorWall } from '@/libs/editor/types';
 import { getWallName } from '@/libs/editor/wall-form';
 import { strings } from '@/libs/i18n/strings';
@@ -30,11 +32,19 @@ export function WallFormModal({
   onDelete,
   onClose,
 }: WallFormModalProps) {
-  const { form, save, wallCount, isSubmitting } = useWallForm(exhibition, wall);
+  const { form, save, wallCount, hasChanges, isSubmitting } = useWallForm(exhibition, wall);
   const { control } = form;
+  const confirmDiscard = useConfirmDiscard();
+  const isDialogOpen = useAppStore('overlay', (state) => state.dialog !== null);
+  // A Modal would cover the dialog. The form keeps its values while the fields are unmounted.
+  if (isDialogOpen) return null;
+
+  async function requestClose() {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  }
 
   return (
-    <PickerModal title={wall ? getWallName(wall) : texts.form.newHeading} onClose={onClose}>
+    <PickerModal title={wall ? getWallName(wall) : texts.form.newHeading} onClose={requestClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         <FormRow>
           <FormNumberField control={control} name="widthCm" label={workTexts.width} />

@@ -94,7 +94,6 @@ export function WallsSection({ exhibitionId, exhibition, runWhenCreated }: Walls
             setWallForm(null);
           }}
           onDelete={(wallToDelete) => {
-            // The modal would cover the confirmation.
             setWallForm(null);
             void deleteWall(wallToDelete);
           }}

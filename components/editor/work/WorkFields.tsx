@@ -2,17 +2,16 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { ImageFieldState } from '@/hooks/editor/use-image-field';
 import type { WorkFormOptions } from '@/hooks/editor/use-work-form';
-import { getWallOptions } from '@/libs/editor/wall-form';
 import { DISPLAY_TYPES, type WorkFormOutput, type WorkFormValues } from '@/libs/editor/work-form';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormRow } from '../form/FormRow';
-import { FormSelectField } from '../form/FormSelectField';
 import { FormTextField } from '../form/FormTextField';
 import { ImageField } from '../image/ImageField';
 import { AspectRatioWarning } from './AspectRatioWarning';
+import { WallField } from './WallField';
 
 const texts = strings.editorExhibition.work;
 const DISPLAY_TYPE_OPTIONS = DISPLAY_TYPES.map((value) => ({
@@ -27,7 +26,8 @@ interface WorkFieldsProps extends WorkFormOptions {
 }
 
 /** The size comes before the image, which is cropped to it. */
-export function WorkFields({ exhibition, work, form, image, aspectRatio }: WorkFieldsProps) {
+export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsProps) {
+  const { work } = options;
   const { control } = form;
   const displayType = useWatch({ control, name: 'displayType' });
 
@@ -102,14 +102,7 @@ export function WorkFields({ exhibition, work, form, image, aspectRatio }: WorkF
         hint={texts.displayTypeHints[displayType]}
         options={DISPLAY_TYPE_OPTIONS}
       />
-      {exhibition.walls.length > 1 && (
-        <FormSelectField
-          control={control}
-          name="wallId"
-          label={texts.wall}
-          options={getWallOptions(exhibition.walls)}
-        />
-      )}
+      <WallField {...options} control={control} />
     </>
   );
 }

@@ -18,10 +18,15 @@ export const editorWork = {
     floor: 'Stands in front of the wall at true scale, like a sculpture.',
     unscaled: 'Listed but not hung, like a video or a performance.',
   },
-  wall: 'Wall',
+  wall: {
+    label: 'Wall',
+    automatic: 'Where there is space',
+    existingHint: (wallName: string) => `It goes on ${wallName}.`,
+    newHint: 'It needs more space than is left, so it starts a new wall.',
+  },
   save: 'Save work',
   saveAndAddAnother: 'Save, add next',
-  added: (title: string) => `“${title}” added.`,
+  added: (title: string, wallName: string) => `“${title}” added to ${wallName}.`,
   remove: {
     action: 'Delete work',
     title: (title: string) => `Delete “${title}”?`,
