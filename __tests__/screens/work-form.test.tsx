@@ -107,6 +107,22 @@ describe('fields', () => {
     expect(screen.getByLabelText('Artist')).toHaveDisplayValue('Aino Virta');
   });
 
+  it('continues to the next work that lacks an image', async () => {
+    const completeWork = buildEditorWork({ id: 'work-2', title: 'Complete' });
+    const incompleteWork = buildEditorWork({ id: 'work-3', title: 'Blank', missingImage: true });
+    await renderAsEditor('/editor/works/work-1', {
+      exhibition: buildEditorExhibition({
+        walls: [buildEditorWall([work, completeWork, incompleteWork])],
+      }),
+      api: { [PATCH_ROUTE]: work },
+    });
+    await enterText('Title', 'Renamed');
+
+    await pressButton('Save, fill in next');
+
+    await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('Blank'));
+  });
+
   it('names the limit on works', async () => {
     const app = await openNewWork('100', '200');
     app.api.handlers[POST_ROUTE] = createProblem(422, 'too_many_works');

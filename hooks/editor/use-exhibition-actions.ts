@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import { describeVisibility } from '@/libs/editor/exhibition-form';
@@ -11,7 +12,6 @@ import { strings } from '@/libs/i18n/strings';
 
 import { useDeleteRecord } from './use-delete-record';
 import type { ExhibitionFormState } from './use-exhibition-form';
-import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
 
 const texts = strings.editorExhibition;
 

@@ -4,11 +4,11 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useShowToast } from '@/hooks/ui/use-overlays';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 
 import { useFormSubmit } from './use-form-submit';
 import { useInvalidateListings } from './use-invalidate-listings';
-import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
 
 interface RecordFormOptions<Values extends FieldValues, Output, Saved> {
   /** `newId` is the same on every attempt, so that a retried create leaves one record. */

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 
-import { useUnsavedChangesGuard } from '@/hooks/editor/use-unsaved-changes-guard';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useAppStore } from '@/hooks/use-app-services';
 import { useRefusal } from '@/hooks/visits/use-user-queue';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';

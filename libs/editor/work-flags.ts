@@ -1,7 +1,7 @@
 import { doRectsOverlap } from '@/libs/wall/camera-window';
 import { getRightCm, getTopCm, getWorkRect, type SceneRect } from '@/libs/wall/scene';
 
-import type { EditorWall } from './types';
+import type { EditorWall, EditorWork } from './types';
 
 /** Positions are rounded to the millimetre, so works that touch can overlap by that much. */
 const TOLERANCE_CM = 0.1;
@@ -59,4 +59,15 @@ export function getWorkFlags(walls: readonly EditorWall[]): WorkFlags {
     }
   }
   return flags;
+}
+
+/** The first work after `workId` that lacks its dimensions or its image. */
+export function findNextIncompleteWork(
+  walls: readonly EditorWall[],
+  workId: string,
+): EditorWork | undefined {
+  const works = walls.flatMap((wall) => wall.works);
+  return works
+    .slice(works.findIndex(({ id }) => id === workId) + 1)
+    .find((work) => work.missingDimensions || work.missingImage);
 }

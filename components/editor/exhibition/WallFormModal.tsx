@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { useConfirmDiscard } from '@/hooks/editor/use-unsaved-changes-guard';
 import { useWallForm } from '@/hooks/editor/use-wall-form';
+import { useConfirmDiscard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useAppStore } from '@/hooks/use-app-services';
 import type { EditorExhibition, EditorWall } from '@/libs/editor/types';
 import { getWallName } from '@/libs/editor/wall-form';

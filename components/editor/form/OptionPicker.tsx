@@ -23,7 +23,7 @@ interface OptionPickerProps {
   title: string;
   options: readonly SelectOption[];
   value?: string;
-  onSelect: (value: string) => void;
+  onSelect: (value: string, label: string) => void;
   onClose: () => void;
 }
 
@@ -56,7 +56,7 @@ export function OptionPicker({ title, options, value, onSelect, onClose }: Optio
             accessibilityLabel={item.value === value ? texts.selected(item.label) : undefined}
             trailing={item.value === value && <Icon name="checkmark" color="accentText" />}
             onPress={() => {
-              onSelect(item.value);
+              onSelect(item.value, item.label);
               onClose();
             }}
           />

@@ -30,6 +30,7 @@ export function PickerModal({ title, onClose, children }: PickerModalProps) {
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

@@ -102,8 +102,8 @@ export function LayoutEditor({ draft, otherWalls }: LayoutEditorProps) {
         <OptionPicker
           title={texts.moveToWall}
           options={getWallOptions(otherWalls)}
-          onSelect={(wallId) =>
-            draft.moveToWall(work.id, wallId, () => showToast(texts.moved(work.title)))
+          onSelect={(wallId, wallName) =>
+            draft.moveToWall(work.id, wallId, () => showToast(texts.moved(work.title, wallName)))
           }
           onClose={() => setIsPickingWall(false)}
         />

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { formatDecimal } from '@/libs/editor/decimals';
 import type { EditorWork } from '@/libs/editor/types';
 import type { WorkFlags } from '@/libs/editor/work-flags';
 import { getCenterHeightCm } from '@/libs/editor/work-position';
@@ -35,8 +34,8 @@ export function WorkControls({ sceneWork, flags, onSelectNeighbor, onMoveBy }: W
   const { work } = sceneWork;
   const status = describeWorkStatus(work, flags);
   const position = texts.position(
-    formatDecimal(sceneWork.xCm),
-    formatDecimal(getCenterHeightCm(sceneWork)),
+    Math.round(sceneWork.xCm),
+    Math.round(getCenterHeightCm(sceneWork)),
   );
   useAnnouncement([work.title, position, status].join('. '));
 

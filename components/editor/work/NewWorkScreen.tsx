@@ -19,7 +19,7 @@ export function NewWorkScreen({ exhibitionId, wallId }: { exhibitionId: string; 
           key={previousWork?.id}
           exhibition={exhibition}
           startWallId={previousWork?.wallId ?? wallId}
-          onAddAnother={setPreviousWork}
+          continuation={{ label: texts.saveAndAddAnother, onSaved: setPreviousWork }}
         />
       )}
     </EditorLoader>

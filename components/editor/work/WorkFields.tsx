@@ -58,6 +58,7 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
         control={control}
         name="artist"
         label={texts.artist}
+        selectTextOnFocus={!work}
         autoCapitalize="words"
         autoCorrect={false}
         {...continueTo('heightCm')}
@@ -93,7 +94,12 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
           inputMode="numeric"
           {...continueTo('medium')}
         />
-        <FormTextField control={control} name="medium" label={texts.medium} />
+        <FormTextField
+          control={control}
+          name="medium"
+          label={texts.medium}
+          selectTextOnFocus={!work}
+        />
       </FormRow>
       <FormChoiceField
         control={control}

@@ -7,9 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useDeleteRecord } from '@/hooks/editor/use-delete-record';
-import { useUnsavedChangesGuard } from '@/hooks/editor/use-unsaved-changes-guard';
 import { useWorkForm, type WorkFormOptions } from '@/hooks/editor/use-work-form';
 import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import type { EditorWork } from '@/libs/editor/types';
@@ -24,11 +24,11 @@ import { WorkFields } from './WorkFields';
 const texts = strings.editorExhibition.work;
 
 interface WorkFormProps extends WorkFormOptions {
-  /** Adds the button that saves and then calls this instead of leaving. */
-  onAddAnother?: (saved: EditorWork) => void;
+  /** Adds a button that saves and then calls `onSaved` instead of going back. */
+  continuation?: { label: string; onSaved: (saved: EditorWork) => void };
 }
 
-export function WorkForm({ onAddAnother, ...options }: WorkFormProps) {
+export function WorkForm({ continuation, ...options }: WorkFormProps) {
   const { exhibition, work } = options;
   const { api } = useAppServices();
   const goBack = useGoBack();
@@ -67,12 +67,12 @@ export function WorkForm({ onAddAnother, ...options }: WorkFormProps) {
         <ActionBar>
           <FormError control={form.control} />
           <FormRow>
-            {onAddAnother && (
+            {continuation && (
               <Button
                 size="large"
-                label={texts.saveAndAddAnother}
+                label={continuation.label}
                 disabled={isSubmitting || image.isPreparing}
-                onPress={() => save(onAddAnother)}
+                onPress={() => save((saved) => leave(() => continuation.onSaved(saved)))}
               />
             )}
             <Button

@@ -20,6 +20,12 @@ export const common = {
     rateLimited: 'That was a lot at once. Wait a moment and try again.',
     unknown: 'Something went wrong on our side. Please try again.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here hasn’t been saved.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
+  },
   notFound: {
     title: 'Nothing hangs here',
     message: 'This link doesn’t lead anywhere in Vernimap.',

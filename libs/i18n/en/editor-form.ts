@@ -12,12 +12,6 @@ export const editorForm = {
   search: 'Search',
   noMatches: 'Nothing matches. Try fewer letters.',
   selected: (label: string) => `${label}, selected`,
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you changed here hasn’t been saved.',
-    confirmLabel: 'Discard changes',
-    cancelLabel: 'Keep editing',
-  },
   errors: {
     byStatus,
     checkFields: 'Not saved yet. Check the marked fields.',

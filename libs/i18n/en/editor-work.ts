@@ -26,6 +26,7 @@ export const editorWork = {
   },
   save: 'Save work',
   saveAndAddAnother: 'Save, add next',
+  saveAndEditNext: 'Save, fill in next',
   added: (title: string, wallName: string) => `“${title}” added to ${wallName}.`,
   remove: {
     action: 'Delete work',

@@ -7,7 +7,7 @@ import { strings } from '@/libs/i18n/strings';
 /** Returns the function that asks whether to discard unsaved changes. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
-  return () => confirm({ ...strings.editorExhibition.form.discard, isDestructive: true });
+  return () => confirm({ ...strings.common.discard, isDestructive: true });
 }
 
 /**
