@@ -49,7 +49,8 @@ const config: ExpoConfig = {
   plugins: [
     // By default a release build answers vernimap://_sitemap with a list of all routes.
     ['expo-router', { sitemap: false }],
-    'expo-localization',
+    // The text is English only, and mirroring would move works to the wrong end of their wall.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',

@@ -1,5 +1,5 @@
 // Checks what a phone build would contain, without a native SDK: the Hermes bundles, and the
-// permissions in the projects that `expo prebuild` generates. It writes only to a temporary directory.
+// settings of the projects that `expo prebuild` generates. It writes only to a temporary directory.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import {
@@ -68,7 +68,7 @@ function checkBundles(outputDirectory: string): void {
   }
 }
 
-function checkPermissions(projectDirectory: string): void {
+function checkProjects(projectDirectory: string): void {
   for (const entry of ['package.json', 'app.config.ts', 'assets/icons']) {
     cpSync(entry, path.join(projectDirectory, entry), { recursive: true });
   }
@@ -88,12 +88,15 @@ function checkPermissions(projectDirectory: string): void {
 
   const infoPlist = readFileSync(`${projectDirectory}/ios/Vernimap/Info.plist`, 'utf8');
   assert.deepEqual(infoPlist.match(/NS\w+UsageDescription\w*/g)?.sort(), EXPECTED_IOS_USAGE_KEYS);
-  console.log('Android and iOS permissions are as expected');
+
+  assert.match(manifest, /android:supportsRtl="false"/);
+  assert.match(infoPlist, /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+  console.log('Android and iOS permissions and layout direction are as expected');
 }
 
 const workDirectory = mkdtempSync(path.join(tmpdir(), 'vernimap-native-'));
 try {
-  checkPermissions(path.join(workDirectory, 'project'));
+  checkProjects(path.join(workDirectory, 'project'));
   checkBundles(path.join(workDirectory, 'export'));
 } finally {
   rmSync(workDirectory, { recursive: true });
