@@ -8,6 +8,7 @@ import {
   EXHIBITION_ID,
   VENUE_ID,
 } from '../support/fixtures';
+import { buildFairPin } from '../support/map-fixtures';
 import { renderApp } from '../support/render-app';
 
 const METERS_PER_DEGREE = 111_319.5;
@@ -210,5 +211,40 @@ describe('arrival', () => {
     await app.moveTo(getPosition(5));
 
     await waitFor(() => expect(releaseScreen).toHaveBeenCalled());
+  });
+});
+
+describe('to a fair', () => {
+  function renderFairGuidance() {
+    const fair = {
+      ...buildFairPin(['Andersby']).details,
+      lat: 0,
+      lng: 0,
+      fair: { name: 'Northlight Art Fair' },
+    };
+    return renderApp('/guidance?venueId=hall', {
+      position: getPosition(300),
+      api: {
+        'GET /venues/hall': fair,
+        'GET /route': route,
+        'GET /exhibitions/exhibition-0': fair.exhibitions[0],
+      },
+    });
+  }
+
+  it("is titled with the fair's name", async () => {
+    await renderFairGuidance();
+
+    expect(await screen.findByRole('heading', { name: 'Northlight Art Fair' })).toBeOnTheScreen();
+  });
+
+  it("stores the booths' exhibitions for offline use", async () => {
+    const app = await renderFairGuidance();
+
+    await waitFor(() =>
+      expect(app.adapters.cacheStorage.getAllKeys()).toContainEqual(
+        expect.stringContaining('exhibition-0'),
+      ),
+    );
   });
 });

@@ -24,13 +24,15 @@ interface GuidanceViewProps {
   venue: Schemas['Venue'];
   /** Absent on the way to a fair's entrance. */
   exhibition?: Schemas['ExhibitionSummary'];
+  /** Set on the way to a fair's entrance. */
+  fairName?: string;
   /** Set on a leg of an itinerary. */
   leg?: { label: string; plannedRoute?: Route; controls: ReactNode };
   /** Opens the destination. `hasArrived` is false when no fix proved the arrival. */
   onOpen: (hasArrived: boolean) => void;
 }
 
-export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewProps) {
+export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: GuidanceViewProps) {
   const { permission, isGranted, action } = useLocationPermission();
   const guidance = useGuidance(venue, leg?.plannedRoute);
   const recordArrival = useRecordArrival();
@@ -45,11 +47,12 @@ export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewPro
     },
   });
   const text = strings.guidance;
+  const eventName = exhibition?.title ?? fairName;
 
   if (permission && !isGranted) {
     return (
       <Screen>
-        <ScreenHeader title={exhibition?.title ?? venue.name} />
+        <ScreenHeader title={eventName ?? venue.name} />
         <ScrollBody>
           <EmptyState
             icon="navigate-outline"
@@ -70,8 +73,8 @@ export function GuidanceView({ venue, exhibition, leg, onOpen }: GuidanceViewPro
         padding={{ top: headerHeight, bottom: panelHeight }}
       />
       <GuidanceHeader
-        title={exhibition?.title ?? venue.name}
-        subtitle={[leg?.label, exhibition && venue.name, venue.address].filter(Boolean).join(' · ')}
+        title={eventName ?? venue.name}
+        subtitle={[leg?.label, eventName && venue.name, venue.address].filter(Boolean).join(' · ')}
         onHeightChange={setHeaderHeight}
       />
       <MapPanel onHeightChange={setPanelHeight}>

@@ -6,6 +6,8 @@ import { useVenueDetails } from '@/hooks/map/use-venue-details';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import type { Schemas } from '@/libs/api/types';
 
+import { usePrefetchBooths } from './use-prefetch-booths';
+
 /** Positioning fails inside a hall, so the way to a booth ends at the fair's entrance. */
 function getVenueAtEntrance({ venue, fair }: Schemas['Exhibition']): Schemas['Venue'] {
   return venue.parentFairId && fair ? { ...venue, lat: fair.lat, lng: fair.lng } : venue;
@@ -24,6 +26,9 @@ export function useDestination(venueId: string, exhibitionId: string | undefined
   const bookmark = useAppStore('bookmarks', (state) => state.exhibitions[exhibitionId ?? '']);
   const loadedExhibition = exhibitionQuery.data ?? bookmark;
   const venueDetails = useVenueDetails(loadedExhibition ? null : venueId, []);
+  const fairVenue =
+    venueDetails.venue?.kind === 'fair' && !exhibitionId ? venueDetails.venue : undefined;
+  usePrefetchBooths(fairVenue);
 
   const exhibitionVenue = useMemo(
     () => loadedExhibition && getVenueAtEntrance(loadedExhibition),
@@ -34,5 +39,10 @@ export function useDestination(venueId: string, exhibitionId: string | undefined
     loadedExhibition ?? venueDetails.venue?.exhibitions.find(({ id }) => id === exhibitionId);
   const isComplete = exhibitionId === undefined || exhibition !== undefined;
   const { error, refetch } = exhibitionId === undefined ? venueDetails : exhibitionQuery;
-  return { destination: venue && isComplete ? { venue, exhibition } : null, error, refetch };
+  const fairName = fairVenue?.fair?.name;
+  return {
+    destination: venue && isComplete ? { venue, exhibition, fairName } : null,
+    error,
+    refetch,
+  };
 }
