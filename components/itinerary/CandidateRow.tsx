@@ -39,7 +39,7 @@ export function CandidateRow({
           {exhibition.title}
         </Text>
         <Text variant="small" color="textSecondary" numberOfLines={1}>
-          {`${distanceLabel ?? venue.city} · ${venue.name}`}
+          {`${venue.name} · ${distanceLabel ?? venue.city}`}
         </Text>
         <OpeningStatus venue={{ openingSchedule: venue.openingSchedule }} variant="caption" />
       </View>

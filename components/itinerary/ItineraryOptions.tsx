@@ -14,6 +14,7 @@ import {
   getDefaultStartTime,
   getEarliestStartMinute,
   LAST_START_MINUTE,
+  START_DAY_COUNT,
   START_TIME_STEP_MINUTES,
   toTimestamp,
 } from '@/libs/itinerary/start-time';
@@ -35,7 +36,9 @@ function StartTimePicker({ form }: { form: ItineraryForm }) {
   const now = useNow();
   const uses24HourClock = useUses24HourClock();
   const today = toIsoDate(now, utcOffsetMinutes);
-  const dayOptions = Array.from({ length: 7 }, (_, index) => addDays(today, index)).map((date) => ({
+  const dayOptions = Array.from({ length: START_DAY_COUNT }, (_, index) =>
+    addDays(today, index),
+  ).map((date) => ({
     value: date,
     label: formatRelativeDay(date, today),
   }));

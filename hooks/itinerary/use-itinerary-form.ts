@@ -11,7 +11,7 @@ import type { Schemas } from '@/libs/api/types';
 import { getDeviceUtcOffsetMinutes } from '@/libs/dates/dates';
 import { strings } from '@/libs/i18n/strings';
 import type { Candidate } from '@/libs/itinerary/candidates';
-import { toTimestamp, type StartTime } from '@/libs/itinerary/start-time';
+import { suggestStartTime, toTimestamp, type StartTime } from '@/libs/itinerary/start-time';
 
 export const MAX_EXHIBITION_COUNT = bounds.ItineraryRequest.exhibitionIds.maxItems;
 
@@ -26,12 +26,18 @@ export function useItineraryForm(initialSelection: Candidate[]) {
   const hasFix = useAppStore('location', (state) => state.fix !== null);
   const [selection, setSelection] = useState(initialSelection.slice(0, MAX_EXHIBITION_COUNT));
   const [prefersStartHere, setStartsHere] = useState(true);
-  const [startTime, setStartTime] = useState<StartTime | null>(null);
+  // Null is "now". Until the user chooses, the start time follows the selection.
+  const [chosenStartTime, setStartTime] = useState<StartTime | null>();
   const [minutesPerExhibition, setMinutesPerExhibition] = useState(DEFAULT_MINUTES_PER_EXHIBITION);
 
   const startsHere = prefersStartHere && hasFix;
   // The start time is the venues' wall-clock time, also for a trip that is planned from home.
   const utcOffsetMinutes = selection[0]?.venue.utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(now);
+  const venues = selection.map(({ venue }) => venue);
+  const startTime =
+    chosenStartTime === undefined
+      ? suggestStartTime(venues, now, utcOffsetMinutes)
+      : chosenStartTime;
   const isSelected = (exhibitionId: string) =>
     selection.some(({ exhibition }) => exhibition.id === exhibitionId);
 

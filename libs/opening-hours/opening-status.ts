@@ -21,7 +21,7 @@ export interface OpeningStatusText {
   color: ColorName;
 }
 
-function findUpcomingInterval(schedule: Schedule, timestamp: number) {
+export function findUpcomingInterval(schedule: Schedule, timestamp: number) {
   return schedule.intervals.find((interval) => Date.parse(interval.closesAt) > timestamp);
 }
 
