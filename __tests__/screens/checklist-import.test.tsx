@@ -58,7 +58,7 @@ test('imports the previewed works on walls of the entered size', async () => {
   await enterText('Wall width (cm)', '750,5');
   await pressButton('Import 1 work');
 
-  await screen.findByText('1 work imported');
+  await screen.findByText('1 work imported.');
   expect(app.getBodies(IMPORT_ROUTE)).toMatchObject([
     { wallWidthCm: 750.5, wallHeightCm: 300, works: [work] },
   ]);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '@/libs/api/types';
 
 import { createProblem } from '../support/fake-api';
-import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
+import { buildExhibition, buildVenue, EXHIBITION_ID } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
@@ -20,6 +20,11 @@ function openExhibition(
 it('shows the venue with its distance', async () => {
   await openExhibition({});
   expect(await screen.findByText(/^Galleria Kajo · \d+ m$/)).toBeOnTheScreen();
+});
+
+it("shows a booth's number instead of its distance", async () => {
+  await openExhibition({ venue: buildVenue({ parentFairId: 'fair', address: 'Hall A, booth 1' }) });
+  expect(await screen.findByText('Galleria Kajo · Hall A, booth 1')).toBeOnTheScreen();
 });
 
 it('shows the tally', async () => {

@@ -11,8 +11,8 @@ it.each([
 
 it.each([
   ['2027-01-10T16:00Z', true, '18:00'],
-  ['2027-01-10T16:00Z', false, '6:00 pm'],
-  ['2027-01-10T22:05Z', false, '12:05 am'],
+  ['2027-01-10T16:00Z', false, '6:00\u00a0pm'],
+  ['2027-01-10T22:05Z', false, '12:05\u00a0am'],
 ])('formats %s at UTC+2 with uses24HourClock %s as %s', (instant, uses24HourClock, expected) => {
   expect(formatTime(Date.parse(instant), uses24HourClock, 120)).toBe(expected);
 });

@@ -54,7 +54,7 @@ describe('opening status', () => {
   });
 
   it('follows a 12-hour clock', () => {
-    expect(describeAt(splitDay, '13T12:00', false)).toBe('Open until 6:00 pm');
+    expect(describeAt(splitDay, '13T12:00', false)).toBe('Open until 6:00\u00a0pm');
   });
 
   it('is open at 20:00 UTC for a New York venue, wherever the device is', () => {

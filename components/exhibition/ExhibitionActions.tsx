@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { LocationExplanation } from '@/components/location/LocationExplanation';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import type { Schemas } from '@/libs/api/types';
@@ -18,20 +18,14 @@ interface ExhibitionActionsProps {
 
 export function ExhibitionActions({ exhibition, offersGuidance }: ExhibitionActionsProps) {
   const router = useRouter();
-  const { permission, isGranted, action } = useLocationPermission();
+  const { isGranted } = useLocationPermission();
   const { width, fontScale } = useWindowDimensions();
   const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const { id, venueId } = exhibition;
 
   return (
     <>
-      {offersGuidance && permission && !isGranted && (
-        <Notice
-          icon="location-outline"
-          message={strings.location.neededForGuidance}
-          actions={[action]}
-        />
-      )}
+      {offersGuidance && <LocationExplanation />}
       <View style={styles.buttons}>
         <Button
           size="large"

@@ -8,12 +8,19 @@ import type { Schemas } from '@/libs/api/types';
 
 const MAX_DISPLAY_TITLE_LENGTH = 40;
 
-export function ExhibitionHeading({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
+interface ExhibitionHeadingProps {
+  exhibition: Schemas['Exhibition'];
+  hasArrived: boolean;
+}
+
+export function ExhibitionHeading({ exhibition, hasArrived }: ExhibitionHeadingProps) {
   const { title, artistNames, venue } = exhibition;
-  const distanceLabel = useDistanceLabel(venue);
+  const distanceLabel = useDistanceLabel(hasArrived ? undefined : venue);
+  // A booth's address is its hall and number, and its coordinate is only the fair's entrance.
+  const location = venue.parentFairId ? venue.address : distanceLabel;
   return (
     <View style={styles.heading}>
-      <SectionLabel>{[venue.name, distanceLabel].filter(Boolean).join(' · ')}</SectionLabel>
+      <SectionLabel>{[venue.name, location].filter(Boolean).join(' · ')}</SectionLabel>
       <Text
         variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
         role="heading"

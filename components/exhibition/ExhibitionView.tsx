@@ -65,7 +65,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
         <View style={styles.body}>
           <OfflineBanner />
           <ExhibitionNotice exhibition={exhibition} now={now} />
-          <ExhibitionHeading exhibition={exhibition} />
+          <ExhibitionHeading exhibition={exhibition} hasArrived={hasArrived} />
           <ExhibitionSummaryCard exhibition={exhibition} now={now} />
           <VisitPanel exhibition={exhibition} />
           <ExhibitionText text={exhibition.text} />

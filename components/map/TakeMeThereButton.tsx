@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { LocationExplanation } from '@/components/location/LocationExplanation';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import { useShowDialog } from '@/hooks/ui/use-overlays';
@@ -12,7 +12,7 @@ import type { VenueDetails } from '@/libs/map/area';
 export function TakeMeThereButton({ venue }: { venue: VenueDetails }) {
   const router = useRouter();
   const showDialog = useShowDialog();
-  const { isGranted, action } = useLocationPermission();
+  const { isGranted } = useLocationPermission();
   const isFair = venue.kind === 'fair';
 
   async function chooseExhibition() {
@@ -38,14 +38,7 @@ export function TakeMeThereButton({ venue }: { venue: VenueDetails }) {
 
   return (
     <View style={styles.container}>
-      {!isGranted && (
-        <View style={styles.explanation}>
-          <Text variant="small" color="textSecondary" style={styles.text}>
-            {strings.location.neededForGuidance}
-          </Text>
-          <Button size="small" {...action} />
-        </View>
-      )}
+      <LocationExplanation />
       <Button
         variant="primary"
         size={isFair ? 'medium' : 'large'}
@@ -58,8 +51,4 @@ export function TakeMeThereButton({ venue }: { venue: VenueDetails }) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
-  explanation: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ container: { gap: spacing.xs } });

@@ -62,7 +62,7 @@ export function formatDateRange(startDate: string, endDate: string): string {
   return `${start} – ${formatDayAndMonth(endDate)}`;
 }
 
-/** "18:00" or "6:00 pm". Defaults to the device's time zone. */
+/** "18:00" or "6:00 pm", with a no-break space. Defaults to the device's time zone. */
 export function formatTime(
   timestamp: number,
   uses24HourClock: boolean,
@@ -72,7 +72,7 @@ export function formatTime(
   if (uses24HourClock) return wallClock.toISOString().slice(11, 16);
   const hours = wallClock.getUTCHours();
   const minutes = wallClock.toISOString().slice(14, 16);
-  return `${hours % 12 || 12}:${minutes} ${hours < 12 ? formats.am : formats.pm}`;
+  return `${hours % 12 || 12}:${minutes}\u00a0${hours < 12 ? formats.am : formats.pm}`;
 }
 
 /** "5 min" or "1 h 20 min"; never less than a minute. */

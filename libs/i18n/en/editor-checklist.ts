@@ -37,7 +37,7 @@ export const editorChecklist = {
     out_of_range: (text: string) => `“${text}” is too large or too small`,
   },
   import: (count: number) => `Import ${formatCount(count, 'work')}`,
-  imported: (count: number) => `${formatCount(count, 'work')} imported`,
+  imported: (count: number) => `${formatCount(count, 'work')} imported.`,
   errors: {
     tooLarge: (megabytes: number) =>
       `It is larger than ${megabytes} MB. Save only the checklist’s sheet, as CSV.`,

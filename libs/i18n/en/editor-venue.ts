@@ -7,7 +7,7 @@ export const editorVenue = {
   lastDay: 'Last day',
   kinds: { gallery: 'Gallery', art_space: 'Art space', museum: 'Museum', fair: 'Art fair' },
   home: {
-    title: 'Your listings',
+    title: 'Your venues',
     venues: 'Venues',
     addVenue: 'Add a venue',
     addBooth: 'Add a booth',
@@ -115,7 +115,7 @@ export const editorVenue = {
     hint: 'A booth is listed under its fair’s pin, and takes the fair’s entrance and opening hours.',
     add: 'Add booth',
     saved: 'Booth added. Now give it an exhibition.',
-    backToListings: 'Back to your listings',
+    backToListings: 'Back to your venues',
     noFairs: 'No fair is on or coming up. A fair appears here once its organiser has listed it.',
   },
   checklist: editorChecklist,
