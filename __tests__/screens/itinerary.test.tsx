@@ -95,9 +95,12 @@ describe('bookmarks', () => {
   });
 
   it('open offline with an empty cache', async () => {
+    const failRequest = () => Promise.reject(new TypeError('Network request failed'));
     await renderWithBookmarks('/exhibitions/exhibition-1', [buildNumberedExhibition(1)], {
-      'GET /exhibitions/exhibition-1': () =>
-        Promise.reject(new TypeError('Network request failed')),
+      'GET /exhibitions/exhibition-1': failRequest,
+      'GET /exhibitions/exhibition-1/reviews': failRequest,
+      'GET /tiles/coverage': failRequest,
+      'GET /venues': failRequest,
     });
 
     await screen.findAllByText('Offline — showing saved data');
