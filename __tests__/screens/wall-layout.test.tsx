@@ -25,7 +25,7 @@ const works = [
 ];
 
 function openLayout() {
-  return renderAsEditor(`/editor/exhibitions/${EXHIBITION_ID}/arrange?wallId=wall-1`, {
+  return renderAsEditor(`/editor/exhibitions/${EXHIBITION_ID}/wall-layout?wallId=wall-1`, {
     exhibition: buildEditorExhibition({ walls: [buildEditorWall(works), buildEditorWall([], 1)] }),
     api: { [PATCH_ROUTE]: {}, 'POST /walls/wall-1/layout': {} },
   });

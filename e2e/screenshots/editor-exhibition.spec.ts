@@ -13,6 +13,7 @@ import {
 import type { Phone } from '../support/phone';
 import { createEditor, signIn } from '../support/sign-in';
 import { expect, test } from '../support/test';
+import { pinch } from '../support/touch';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -158,6 +159,13 @@ test('large exhibition', async ({ page, phone, captureScreen }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Arrange Wall 1').click();
   await captureScreen('editor-layout-long-wall');
+
+  const secondWork = page.getByTestId(/^draggable-/).nth(1);
+  const getWidth = async () => (await secondWork.boundingBox())?.width ?? 0;
+  const initialWidth = await getWidth();
+  await pinch(page, { x: 160, y: 200 }, 40, 160);
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth);
+  await captureScreen('editor-layout-zoomed');
 });
 
 test('not editable', async ({ page, phone, captureScreen }) => {

@@ -5,7 +5,7 @@ import { useConfirm, useShowToast } from '@/hooks/ui/use-overlays';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
-import { describeVisibility } from '@/libs/editor/exhibition-form';
+import { describeVisibility } from '@/libs/editor/exhibition-visibility';
 import type { EditorExhibition } from '@/libs/editor/types';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
@@ -25,7 +25,7 @@ export function useExhibitionActions(
   const goBack = useGoBack();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const leave = useUnsavedChangesGuard(hasChanges);
+  const navigateUnguarded = useUnsavedChangesGuard(hasChanges);
   const { deleteRecord, isDeleting } = useDeleteRecord();
 
   function reportSuccess(message: string): void {
@@ -56,7 +56,7 @@ export function useExhibitionActions(
       sendRequest: () => unwrapResponse(api.DELETE('/exhibitions/{id}', { params })),
       onDeleted() {
         showToast(texts.remove.done);
-        leave(goBack);
+        navigateUnguarded(goBack);
       },
     });
   }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { bounds } from '@/libs/api/generated/limits';
 import type { Schemas } from '@/libs/api/types';
-import { formatDate } from '@/libs/dates/dates';
 import { getDistanceMeters } from '@/libs/geo/coordinates';
 import { strings } from '@/libs/i18n/strings';
 
@@ -51,18 +50,6 @@ export function getNewExhibitionFormValues(
     text: '',
     artistNames: '',
   };
-}
-
-/** Says when a saved exhibition is on the map. */
-export function describeVisibility({ phase, startDate, endDate }: EditorExhibition): string {
-  if (phase === 'draft' || phase === 'archived') return texts.visibility[phase];
-  return texts.visibility[phase](formatDate(phase === 'upcoming' ? startDate : endDate));
-}
-
-/** Warns if publishing with these dates would not put the exhibition on the map today. */
-export function describeDraftVisibility(startDate: string, endDate: string, today: string) {
-  if (startDate > today) return texts.visibility.draftUpcoming(formatDate(startDate));
-  return endDate && endDate < today ? texts.visibility.draftEnded : null;
 }
 
 /** Nearest first. `savedFair` stays selectable after it has ended. */

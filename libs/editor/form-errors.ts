@@ -6,7 +6,7 @@ const { errors } = strings.editorExhibition.form;
 
 export type MessagesByCode = Partial<Record<string, string>>;
 
-/** Words the failure of an editor's request. `messagesByCode` holds the caller's own codes. */
+/** Returns the message for a failed editor request. `messagesByCode` holds the caller's own codes. */
 export function getEditorErrorMessage(error: unknown, messagesByCode: MessagesByCode = {}): string {
   const message = error instanceof ApiError ? errors.byStatus[error.status ?? 0] : undefined;
   const fallback = error instanceof ApiError && message ? { [error.code]: message } : {};

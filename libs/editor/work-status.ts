@@ -11,7 +11,7 @@ const texts = strings.editorExhibition.walls;
 export function describeWorkStatus(work: EditorWork, flags: WorkFlags): string {
   const flag = flags.get(work.id);
   if (flag) return texts.flags[flag];
-  return (work.displayType !== 'unscaled' && getSizeLabel(work, 'metric')) || texts.notHung;
+  return (work.displayType !== 'unscaled' && getSizeLabel(work, 'metric')) || texts.unscaled;
 }
 
 /** Options whose description makes a work searchable by artist, wall and flag. */

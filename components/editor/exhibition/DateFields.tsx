@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/ui/Notice';
 import type { ExhibitionFormState } from '@/hooks/editor/use-exhibition-form';
-import { describeDraftVisibility } from '@/libs/editor/exhibition-form';
+import { describeDraftVisibility } from '@/libs/editor/exhibition-visibility';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormDateField } from '../form/FormDateField';

@@ -10,7 +10,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useExhibitionActions } from '@/hooks/editor/use-exhibition-actions';
 import { useExhibitionForm, type ExhibitionFormOptions } from '@/hooks/editor/use-exhibition-form';
 import { bounds } from '@/libs/api/generated/limits';
-import { describeVisibility } from '@/libs/editor/exhibition-form';
+import { describeVisibility } from '@/libs/editor/exhibition-visibility';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormError } from '../form/FormError';

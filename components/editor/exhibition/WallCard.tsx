@@ -51,12 +51,12 @@ export function NoWallsCard() {
 interface WallCardProps {
   wall: EditorWall;
   flags: WorkFlags;
-  onArrange: () => void;
+  onEditLayout: () => void;
   onWorkPress: (workId: string) => void;
 }
 
 /** A wall at true scale above its first works. The rest are in a searchable list. */
-export function WallCard({ wall, flags, onArrange, onWorkPress }: WallCardProps) {
+export function WallCard({ wall, flags, onEditLayout, onWorkPress }: WallCardProps) {
   const [isListOpen, setIsListOpen] = useState(false);
   const preview = <WallPreview wall={wall} {...usePreviewFrame()} />;
   const { works } = wall;
@@ -74,12 +74,12 @@ export function WallCard({ wall, flags, onArrange, onWorkPress }: WallCardProps)
       <ListGroup>
         <Pressable
           role="button"
-          aria-label={texts.arrangeLabel(getWallName(wall))}
-          onPress={onArrange}
+          aria-label={texts.layout.heading(getWallName(wall))}
+          onPress={onEditLayout}
           style={({ pressed }) => pressed && styles.pressed}>
           {preview}
           <View style={styles.tag}>
-            <Tag accent label={texts.arrange} />
+            <Tag accent label={texts.layout.open} />
           </View>
         </Pressable>
         {works.slice(0, MAX_LISTED_WORK_COUNT).map((work) => (

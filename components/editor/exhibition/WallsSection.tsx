@@ -58,7 +58,7 @@ export function WallsSection({ exhibitionId, exhibition, runWhenCreated }: Walls
           <WallCard
             wall={wall}
             flags={flags}
-            onArrange={() => router.navigate(`${path}/arrange?wallId=${wall.id}`)}
+            onEditLayout={() => router.navigate(`${path}/wall-layout?wallId=${wall.id}`)}
             onWorkPress={openWork}
           />
         </>

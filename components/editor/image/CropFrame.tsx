@@ -56,8 +56,7 @@ export function CropFrame({ image, crop, availableSize }: CropFrameProps) {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.touchArea}>
-        <View
-          style={[styles.picture, { width: image.width * scale, height: image.height * scale }]}>
+        <View style={[styles.image, { width: image.width * scale, height: image.height * scale }]}>
           <Image aria-hidden source={image.uri} style={StyleSheet.absoluteFill} />
           <Animated.View style={[styles.scrim, scrimStyle]} />
           <Animated.View
@@ -79,7 +78,7 @@ const { accent, onAccent, scrim } = palettes.dark;
 
 const styles = StyleSheet.create({
   touchArea: { padding: MARGIN },
-  picture: { pointerEvents: 'none' },
+  image: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0, borderColor: scrim },
   frame: { position: 'absolute', borderWidth: outlineWidth, borderColor: accent },
   handle: {

@@ -17,7 +17,7 @@ import { strings } from '@/libs/i18n/strings';
 import { DirectionButtons } from '../DirectionButtons';
 import { CropFrame } from './CropFrame';
 
-/** One press moves or scales the frame by this share of its size. */
+/** One press moves or scales the frame by this fraction of its size. */
 const STEP_FRACTION = 0.02;
 const texts = strings.editorExhibition.image.crop;
 

@@ -51,7 +51,7 @@ export function ImageField({ field, label, hint, aspectRatio }: ImageFieldProps)
 
   return (
     <FieldFrame label={label}>
-      <Card raised style={styles.mat}>
+      <Card raised style={styles.preview}>
         {localImage && (
           <Image aria-hidden source={localImage.uri} contentFit="contain" style={styles.image} />
         )}
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xxs,
   },
-  mat: { padding: spacing.sm },
+  preview: { padding: spacing.sm },
   image: { height: IMAGE_HEIGHT },
 });

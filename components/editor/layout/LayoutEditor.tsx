@@ -43,7 +43,7 @@ export function LayoutEditor({ draft, otherWalls }: LayoutEditorProps) {
   if (!selected) return <EmptyState icon="resize-outline" message={texts.empty} />;
   const { work } = selected;
 
-  function revealRect(rect: SceneRect) {
+  function centerOnRect(rect: SceneRect) {
     const { camera, viewport, animateCamera } = wallCamera;
     animateCamera(centerCamera(rect, camera.get().pixelsPerCm, viewport));
   }
@@ -52,7 +52,7 @@ export function LayoutEditor({ draft, otherWalls }: LayoutEditorProps) {
     const neighbor = scene.works.at((scene.works.indexOf(selected) + offset) % scene.works.length);
     if (!neighbor) return;
     setSelectedId(neighbor.work.id);
-    revealRect(neighbor);
+    centerOnRect(neighbor);
   };
 
   const moveBy = (rightCm: number, upCm: number) => {
@@ -60,7 +60,7 @@ export function LayoutEditor({ draft, otherWalls }: LayoutEditorProps) {
     // Pins the default selection, which would otherwise pass to whichever work is leftmost.
     setSelectedId(work.id);
     setPosition(work.id, constrainPosition(rect, work.displayType === 'floor', wall));
-    revealRect(rect);
+    centerOnRect(rect);
   };
 
   return (

@@ -22,12 +22,12 @@ const { walls: texts, form: formTexts } = strings.editorExhibition;
 function WallLayout({ wall, walls }: { wall: EditorWall; walls: EditorWall[] }) {
   const goBack = useGoBack();
   const draft = useLayoutDraft(wall);
-  const leave = useUnsavedChangesGuard(draft.hasChanges);
+  const navigateUnguarded = useUnsavedChangesGuard(draft.hasChanges);
 
   return (
     <Screen>
       <ScreenHeader
-        title={texts.arrangeLabel(getWallName(wall))}
+        title={texts.layout.heading(getWallName(wall))}
         subtitle={getWallSizeLabel(wall)}
       />
       <LayoutEditor draft={draft} otherWalls={walls.filter(({ id }) => id !== wall.id)} />
@@ -42,7 +42,9 @@ function WallLayout({ wall, walls }: { wall: EditorWall; walls: EditorWall[] }) 
             size="large"
             label={draft.hasChanges ? texts.layout.save : formTexts.done}
             loading={draft.isSaving}
-            onPress={draft.hasChanges ? () => draft.savePositions(() => leave(goBack)) : goBack}
+            onPress={
+              draft.hasChanges ? () => draft.savePositions(() => navigateUnguarded(goBack)) : goBack
+            }
           />
         </FormRow>
       </ActionBar>
@@ -52,10 +54,10 @@ function WallLayout({ wall, walls }: { wall: EditorWall; walls: EditorWall[] }) 
 
 export function LayoutScreen({ exhibitionId, wallId }: { exhibitionId: string; wallId: string }) {
   return (
-    <EditorLoader title={texts.arrange} query={useEditorExhibitionQuery(exhibitionId)}>
+    <EditorLoader title={texts.layout.open} query={useEditorExhibitionQuery(exhibitionId)}>
       {({ walls }) => {
         const wall = walls.find(({ id }) => id === wallId);
-        if (!wall) return <NotEditableScreen title={texts.arrange} />;
+        if (!wall) return <NotEditableScreen title={texts.layout.open} />;
         return <WallLayout wall={wall} walls={walls} />;
       }}
     </EditorLoader>

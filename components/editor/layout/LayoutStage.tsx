@@ -53,7 +53,7 @@ export function LayoutStage({
           collapsable={false}
           style={[styles.stage, { height }]}
           onLayout={({ nativeEvent }) => fitCamera(nativeEvent.layout.width)}>
-          <View style={styles.shade} />
+          <View style={styles.backdrop} />
           {cameraWindow && (
             <LayoutScene
               scene={scene}
@@ -73,5 +73,5 @@ export function LayoutStage({
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden', backgroundColor: palettes.light.wall },
-  shade: { position: 'absolute', inset: 0, backgroundColor: palettes.light.shadow },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: palettes.light.shadow },
 });

@@ -86,21 +86,19 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
           onSwapSides={swapSides}
         />
       )}
-      <FormRow>
-        <FormNumberField
-          control={control}
-          name="year"
-          label={texts.year}
-          inputMode="numeric"
-          {...continueTo('medium')}
-        />
-        <FormTextField
-          control={control}
-          name="medium"
-          label={texts.medium}
-          selectTextOnFocus={!work}
-        />
-      </FormRow>
+      <FormNumberField
+        control={control}
+        name="year"
+        label={texts.year}
+        inputMode="numeric"
+        {...continueTo('medium')}
+      />
+      <FormTextField
+        control={control}
+        name="medium"
+        label={texts.medium}
+        selectTextOnFocus={!work}
+      />
       <FormChoiceField
         control={control}
         name="displayType"

@@ -33,7 +33,7 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
   const { api } = useAppServices();
   const goBack = useGoBack();
   const { form, image, save, hasChanges, isSubmitting } = useWorkForm(options);
-  const leave = useUnsavedChangesGuard(hasChanges);
+  const navigateUnguarded = useUnsavedChangesGuard(hasChanges);
   const { deleteRecord, isDeleting } = useDeleteRecord();
   const aspectRatio = useWatch({ control: form.control, compute: getWorkAspectRatio });
 
@@ -42,7 +42,7 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
       title: texts.remove.title(title),
       message: texts.remove.message,
       sendRequest: () => unwrapResponse(api.DELETE('/works/{id}', { params: { path: { id } } })),
-      onDeleted: () => leave(goBack),
+      onDeleted: () => navigateUnguarded(goBack),
     });
   }
 
@@ -72,7 +72,9 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
                 size="large"
                 label={continuation.label}
                 disabled={isSubmitting || image.isPreparing}
-                onPress={() => save((saved) => leave(() => continuation.onSaved(saved)))}
+                onPress={() =>
+                  save((saved) => navigateUnguarded(() => continuation.onSaved(saved)))
+                }
               />
             )}
             <Button
@@ -80,7 +82,7 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
               size="large"
               label={texts.save}
               loading={isSubmitting || image.isPreparing}
-              onPress={() => save(() => leave(goBack))}
+              onPress={() => save(() => navigateUnguarded(goBack))}
             />
           </FormRow>
         </ActionBar>

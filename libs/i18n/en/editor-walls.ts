@@ -13,8 +13,6 @@ export const editorWalls = {
   addWork: 'Add work',
   addWall: 'Add wall',
   editWall: 'Edit wall',
-  arrange: 'Arrange',
-  arrangeLabel: (name: string) => `Arrange ${name}`,
   importChecklist: 'Import checklist',
   findWork: 'Find a work',
   allOnWall: (count: number) => `All ${count} works on this wall`,
@@ -25,7 +23,7 @@ export const editorWalls = {
     overlap: 'Overlaps another work',
     missingImage: 'No image yet',
   },
-  notHung: 'Listed, not hung',
+  unscaled: 'Listed, not hung',
   errors: {
     too_many_walls: `An exhibition can have up to ${limits.maxWallCount} walls.`,
     too_many_works: `An exhibition can have up to ${limits.maxWorkCount} works.`,
@@ -51,6 +49,8 @@ export const editorWalls = {
       'The works keep their order and get equal gaps, with centres at 150 cm. This replaces the positions that you set by hand.',
   },
   layout: {
+    open: 'Arrange',
+    heading: (wallName: string) => `Arrange ${wallName}`,
     hint: 'Drag a work to move it. Pinch to zoom.',
     empty: 'Works appear here once they have a height and a width.',
     previousWork: 'Previous work',
