@@ -18,8 +18,12 @@ export function getAvailability(
   startAt: Date,
 ): Availability | SkipReason {
   const date = getLocalDate(startAt, venue.timeZone);
-  if (exhibition.status === 'archived' || exhibition.endDate < date) return 'ended';
-  if (exhibition.startDate > date) return 'not_started';
+  // A booth is only open while its fair is on, whatever its exhibition's dates.
+  const endDates = [exhibition.endDate, exhibition.fairEndDate ?? date];
+  const startDates = [exhibition.startDate, exhibition.fairStartDate ?? date];
+  if (exhibition.status === 'archived' || endDates.some((endDate) => endDate < date))
+    return 'ended';
+  if (startDates.some((startDate) => startDate > date)) return 'not_started';
 
   const endOfDay = new Date(getEndOfDay(date, venue.timeZone));
   // A booth without readable hours of its own keeps those of its fair.

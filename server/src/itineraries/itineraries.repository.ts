@@ -12,7 +12,11 @@ import { selectVenues } from '../venues/venues.repository.js';
 export async function findItineraryExhibitions(database: Database, ids: string[], now: Date) {
   const rows = await selectExhibitionSummaries(database)
     .leftJoin('fairs', 'fairs.id', 'venues.parentFairId')
-    .select('fairs.venueId as fairVenueId')
+    .select([
+      'fairs.venueId as fairVenueId',
+      'fairs.startDate as fairStartDate',
+      'fairs.endDate as fairEndDate',
+    ])
     .where('exhibitions.id', 'in', ids)
     .where('exhibitions.status', '!=', 'draft')
     .where('exhibitions.deletedAt', 'is', null)

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../dependencies.js';
+import { DAY_MS } from '../durations.js';
 import { createValidationError } from '../http/problem.js';
 import { toVenue } from '../venues/venues.service.js';
 import { getAvailability, type Availability } from './availability.js';
@@ -14,8 +15,6 @@ import { findLegs, type LegGetter } from './legs.js';
 import { findBestSchedule, type Viewing } from './schedule.js';
 
 type Candidate = ItineraryExhibition & Availability;
-
-const DAY_MS = 86_400_000;
 
 /** Returns a whole second, so that every duration in the itinerary is an integer. */
 function resolveStartAt(startAt: string | undefined, now: Date): Date {
@@ -54,16 +53,19 @@ function createWaypoints(
   now: Date,
 ): Waypoint[] {
   const toInstant = (seconds: number) => new Date(startAt.getTime() + seconds * 1000);
-  const stays = [...Map.groupBy(viewings, ({ waypointIndex }) => waypointIndex)];
-  return stays.map(([waypointIndex, stay], position) => {
-    const [first, last] = [stay[0]!, stay.at(-1)!];
+  const viewingsByWaypoint = [...Map.groupBy(viewings, ({ waypointIndex }) => waypointIndex)];
+  return viewingsByWaypoint.map(([waypointIndex, waypointViewings], position) => {
+    const [first, last] = [waypointViewings[0]!, waypointViewings.at(-1)!];
     return {
       venue: toVenue(candidates[first.exhibitionIndex]!.entranceVenue, now),
-      leg: getLeg(stays[position - 1]?.[0], waypointIndex) ?? null,
+      leg: getLeg(viewingsByWaypoint[position - 1]?.[0], waypointIndex) ?? null,
       arrivesAt: toInstant(first.arrivesAt),
       departsAt: toInstant(last.endsAt),
-      waitingSeconds: stay.reduce((sum, { arrivesAt, startsAt }) => sum + startsAt - arrivesAt, 0),
-      exhibitions: stay.map(({ exhibitionIndex, startsAt, endsAt }) => {
+      waitingSeconds: waypointViewings.reduce(
+        (sum, { arrivesAt, startsAt }) => sum + startsAt - arrivesAt,
+        0,
+      ),
+      exhibitions: waypointViewings.map(({ exhibitionIndex, startsAt, endsAt }) => {
         const { exhibition, hasUnknownHours } = candidates[exhibitionIndex]!;
         const times = { viewingStartsAt: toInstant(startsAt), viewingEndsAt: toInstant(endsAt) };
         return { ...exhibition, ...times, hasUnknownHours };

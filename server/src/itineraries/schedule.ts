@@ -48,7 +48,7 @@ function extendLabel(problem: SchedulingProblem, label: Label, exhibitionIndex: 
   return undefined;
 }
 
-function isAtLeastAsGood(first: Label, second: Label): boolean {
+function dominates(first: Label, second: Label): boolean {
   return (
     first.viewing?.waypointIndex === second.viewing?.waypointIndex &&
     first.endsAt <= second.endsAt &&
@@ -70,12 +70,16 @@ async function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<numb
       const isWaypointVisited = viewed.some((other) => other.waypointIndex === waypointIndex);
       const nextSet = viewedSet | (1 << index);
       for (const label of labels) {
-        // The exhibitions of one waypoint are viewed in one stay.
+        // The exhibitions of one waypoint are viewed consecutively.
         if (isWaypointVisited && label.viewing?.waypointIndex !== waypointIndex) continue;
         const next = extendLabel(problem, label, index);
-        const rivals = extended.get(nextSet) ?? [];
-        if (!next || rivals.some((rival) => isAtLeastAsGood(rival, next))) continue;
-        extended.set(nextSet, [...rivals.filter((rival) => !isAtLeastAsGood(next, rival)), next]);
+        const existingLabels = extended.get(nextSet) ?? [];
+        if (!next || existingLabels.some((existingLabel) => dominates(existingLabel, next)))
+          continue;
+        extended.set(nextSet, [
+          ...existingLabels.filter((existingLabel) => !dominates(next, existingLabel)),
+          next,
+        ]);
       }
     }
   }

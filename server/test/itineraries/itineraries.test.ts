@@ -173,6 +173,16 @@ describe('skipped exhibitions', () => {
     expect((await planItinerary([id])).skipped).toMatchObject([{ exhibitionId: id, reason }]);
   });
 
+  it.each([
+    ['ended', { endDate: '2027-02-09' }],
+    ['not_started', { startDate: '2027-02-11' }],
+  ])('gives %s for a booth of a fair with %j', async (reason, dates) => {
+    const fairId = (await app.factories.createFair(dates)).id;
+    const booth = await app.factories.createVenue({ parentFairId: fairId });
+    const { id } = await app.factories.createExhibition({ venueId: booth.id, fairId });
+    expect((await planItinerary([id])).skipped).toMatchObject([{ reason }]);
+  });
+
   it('reveals nothing about draft, deleted and unknown exhibitions', async () => {
     const draft = await app.factories.createExhibition({ status: 'draft' });
     const deleted = await app.factories.createExhibition({ deletedAt: app.getNow() });

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readOsmExtract, type ProgressListener } from '../../osm/osm-extract.js';
+import { writeFileAtomically } from '../../write-file-atomically.js';
 import { listTiles, MAX_TILE_ZOOM } from '../tile-coordinates.js';
 import { createArchive } from './create-archive.js';
 import { createStreetLayers, isDrawnElement } from './street-layers.js';
@@ -9,18 +8,6 @@ import { createStreetLayers, isDrawnElement } from './street-layers.js';
 const MIN_TILE_ZOOM = 9;
 const MAX_EXTRACT_MEGABYTES = 50;
 const MAX_TILE_COUNT_AT_MAX_ZOOM = 4000;
-
-/** Running servers see either the old archive or the complete new one. */
-async function writeFileAtomically(filePath: string, data: Buffer): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
-    await writeFile(temporaryPath, data, { flush: true });
-    await rename(temporaryPath, filePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
-}
 
 /**
  * Builds street tiles from a city-sized OpenStreetMap PBF extract. `NAME.osm.pbf` becomes
