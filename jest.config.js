@@ -28,5 +28,5 @@ module.exports = {
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
   ),
   // The first screen test of a file compiles the whole app.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };
