@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/libs/adapters/storage';
 import type { Schemas } from '@/libs/api/types';
 
 export type SheetContent =
-  | { type: 'venue'; venueId: string }
+  | { type: 'venue'; venueId: string; parentList?: SheetContent }
   | { type: 'venuesInView'; venueIds?: never }
   | { type: 'pressedVenues'; venueIds: string[] };
 
@@ -27,11 +27,19 @@ interface MapState {
   /** Opens a venue's sheet from another screen. */
   selectVenue: (venueId: string) => void;
   openSheet: (sheet: SheetContent) => void;
+  /** Opens a venue's sheet from the list that is open, to which `goBackInSheet` returns. */
+  openListedVenue: (venueId: string) => void;
+  /** Closes the sheet if it was not opened from a list. */
+  goBackInSheet: () => void;
   closeSheet: () => void;
   resetFilters: () => void;
 }
 
 const DEFAULT_FILTERS = { filter: 'all', isOpenNowOnly: false } as const;
+
+export function getParentList(sheet: SheetContent | null): SheetContent | null {
+  return (sheet?.type === 'venue' && sheet.parentList) || null;
+}
 
 export function createMapStore(storage: KeyValueStorage) {
   return createStore<MapState>()(
@@ -56,6 +64,11 @@ export function createMapStore(storage: KeyValueStorage) {
         selectVenue: (venueId) =>
           set({ ...DEFAULT_FILTERS, sheet: { type: 'venue', venueId }, hasUserChosenView: true }),
         openSheet: (sheet) => set({ sheet, hasUserChosenView: true }),
+        openListedVenue: (venueId) =>
+          set(({ sheet }) => ({
+            sheet: { type: 'venue', venueId, parentList: sheet ?? undefined },
+          })),
+        goBackInSheet: () => set(({ sheet }) => ({ sheet: getParentList(sheet) })),
         closeSheet: () => set({ sheet: null }),
         resetFilters: () => set(DEFAULT_FILTERS),
       }),

@@ -77,6 +77,15 @@ describe('the fair sheet', () => {
     expect(screen.getByText('Hall 2, booth A1')).toBeOnTheScreen();
   });
 
+  it('offers no guidance to a user who is at the entrance', async () => {
+    const fair = buildFairPin(['Atelier Arles']);
+
+    await openSheet(fair, { position: { lat: fair.lat, lng: fair.lng } });
+
+    expect(screen.getByText('You’re at the fair')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Take me there' })).toBeNull();
+  });
+
   it('narrows the exhibitors to what is typed', async () => {
     await openSheet(buildFairPin(['Atelier Arles', 'Delft Kabinet']));
 
@@ -97,6 +106,16 @@ describe('the venue list', () => {
     await map.pressPins('First', 'Second');
 
     expect(screen.getAllByRole('button', { name: /First|Second|Third/ })).toHaveLength(2);
+  });
+
+  it('is shown again on going back from a listed venue', async () => {
+    const { waitForVenues } = await renderMap(buildViewport(buildVenuePin()));
+    await fireEvent.press(await waitForVenues());
+    await fireEvent.press(screen.getByRole('button', { name: /Galleria Kajo/ }));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Back to the list' }));
+
+    expect(screen.getByRole('heading', { name: '1 venue' })).toBeOnTheScreen();
   });
 
   it('opens the sheet of a listed venue', async () => {

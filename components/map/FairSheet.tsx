@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsAtEntrance } from '@/hooks/location/use-is-at-entrance';
 import { useVenueLabel } from '@/hooks/map/use-venue-label';
 import { formatDateRange } from '@/libs/dates/dates';
 import { strings } from '@/libs/i18n/strings';
@@ -54,7 +55,9 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
   // While the user filters, the header shrinks so that results fit above the keyboard.
   const [isFiltering, setIsFiltering] = useState(false);
   const entries = useMemo(() => getFairEntries(venue), [venue]);
-  const label = useVenueLabel(venue);
+  const venueLabel = useVenueLabel(venue);
+  const isAtEntrance = useIsAtEntrance(venue);
+  const label = isAtEntrance ? text.atFair : venueLabel;
 
   function startFiltering() {
     setIsFiltering(true);
@@ -72,7 +75,7 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
       <SheetHeader label={label} title={venue.fair?.name ?? venue.name}>
         {!isFiltering && <FairFacts venue={venue} />}
       </SheetHeader>
-      {!isFiltering && <TakeMeThereButton venue={venue} />}
+      {!isFiltering && !isAtEntrance && <TakeMeThereButton venue={venue} />}
       {entries.length > 0 && (
         <Field
           hideLabel

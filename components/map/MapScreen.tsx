@@ -64,6 +64,7 @@ export function MapScreen() {
           <MapTopControls
             canFilterByOpenNow={gridClusters.length === 0}
             lacksStreetTiles={lacksStreetTiles}
+            hasAreaData={venues.coversViewport}
           />
         ) : (
           <OfflineBanner style={styles.banner} />

@@ -38,8 +38,9 @@ export function MapSheet(props: MapSheetProps) {
   const isOpen = props.sheet !== null;
   const isFocused = useIsFocused();
   const closeSheet = useAppStore('map', (state) => state.closeSheet);
+  const goBackInSheet = useAppStore('map', (state) => state.goBackInSheet);
   const shownProps = useDelayedNull(isOpen ? props : null, durationsMs.transition);
-  useBackButton(isOpen && isFocused ? closeSheet : null);
+  useBackButton(isOpen && isFocused ? goBackInSheet : null);
   if (!shownProps) return null;
 
   const { sheetHeight, isListSheet } = shownProps.layout;

@@ -22,9 +22,15 @@ interface MapTopControlsProps {
   /** False where the server sends grid clusters, which have no opening hours. */
   canFilterByOpenNow: boolean;
   lacksStreetTiles: boolean;
+  /** False where nothing is loaded or cached, so the offline banner would be untrue. */
+  hasAreaData: boolean;
 }
 
-export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopControlsProps) {
+export function MapTopControls({
+  canFilterByOpenNow,
+  lacksStreetTiles,
+  hasAreaData,
+}: MapTopControlsProps) {
   const styles = useStyles();
   const router = useRouter();
   const mapStore = useAppServices().stores.map;
@@ -73,7 +79,7 @@ export function MapTopControls({ canFilterByOpenNow, lacksStreetTiles }: MapTopC
           />
         )}
       </ScrollView>
-      <OfflineBanner style={styles.banner} />
+      {hasAreaData && <OfflineBanner style={styles.banner} />}
       {lacksStreetTiles && (
         <View style={[styles.banner, styles.hint]}>
           <Icon name="map-outline" size={sizes.iconSmall} color="textSecondary" />

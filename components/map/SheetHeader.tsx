@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
+import { getParentList } from '@/stores/map-store';
 
 interface SheetHeaderProps {
   label: string;
@@ -17,10 +18,19 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ label, title, children }: SheetHeaderProps) {
   const closeSheet = useAppStore('map', (state) => state.closeSheet);
+  const goBackInSheet = useAppStore('map', (state) => state.goBackInSheet);
+  const hasParentList = useAppStore('map', (state) => getParentList(state.sheet) !== null);
   useAnnouncement(title);
   return (
     <View style={styles.header}>
       <View style={styles.row}>
+        {hasParentList && (
+          <IconButton
+            icon="arrow-back"
+            label={strings.map.sheet.backToList}
+            onPress={goBackInSheet}
+          />
+        )}
         <View style={styles.titles}>
           <SectionLabel>{label}</SectionLabel>
           <Text variant="title" role="heading" numberOfLines={3}>

@@ -9,22 +9,24 @@ import { getDisplayName, type VenuePin } from '@/libs/map/area';
 
 const NO_COVER = { coverImageUrl: null, coverImageAspectRatio: null, coverImageColor: null };
 
+function describeExhibitions({ kind, details, exhibitorCount, exhibitionCount }: VenuePin): string {
+  if (kind === 'fair') return strings.map.exhibitorCount(exhibitorCount);
+  const onlyExhibition = exhibitionCount === 1 ? details?.exhibitions[0] : undefined;
+  return onlyExhibition?.title ?? strings.map.exhibitionCount(exhibitionCount);
+}
+
 /** A venue in a list, under the cover of one of its exhibitions. */
 export function VenueCard({ venue }: { venue: VenuePin }) {
-  const openSheet = useAppStore('map', (state) => state.openSheet);
+  const openListedVenue = useAppStore('map', (state) => state.openListedVenue);
   const { venueIds: visitedIds } = useVisitedIds();
   const label = useVenueLabel(venue);
   const cover = venue.details?.exhibitions.find(({ coverImageUrl }) => coverImageUrl) ?? NO_COVER;
-  const count =
-    venue.kind === 'fair'
-      ? strings.map.exhibitorCount(venue.exhibitorCount)
-      : strings.map.exhibitionCount(venue.exhibitionCount);
 
   return (
     <ExhibitionCard
       exhibition={{ ...cover, title: getDisplayName(venue) }}
-      subtitle={`${label} · ${count}`}
-      onPress={() => openSheet({ type: 'venue', venueId: venue.id })}>
+      subtitle={`${label} · ${describeExhibitions(venue)}`}
+      onPress={() => openListedVenue(venue.id)}>
       <OpeningStatus venue={venue} variant="caption" />
       {visitedIds.has(venue.id) && <Tag label={strings.common.visited} />}
     </ExhibitionCard>

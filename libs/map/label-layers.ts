@@ -110,7 +110,13 @@ export function createStreetLabelLayers(source: string, colors: MapColors, minzo
       minzoom: 12,
       maxzoom: 16,
       filter: matchKinds('neighbourhood', 'macrohood'),
-      layout: uppercaseLayout,
+      // A district's point often lies under a cluster, so its name may move aside.
+      layout: {
+        ...uppercaseLayout,
+        'text-padding': 2,
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 1.5,
+      },
     },
     {
       ...places,

@@ -46,6 +46,8 @@ export const map = {
     chooseExhibition: 'Which show are you going to?',
     noExhibitions: 'Nothing is on here right now.',
     noMatchingExhibitions: 'No show here matches your filter.',
+    backToList: 'Back to the list',
+    atFair: 'You’re at the fair',
     findExhibitor: 'Find an exhibitor',
     noExhibitor: (query: string) => `No exhibitor, show or artist matches “${query}”.`,
     inTown: (address: string) => (address ? `In town · ${address}` : 'In town'),
