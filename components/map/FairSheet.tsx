@@ -21,7 +21,7 @@ import { SheetHeader } from './SheetHeader';
 import { SheetList } from './SheetList';
 import { TakeMeThereButton } from './TakeMeThereButton';
 
-const text = strings.map.sheet;
+const texts = strings.map.sheet;
 const MAX_QUERY_LENGTH = 100;
 
 function renderEntry({ exhibition, exhibitor }: FairEntry) {
@@ -30,7 +30,7 @@ function renderEntry({ exhibition, exhibitor }: FairEntry) {
       exhibition={exhibition}
       subtitle={exhibitor.name}
       hideDates={exhibitor.parentFairId !== null}
-      location={exhibitor.parentFairId ? exhibitor.address : text.inTown(exhibitor.address)}
+      location={exhibitor.parentFairId ? exhibitor.address : texts.inTown(exhibitor.address)}
     />
   );
 }
@@ -57,7 +57,7 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
   const entries = useMemo(() => getFairEntries(venue), [venue]);
   const venueLabel = useVenueLabel(venue);
   const isAtEntrance = useIsAtEntrance(venue);
-  const label = isAtEntrance ? text.atFair : venueLabel;
+  const label = isAtEntrance ? texts.atFair : venueLabel;
 
   function startFiltering() {
     setIsFiltering(true);
@@ -80,8 +80,8 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
         <Field
           hideLabel
           icon="search"
-          label={text.findExhibitor}
-          placeholder={text.findExhibitor}
+          label={texts.findExhibitor}
+          placeholder={texts.findExhibitor}
           value={query}
           maxLength={MAX_QUERY_LENGTH}
           autoCorrect={false}
@@ -112,7 +112,7 @@ export function FairSheet({ venue }: { venue: VenueDetails }) {
       header={header}
       empty={
         entries.length > 0 ? (
-          <Notice icon="search" message={text.noExhibitor(query.trim())} />
+          <Notice icon="search" message={texts.noExhibitor(query.trim())} />
         ) : (
           <NoExhibitionsNotice />
         )

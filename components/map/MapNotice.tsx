@@ -10,7 +10,7 @@ import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { getErrorMessage } from '@/libs/i18n/error-message';
 import { strings } from '@/libs/i18n/strings';
 
-const text = strings.map;
+const texts = strings.map;
 
 /** The one notice that matters most right now, if any. */
 export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut: () => void }) {
@@ -22,15 +22,15 @@ export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut:
   const isPromptDismissed = useAppStore('map', (state) => state.isLocationPromptDismissed);
   const isOffline = useAppStore('connectivity', (state) => state.isOffline);
   const locationPrompt = useLocationPrompt();
-  const zoomOutAction = { label: text.zoomOut, onPress: onZoomOut };
-  const searchAction = { label: text.search, onPress: () => router.push('/search') };
+  const zoomOutAction = { label: texts.zoomOut, onPress: onZoomOut };
+  const searchAction = { label: texts.search, onPress: () => router.push('/search') };
 
   // Offline, the banner is enough as long as the cache has something for this view.
   if (venues.error && !(isOffline && venues.coversViewport)) {
     return (
       <Notice
         tone="error"
-        title={text.loadFailed}
+        title={texts.loadFailed}
         message={getErrorMessage(venues.error)}
         actions={[{ label: strings.common.retry, onPress: () => void venues.refetch() }]}
         style={styles.notice}
@@ -54,7 +54,7 @@ export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut:
           <IconButton
             plain
             icon="close"
-            label={text.dismiss}
+            label={texts.dismiss}
             onPress={dismiss}
             style={styles.dismiss}
           />
@@ -65,12 +65,12 @@ export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut:
   }
 
   if (!venues.isLoaded || venues.venueCountInView > 0) return null;
-  const showAllAction = { label: text.showAll, onPress: mapStore.getState().resetFilters };
+  const showAllAction = { label: texts.showAll, onPress: mapStore.getState().resetFilters };
   return (
     <Notice
       icon="image-outline"
-      title={isFiltered ? text.emptyArea.filteredTitle : text.emptyArea.title}
-      message={isFiltered ? text.emptyArea.filteredMessage : text.emptyArea.message}
+      title={isFiltered ? texts.emptyArea.filteredTitle : texts.emptyArea.title}
+      message={isFiltered ? texts.emptyArea.filteredMessage : texts.emptyArea.message}
       actions={isFiltered ? [showAllAction, zoomOutAction] : [zoomOutAction, searchAction]}
       style={styles.notice}
     />

@@ -10,7 +10,7 @@ import { SheetHeader } from './SheetHeader';
 import { SheetList } from './SheetList';
 import { VenueCard } from './VenueCard';
 
-const text = strings.map.list;
+const texts = strings.map.list;
 
 interface VenueListSheetProps {
   venues: MapVenues;
@@ -30,7 +30,7 @@ export function VenueListSheet({ venues, venueIds, onZoomOut }: VenueListSheetPr
     return sortVenues(listed, hasFix ? locationStore.getState().fix : null);
   }, [venueIds, shownVenues, venuesInView, hasFix, locationStore]);
 
-  const inViewLabel = hasFix ? text.nearestFirst : text.inView;
+  const inViewLabel = hasFix ? texts.nearestFirst : texts.inView;
   return (
     <SheetList
       items={listedVenues}
@@ -38,17 +38,17 @@ export function VenueListSheet({ venues, venueIds, onZoomOut }: VenueListSheetPr
       renderItem={(venue) => <VenueCard venue={venue} />}
       header={
         <SheetHeader
-          label={venueIds ? text.pressed : inViewLabel}
+          label={venueIds ? texts.pressed : inViewLabel}
           title={strings.map.venueCount(venueIds ? listedVenues.length : venueCountInView)}
         />
       }
       empty={
         venues.gridClusters.length > 0 ? (
-          <EmptyState icon="earth-outline" message={text.tooMany} />
+          <EmptyState icon="earth-outline" message={texts.tooMany} />
         ) : (
           <EmptyState
             icon="map-outline"
-            message={text.empty}
+            message={texts.empty}
             action={{ label: strings.map.zoomOut, onPress: onZoomOut }}
           />
         )

@@ -3,7 +3,7 @@ import { useOpenSignIn } from '@/hooks/account/use-sign-in-navigation';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import { strings } from '@/libs/i18n/strings';
 
-const text = strings.map.location;
+const texts = strings.map.location;
 
 /** What the location permission lacks and the actions that help, or null when it lacks nothing. */
 export function useLocationPrompt() {
@@ -12,15 +12,15 @@ export function useLocationPrompt() {
   const openSignIn = useOpenSignIn();
 
   if (permission?.status === 'undetermined') {
-    return { title: text.undeterminedTitle, message: text.undetermined, actions: [action] };
+    return { title: texts.undeterminedTitle, message: texts.undetermined, actions: [action] };
   }
   if (permission?.status === 'denied') {
-    const signInAction = { label: strings.map.signIn, onPress: openSignIn };
+    const signInAction = { label: strings.account.signIn, onPress: openSignIn };
     return isGuest
-      ? { title: text.deniedTitle, message: text.deniedGuest, actions: [action, signInAction] }
-      : { title: text.deniedTitle, message: text.denied, actions: [action] };
+      ? { title: texts.deniedTitle, message: texts.deniedGuest, actions: [action, signInAction] }
+      : { title: texts.deniedTitle, message: texts.denied, actions: [action] };
   }
   return isApproximate
-    ? { title: text.approximateTitle, message: text.approximate, actions: [action] }
+    ? { title: texts.approximateTitle, message: texts.approximate, actions: [action] }
     : null;
 }

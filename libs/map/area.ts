@@ -41,7 +41,7 @@ export function getCurrentVenues(venues: VenuePin[], nowMs: number): VenuePin[] 
     });
 }
 
-/** The venues of all `areas`, which run from oldest to newest. The newest word on a venue wins. */
+/** The venues of all `areas`, which run from oldest to newest. A newer area overrides an older one. */
 export function mergeAreaVenues(areas: Area[]): VenuePin[] {
   const venuesById = new Map<string, VenuePin>();
   for (const area of areas.filter(({ clusters }) => clusters.length === 0)) {

@@ -12,7 +12,6 @@ export const map = {
   openNow: 'Open now',
   showAll: 'Show all',
   zoomOut: 'Zoom out',
-  signIn: 'Sign in',
   venueKinds: { gallery: 'Gallery', art_space: 'Art space', museum: 'Museum', fair: 'Art fair' },
   venueCount: (count: number) => formatCount(count, 'venue'),
   exhibitionCount: (count: number) => formatCount(count, 'show'),
