@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PixelRatio, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { durationsMs } from '@/constants/theme';
@@ -27,17 +27,30 @@ export function ArtworkImage({
   allowDownscaling,
   style,
 }: ArtworkImageProps) {
-  const { apiUrl } = useAppServices().adapters;
+  const { adapters, stores } = useAppServices();
+  const { apiUrl } = adapters;
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  const [reloadCount, setReloadCount] = useState(0);
   const uri = getImageUri(apiUrl, imageUrl, selectImageWidth(displayWidth * PixelRatio.get()));
+
+  useEffect(() => {
+    if (!failedUri) return;
+    return stores.connectivity.subscribe(({ isOffline }, previous) => {
+      if (isOffline || !previous.isOffline) return;
+      setFailedUri(undefined);
+      setReloadCount((count) => count + 1);
+    });
+  }, [failedUri, stores]);
 
   return (
     <View
       aria-hidden
       style={[loadedUrl !== imageUrl && { backgroundColor: color ?? colors.raised }, style]}>
       <Image
+        // expo-image does not request an unchanged source again, so a reload remounts it.
+        key={reloadCount}
         source={uri === failedUri ? getImageUri(apiUrl, imageUrl, OFFLINE_IMAGE_WIDTH) : uri}
         recyclingKey={imageUrl}
         allowDownscaling={allowDownscaling}
