@@ -119,3 +119,11 @@ it('offers Sign in and the system settings to a guest who has denied location', 
   expect(app.adapters.system.openSettings).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('says so when no city matches', async () => {
+  await renderMemberSearch({ 'GET /cities': { cities: [] } });
+
+  await typeQuery('Xyzzy');
+
+  expect(await screen.findByText(/^Nothing matches “Xyzzy”/)).toBeOnTheScreen();
+});

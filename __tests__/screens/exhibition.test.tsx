@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Schemas } from '@/libs/api/types';
 
-import { createProblem } from '../support/fake-api';
+import { createProblem, neverRespond } from '../support/fake-api';
 import { buildExhibition, buildVenue, EXHIBITION_ID } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
@@ -48,6 +49,20 @@ it('opens a work with its size in inches too for an imperial user', async () => 
   expect(await screen.findByText(/100 × 200 cm \(39\.4 × 78\.7 in\)/)).toBeOnTheScreen();
 });
 
+it('steps from one work to the next', async () => {
+  const works = [buildWallWork(), buildWallWork({ title: 'Circle', xCm: 300 })];
+  await openExhibition({ walls: [buildWallWithWorks(works)] });
+  await fireEvent.press(await screen.findByRole('button', { name: /^Square/ }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Next work' }));
+  expect(screen.getByRole('heading', { name: 'Circle, 2025' })).toBeOnTheScreen();
+});
+
+it('expands a long text on Read more', async () => {
+  await openExhibition({ text: 'Paintings about balance. '.repeat(20) });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Read more' }));
+  expect(screen.getByText(/^Paintings about balance/)).not.toHaveProp('numberOfLines');
+});
+
 it('opens Wall View from the header', async () => {
   await openExhibition({ walls: [buildWallWithWorks([buildWallWork()])] });
   await fireEvent.press(await screen.findByRole('button', { name: 'See the walls at true scale' }));
@@ -82,4 +97,21 @@ it('loads on Retry after a failure', async () => {
   api.handlers[ROUTE] = buildExhibition();
   await fireEvent.press(retryButton);
   expect(await screen.findByRole('heading', { name: 'Counterweight' })).toBeOnTheScreen();
+});
+
+it('paints a reopened exhibition with no placeholder while it reloads', async () => {
+  const reviewPage = { reviews: [], nextCursor: null, reviewCount: 0 };
+  const { api, queryClient } = await renderApp(PATH, {
+    api: { [ROUTE]: buildExhibition(), [`${ROUTE}/reviews`]: reviewPage },
+  });
+  await screen.findByText(/^No reviews yet/);
+  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen.queryByRole('heading', { name: 'Counterweight' })).toBeNull();
+  Object.assign(api.handlers, { [ROUTE]: neverRespond, [`${ROUTE}/reviews`]: neverRespond });
+  await act(() => queryClient.invalidateQueries({ refetchType: 'none' }));
+
+  await act(() => router.push(PATH));
+
+  expect(screen.getByRole('heading', { name: 'Counterweight' })).toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull();
 });

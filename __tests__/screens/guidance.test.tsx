@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createProblem, neverRespond } from '../support/fake-api';
+import { createProblem, failToConnect, neverRespond } from '../support/fake-api';
 import {
   buildExhibition,
   buildVenue,
@@ -40,8 +40,7 @@ async function renderGuidance({ api = {}, ...options } = {}) {
   return {
     ...app,
     moveTo: (position) => act(() => app.adapters.location.moveTo(position)),
-    countRouteRequests: () =>
-      app.api.requests.filter((request) => request.route === 'GET /route').length,
+    countRouteRequests: () => app.getBodies('GET /route').length,
   };
 }
 
@@ -83,6 +82,25 @@ it('turns the arrow by 2 degrees from a heading of 359 to 1', async () => {
   }
 });
 
+it('turns the arrow with no React render', async () => {
+  const app = await renderGuidance();
+  await screen.findByText('500 m');
+  await act(() => app.adapters.location.turnTo(0));
+  await advanceTime(3000);
+  const commitCount = app.getCommitCount();
+
+  for (let heading = 1; heading <= 60; heading += 1) {
+    await act(() => app.adapters.location.turnTo(heading));
+    await advanceTime(16);
+  }
+  await advanceTime(500);
+
+  expect(screen.getByTestId('compass-arrow')).toHaveAnimatedStyle({
+    transform: [{ rotate: '-60deg' }],
+  });
+  expect(app.getCommitCount()).toBe(commitCount);
+});
+
 it('notes that the arrow is north-up when no heading arrives', async () => {
   await renderGuidance();
   await screen.findByText('500 m');
@@ -97,6 +115,16 @@ it('falls back to the straight-line distance and the maps app without streets', 
 
   expect(await screen.findByRole('button', { name: 'Open in maps app' })).toBeOnTheScreen();
   expect(screen.getByText('300 m')).toBeOnTheScreen();
+});
+
+it('shows the compass and the straight-line distance without a network', async () => {
+  await renderGuidance({ api: { 'GET /route': failToConnect } });
+
+  expect(await screen.findByText(/^No connection, so no route/)).toBeOnTheScreen();
+  expect(screen.getByText('300 m')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('img', { name: 'Compass. The venue is to the north.' }),
+  ).toBeOnTheScreen();
 });
 
 it('offers Retry when the route times out', async () => {

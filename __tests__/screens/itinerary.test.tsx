@@ -3,9 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBookmarkStore } from '@/stores/bookmark-store';
 import { createItineraryStore } from '@/stores/itinerary-store';
 
-import { createProblem } from '../support/fake-api';
+import { createProblem, failToConnect } from '../support/fake-api';
 import { START_POSITION } from '../support/fake-location';
 import { buildExhibition, buildVenue } from '../support/fixtures';
+import { restartOffline } from '../support/member-app';
 import { createMemoryStorage } from '../support/memory-storage';
 import { renderApp } from '../support/render-app';
 
@@ -59,10 +60,10 @@ function renderWithBookmarks(url: string, exhibitions, api = {}) {
   });
 }
 
-function renderActiveItinerary(exhibitions) {
+function renderActiveItinerary(exhibitions, url = '/itinerary/guidance') {
   const storage = createMemoryStorage();
   createItineraryStore(storage).getState().start(buildItinerary(exhibitions));
-  return renderApp('/itinerary/guidance', { adapters: { storage } });
+  return renderApp(url, { adapters: { storage } });
 }
 
 function getListedTitles() {
@@ -95,12 +96,11 @@ describe('bookmarks', () => {
   });
 
   it('open offline with an empty cache', async () => {
-    const failRequest = () => Promise.reject(new TypeError('Network request failed'));
     await renderWithBookmarks('/exhibitions/exhibition-1', [buildNumberedExhibition(1)], {
-      'GET /exhibitions/exhibition-1': failRequest,
-      'GET /exhibitions/exhibition-1/reviews': failRequest,
-      'GET /tiles/coverage': failRequest,
-      'GET /venues': failRequest,
+      'GET /exhibitions/exhibition-1': failToConnect,
+      'GET /exhibitions/exhibition-1/reviews': failToConnect,
+      'GET /tiles/coverage': failToConnect,
+      'GET /venues': failToConnect,
     });
 
     await screen.findAllByText('Offline — showing saved data');
@@ -135,7 +135,7 @@ describe('planning', () => {
     await fireEvent.press(screen.getByRole('button', { name: 'Plan a walk to 1 show' }));
 
     await screen.findByRole('button', { name: 'Start the walk' });
-    const { body } = app.api.requests.find(({ route }) => route === 'POST /itineraries');
+    const [body] = app.getBodies('POST /itineraries');
     expect(body).toEqual({
       exhibitionIds: ['exhibition-1'],
       start: START_POSITION,
@@ -167,13 +167,31 @@ describe('planning', () => {
   });
 });
 
-describe('walking', () => {
+describe('an active itinerary', () => {
   it('skips to the next waypoint', async () => {
     await renderActiveItinerary([buildNumberedExhibition(1), buildNumberedExhibition(2)]);
 
     await fireEvent.press(await screen.findByRole('button', { name: 'Skip this stop' }));
 
     expect(await screen.findByText(/Stop 2 of 2/)).toBeOnTheScreen();
+  });
+
+  it('resumes at its waypoint after a restart without a network', async () => {
+    const app = await renderActiveItinerary([
+      buildNumberedExhibition(1),
+      buildNumberedExhibition(2),
+    ]);
+    await fireEvent.press(await screen.findByRole('button', { name: 'Skip this stop' }));
+
+    await restartOffline(app, '/itinerary/guidance');
+
+    expect(await screen.findByText(/Stop 2 of 2 · Venue 2/)).toBeOnTheScreen();
+  });
+
+  it('marks an exhibition with unknown hours', async () => {
+    await renderActiveItinerary([buildNumberedExhibition(1)], '/itinerary/active');
+
+    expect(await screen.findByText('Hours unknown')).toBeOnTheScreen();
   });
 
   it('needs a tap for a waypoint that is within 30 m when its leg starts', async () => {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { QueuedWrite } from '@/libs/write-queue/write-queue';
 
-import { createProblem, type ApiHandlers } from '../support/fake-api';
+import { createProblem, failToConnect, type ApiHandlers } from '../support/fake-api';
 import { buildExhibition } from '../support/fixtures';
 import { renderApp } from '../support/render-app';
 import { buildUser, createSignedInStorages } from '../support/session';
@@ -54,7 +54,7 @@ describe('units', () => {
 
   it('sends a choice that was made offline once the server is back', async () => {
     const app = await renderAsMember('/settings', {
-      'PATCH /me': () => Promise.reject(new TypeError('Network request failed')),
+      'PATCH /me': failToConnect,
     });
     await chooseImperial();
     await waitFor(() => expect(app.stores.connectivity.getState().isOffline).toBe(true));
@@ -64,6 +64,14 @@ describe('units', () => {
 
     await waitFor(() => expect(app.stores.session.getState().user?.unitsPref).toBe('imperial'));
   });
+});
+
+it('overrides the system appearance', async () => {
+  const { adapters } = await renderApp('/settings');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(adapters.system.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 describe('the session', () => {

@@ -10,11 +10,6 @@ const EMAIL = 'ana@vernimap.test';
 const session = { sessionToken: 'new-token', user: buildUser({ id: 'user-2', email: EMAIL }) };
 const api = { 'POST /auth/link': {}, 'POST /auth/verify': session };
 
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-const getBodies = (app: App, route: string) =>
-  app.api.requests.filter((request) => request.route === route).map(({ body }) => body);
-
 const pressButton = async (name: string) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -40,7 +35,7 @@ describe('requesting a link', () => {
     await pressButton('Send again');
 
     await waitFor(() =>
-      expect(getBodies(app, 'POST /auth/link')).toEqual([{ email: EMAIL }, { email: EMAIL }]),
+      expect(app.getBodies('POST /auth/link')).toEqual([{ email: EMAIL }, { email: EMAIL }]),
     );
   });
 
@@ -76,7 +71,7 @@ describe('opening a link', () => {
     });
 
     await waitFor(() => expect(app.getPathname()).toBe('/settings'));
-    expect(getBodies(app, 'POST /auth/verify')).toEqual([{ token: 'abc' }]);
+    expect(app.getBodies('POST /auth/verify')).toEqual([{ token: 'abc' }]);
     expect(app.stores.session.getState().token).toBe('new-token');
   });
 
@@ -87,7 +82,7 @@ describe('opening a link', () => {
     const app = await renderApp(LINK, { api, adapters: { storage: firstRun.adapters.storage } });
 
     await waitFor(() => expect(app.getPathname()).toBe('/settings'));
-    expect(getBodies(app, 'POST /auth/verify')).toEqual([{ token: 'abc' }]);
+    expect(app.getBodies('POST /auth/verify')).toEqual([{ token: 'abc' }]);
   });
 
   it('offers a new link on a 410', async () => {
@@ -114,10 +109,10 @@ describe('opening a link', () => {
     expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
   });
 
-  it('asks a member before it spends the token', async () => {
+  it('asks a member before it consumes the token', async () => {
     const app = await renderApp(LINK, { api, adapters: createSignedInStorages() });
     await screen.findByText('Switch accounts?');
-    expect(getBodies(app, 'POST /auth/verify')).toEqual([]);
+    expect(app.getBodies('POST /auth/verify')).toEqual([]);
 
     await pressButton('Use this link');
 
@@ -138,7 +133,7 @@ describe('the code step', () => {
     await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123 456');
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
-    expect(getBodies(app, 'POST /auth/mfa/verify')).toEqual([
+    expect(app.getBodies('POST /auth/mfa/verify')).toEqual([
       { challengeToken: 'challenge', code: '123456' },
     ]);
   });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { Schemas } from '@/libs/api/types';
@@ -9,6 +10,7 @@ import { renderApp } from '../support/render-app';
 import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
 const STAGE = { width: 390, height: 636 };
+const FRAME_COUNT = 60;
 const WORK_LABEL = /Aino Virta/;
 
 function renderWalls(walls: Schemas['Wall'][]) {
@@ -17,11 +19,12 @@ function renderWalls(walls: Schemas['Wall'][]) {
 }
 
 async function openWalls(walls: Schemas['Wall'][]) {
-  await renderWalls(walls);
+  const app = await renderWalls(walls);
   await fireEvent(await screen.findByTestId('wall-stage'), 'layout', {
     nativeEvent: { layout: STAGE },
   });
   await finishAnimations();
+  return app;
 }
 
 async function finishAnimations() {
@@ -49,11 +52,12 @@ function getDrawnWorkWidth(): number {
   return transform.reduce((drawnWidth, { scaleX = 1 }) => drawnWidth * scaleX, width);
 }
 
+function getImages() {
+  return screen.getByTestId('wall-stage').queryAll(({ props }) => Array.isArray(props.source));
+}
+
 function getImageUris(): string[] {
-  return screen
-    .getByTestId('wall-stage')
-    .queryAll(({ props }) => Array.isArray(props.source))
-    .map(({ props }) => props.source[0].uri);
+  return getImages().map(({ props }) => props.source[0].uri);
 }
 
 function buildRow(workCount: number, prefix: string) {
@@ -134,4 +138,56 @@ it('returns to the first view on Reset view', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Reset view' }));
   await finishAnimations();
   expect(getDrawnWorkWidth()).toBe(100 * 2);
+});
+
+it.each([
+  ['pan', 'wall-pan', (frame: number) => ({ translationX: -2 * frame })],
+  [
+    'pinch',
+    'wall-pinch',
+    (frame: number) => ({ scale: 1 + frame / 200, focalX: 195, focalY: 300 }),
+  ],
+])('renders a few times in a %s, not on every frame', async (_name, testId, getEvent) => {
+  const app = await openWalls([buildWallWithWorks([buildWallWork()])]);
+  const startStyle = getAnimatedStyle(screen.getByLabelText(WORK_LABEL));
+  const startCommitCount = app.getCommitCount();
+  const gesture = createGestureController(testId);
+
+  await act(() => gesture.begin(getEvent(0)));
+  await act(() => gesture.activate(getEvent(0)));
+  for (let frame = 1; frame <= FRAME_COUNT; frame += 1) {
+    await act(() => gesture.update(getEvent(frame)));
+    await act(() => jest.advanceTimersByTimeAsync(16));
+  }
+
+  expect(getAnimatedStyle(screen.getByLabelText(WORK_LABEL))).not.toEqual(startStyle);
+  expect(app.getCommitCount() - startCommitCount).toBeLessThan(FRAME_COUNT / 6);
+});
+
+describe('an image that fails offline', () => {
+  async function failImageOffline(work: Schemas['Work']) {
+    const { stores } = await openWalls([buildWallWithWorks([work])]);
+    await act(() => stores.connectivity.setState({ isOffline: true }));
+    await fireEvent(getImages()[0], 'error', { nativeEvent: { error: 'No connection' } });
+    return { reconnect: () => act(() => stores.connectivity.setState({ isOffline: false })) };
+  }
+
+  it('falls back to the stored width until the connection returns', async () => {
+    const { reconnect } = await failImageOffline(buildWallWork({ widthCm: 200 }));
+    expect(getImageUris()).toEqual([expect.stringContaining('width=640')]);
+
+    await reconnect();
+
+    expect(getImageUris()).toEqual([expect.stringContaining('width=1280')]);
+  });
+
+  it('is requested again on reconnection when it already has the stored width', async () => {
+    const { reconnect } = await failImageOffline(buildWallWork());
+    const [failedImage] = getImages();
+
+    await reconnect();
+
+    expect(failedImage).not.toBeOnTheScreen();
+    expect(getImageUris()).toEqual([expect.stringContaining('width=640')]);
+  });
 });

@@ -12,6 +12,9 @@ export function createProblem(status: number, code: string, fields = {}) {
   return Response.json({ status, code, ...fields }, { status });
 }
 
+/** A handler, or a `fetch`, for a server that cannot be reached. */
+export const failToConnect = () => Promise.reject(new TypeError('Network request failed'));
+
 /** A handler for a request that the server never answers. */
 export const neverRespond: Handler = ({ signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
@@ -35,5 +38,8 @@ export function createFakeApi(handlers: ApiHandlers) {
     return result instanceof Response ? result.clone() : Response.json(result);
   }
 
-  return { handlers, requests, fetch };
+  const getBodies = (route: string) =>
+    requests.filter((request) => request.route === route).map(({ body }) => body);
+
+  return { handlers, requests, getBodies, fetch };
 }

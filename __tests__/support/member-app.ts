@@ -1,7 +1,7 @@
 import { createWriteQueueStore } from '@/stores/write-queue-store';
 import type { QueuedWrite } from '@/libs/write-queue/write-queue';
 
-import { createProblem } from './fake-api';
+import { createProblem, failToConnect } from './fake-api';
 import { EXHIBITION_ID } from './fixtures';
 import { renderApp } from './render-app';
 import { createSignedInStorages } from './session';
@@ -12,10 +12,6 @@ export const EXHIBITION_PATH = `/exhibitions/${EXHIBITION_ID}`;
 type MemberAppOptions = Parameters<typeof renderApp>[1] & { queuedWrites?: QueuedWrite[] };
 
 export const failTemporarily = () => createProblem(429, 'rate_limited');
-
-function failToConnect(): never {
-  throw new TypeError('Network request failed');
-}
 
 /** Renders the app for a signed-in member who by default has no visits. */
 export function renderMemberApp(
@@ -37,10 +33,6 @@ export function renderMemberApp(
 }
 
 export type MemberApp = Awaited<ReturnType<typeof renderMemberApp>>;
-
-export function getRequestBodies(app: MemberApp, route: string): unknown[] {
-  return app.api.requests.filter((request) => request.route === route).map(({ body }) => body);
-}
 
 /** Starts the app again on the same storages, with a server that cannot be reached. */
 export async function restartOffline(app: MemberApp, url: string) {

@@ -1,4 +1,5 @@
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProviders } from '@/bootstrap/AppProviders';
 import { createAppRuntime } from '@/bootstrap/create-app-runtime';
@@ -39,15 +40,23 @@ export async function renderApp(url: string, options: RenderAppOptions = {}) {
     ...options.adapters,
   };
   const runtime = createAppRuntime(adapters);
+  let commitCount = 0;
   const router = await renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
+    wrapper: ({ children }) => (
+      <Profiler id="app" onRender={() => (commitCount += 1)}>
+        <AppProviders runtime={runtime}>{children}</AppProviders>
+      </Profiler>
+    ),
   });
   return {
     ...router,
     adapters,
     api,
+    getBodies: api.getBodies,
     stores: runtime.services.stores,
     queryClient: runtime.queryClient,
+    /** The number of React commits since the start. */
+    getCommitCount: () => commitCount,
   };
 }

@@ -20,8 +20,8 @@ export function buildListing(
 }
 
 /** Renders the app for the editor of one gallery, unless `options.api` says otherwise. */
-export async function renderListings(url: string, options: Parameters<typeof renderApp>[1] = {}) {
-  const app = await renderApp(url, {
+export function renderListings(url: string, options: Parameters<typeof renderApp>[1] = {}) {
+  return renderApp(url, {
     ...options,
     api: {
       'GET /editor/listings': { venues: [buildEditorVenue()], exhibitions: [] },
@@ -32,9 +32,6 @@ export async function renderListings(url: string, options: Parameters<typeof ren
       ...options.adapters,
     },
   });
-  const getBodies = (route: string) =>
-    app.api.requests.filter((request) => request.route === route).map(({ body }) => body);
-  return { ...app, getBodies };
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

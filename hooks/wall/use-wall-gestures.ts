@@ -37,6 +37,7 @@ export function useWallGestures<Work>(
     wallCamera;
 
   const pan = usePanGesture({
+    testID: 'wall-pan',
     averageTouches: true,
     // A touch stops the camera where it is.
     onBegin: () => panBy(0, 0),
@@ -49,6 +50,7 @@ export function useWallGestures<Work>(
   });
 
   const pinch = usePinchGesture({
+    testID: 'wall-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => zoomBy(scaleChange, { x: focalX, y: focalY }),
   });
 

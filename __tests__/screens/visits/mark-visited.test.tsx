@@ -8,12 +8,7 @@ import {
   EXHIBITION_ID,
   VENUE_ID,
 } from '../../support/fixtures';
-import {
-  EXHIBITION_PATH,
-  failTemporarily,
-  getRequestBodies,
-  renderMemberApp,
-} from '../../support/member-app';
+import { EXHIBITION_PATH, failTemporarily, renderMemberApp } from '../../support/member-app';
 import { renderApp } from '../../support/render-app';
 import { buildVisit, ENTRANCE, moveNorth } from '../../support/visit-fixtures';
 
@@ -75,7 +70,7 @@ it.each([
   await act(() => jest.advanceTimersByTimeAsync(20_000));
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(getRequestBodies(app, 'POST /visits')).toEqual([]);
+  expect(app.getBodies('POST /visits')).toEqual([]);
 });
 
 it.each([
@@ -109,7 +104,7 @@ it('submits the entrance fix, with its time, after positioning has failed indoor
   await fireEvent.press(button);
 
   await waitFor(() =>
-    expect(getRequestBodies(app, 'POST /visits')[0]).toEqual({
+    expect(app.getBodies('POST /visits')[0]).toEqual({
       exhibitionId: EXHIBITION_ID,
       ...ENTRANCE,
       accuracyM: 10,

@@ -4,7 +4,6 @@ import { createProblem } from '../../support/fake-api';
 import {
   EXHIBITION_PATH,
   failTemporarily,
-  getRequestBodies,
   renderMemberApp,
   restartOffline,
 } from '../../support/member-app';
@@ -87,7 +86,7 @@ it('loads again on Retry', async () => {
   expect(await screen.findByText('Counterweight')).toBeOnTheScreen();
 });
 
-it('shows saved visits under the banner after a restart with an unreachable server', async () => {
+it('shows cached visits under the banner after a restart with an unreachable server', async () => {
   const app = await renderMemberApp('/visits', { api: ONE_VISIT });
   await screen.findByText('Counterweight');
 
@@ -125,7 +124,7 @@ it("shows a refusal's reason with the review's text, and does not send the revie
   expect(
     await screen.findByText(/The show had already ended\.\s+You wrote: “Go early\.”/),
   ).toBeOnTheScreen();
-  expect(getRequestBodies(app, `PUT ${EXHIBITION_PATH}/review`)).toEqual([]);
+  expect(app.getBodies(`PUT ${EXHIBITION_PATH}/review`)).toEqual([]);
 });
 
 it('holds a write after a 401 until its own user signs in again', async () => {

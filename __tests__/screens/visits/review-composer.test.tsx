@@ -4,12 +4,7 @@ import type { Schemas } from '@/libs/api/types';
 
 import { createProblem, type ApiHandlers } from '../../support/fake-api';
 import { buildExhibition } from '../../support/fixtures';
-import {
-  EXHIBITION_PATH,
-  failTemporarily,
-  getRequestBodies,
-  renderMemberApp,
-} from '../../support/member-app';
+import { EXHIBITION_PATH, failTemporarily, renderMemberApp } from '../../support/member-app';
 import { buildReview, buildVisit, buildVisitPage } from '../../support/visit-fixtures';
 
 const REVIEW_PATH = `${EXHIBITION_PATH}/review`;
@@ -56,7 +51,7 @@ it('sends the trimmed review and shows it on the exhibition', async () => {
   await pressButton('Save review');
 
   expect(await screen.findByText('Too dark.')).toBeOnTheScreen();
-  expect(getRequestBodies(app, `PUT ${REVIEW_PATH}`)[0]).toEqual({
+  expect(app.getBodies(`PUT ${REVIEW_PATH}`)[0]).toEqual({
     thumb: 'down',
     text: 'Too dark.',
   });
@@ -79,7 +74,7 @@ it('deletes the review after a confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByRole('button', { name: 'Rate' })).toBeOnTheScreen();
-  await waitFor(() => expect(getRequestBodies(app, `DELETE ${REVIEW_PATH}`)).not.toHaveLength(0));
+  await waitFor(() => expect(app.getBodies(`DELETE ${REVIEW_PATH}`)).not.toHaveLength(0));
 });
 
 it('asks before Back discards what was typed', async () => {
