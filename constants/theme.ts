@@ -78,7 +78,7 @@ export const sizes = {
   iconLarge: 24,
 } as const;
 
-export const durationsMs = { press: 80, transition: 220 } as const;
+export const durationsMs = { transition: 220 } as const;
 
 /** Android ignores `fontWeight` for fonts loaded at run time, so each weight is its own family. */
 export const fonts = {

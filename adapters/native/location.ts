@@ -7,7 +7,7 @@ const LAST_KNOWN_MAX_AGE_MS = 5 * 60_000;
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   timeInterval: 1000,
-  // Keeps fixes fresh for a visitor who stands still at the door.
+  // Keeps fixes fresh for a visitor who stands still at the entrance.
   distanceInterval: 0,
   // The dialog backgrounds the app, and the return starts a new watcher: declining would reopen it.
   mayShowUserSettingsDialog: false,

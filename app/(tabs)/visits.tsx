@@ -1,5 +1,1 @@
-import { VisitsScreen } from '@/components/visits/VisitsScreen';
-
-export default function VisitsRoute() {
-  return <VisitsScreen />;
-}
+export { VisitsScreen as default } from '@/components/visits/VisitsScreen';

@@ -8,7 +8,8 @@ import { spacing, typography } from '@/constants/theme';
 import { useContactSupport } from '@/hooks/account/use-contact-support';
 import { useResendCode } from '@/hooks/account/use-mfa';
 import type { PendingChallenge } from '@/hooks/account/use-protected-mutation';
-import { getAccountErrorMessage, hasErrorCode } from '@/libs/account/account-errors';
+import { getAccountErrorMessage } from '@/libs/account/account-errors';
+import { hasErrorCode } from '@/libs/api/api-error';
 import { bounds } from '@/libs/api/generated/limits';
 import { strings } from '@/libs/i18n/strings';
 
@@ -30,7 +31,7 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
   const [code, setCode] = useState('');
   const submission = useMutation({
     mutationFn: onSubmit,
-    // A refused code makes room for the next; after any other failure the same code can be retried.
+    // A refused code is cleared; after any other failure the same code can be retried.
     onError(error) {
       if (hasErrorCode(error, 'wrong_code') || hasErrorCode(error, 'code_expired')) setCode('');
     },

@@ -8,7 +8,7 @@ import { strings } from '@/libs/i18n/strings';
 import { LinkVerification } from './LinkVerification';
 import { StepLayout } from './StepLayout';
 
-/** Opened by a sign-in link. It spends the token only once a signed-in user has agreed to switch. */
+/** Opened by a sign-in link. It consumes the token only once a signed-in user has agreed to switch. */
 export function LinkScreen({ token }: { token: string }) {
   const texts = strings.account.link;
   const user = useCurrentUser();

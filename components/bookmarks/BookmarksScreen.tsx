@@ -43,16 +43,20 @@ function BookmarkCard({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
 export function BookmarksScreen() {
   const router = useRouter();
   const exhibitions = useBookmarks();
-  const text = strings.bookmarks;
+  const texts = strings.bookmarks;
   useLocationTracking();
 
   return (
     <Screen>
-      <ScreenHeader title={text.title} />
+      <ScreenHeader title={texts.title} />
       <OfflineBanner style={styles.banner} />
       {exhibitions.length === 0 ? (
         <ScrollBody>
-          <EmptyState icon="bookmark-outline" title={text.emptyTitle} message={text.emptyMessage} />
+          <EmptyState
+            icon="bookmark-outline"
+            title={texts.emptyTitle}
+            message={texts.emptyMessage}
+          />
         </ScrollBody>
       ) : (
         <ScrollBody contentStyle={styles.list}>
@@ -66,7 +70,7 @@ export function BookmarksScreen() {
           variant="primary"
           size="large"
           icon="footsteps"
-          label={strings.itinerary.planWalk}
+          label={strings.itinerary.planItinerary}
           onPress={() => router.push('/itinerary')}
         />
       </ActionBar>

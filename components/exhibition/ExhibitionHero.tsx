@@ -10,7 +10,7 @@ import { getWorkRect } from '@/libs/wall/scene';
 
 type Exhibition = Schemas['Exhibition'];
 
-/** The first wall on which something hangs. */
+/** The first wall that has a work drawn to scale. */
 function findHeroWall({ walls }: Exhibition) {
   return walls.find((wall) => wall.works.some(getWorkRect));
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useExhibitionQuery } from '@/hooks/exhibition/use-exhibition-query';
-import { hasStatus } from '@/libs/api/api-error';
+import { isNotFoundError } from '@/libs/api/api-error';
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
 
@@ -21,8 +21,8 @@ interface ExhibitionLoaderProps {
 export function ExhibitionLoader({ exhibitionId, placeholder, children }: ExhibitionLoaderProps) {
   const router = useRouter();
   const { data: exhibition, error, isFetching, refetch } = useExhibitionQuery(exhibitionId);
-  // A malformed id answers 400. Either status outranks a cached copy.
-  const isNotFound = hasStatus(error, 404) || hasStatus(error, 400);
+  // This takes precedence over a cached copy.
+  const isNotFound = isNotFoundError(error);
   if (exhibition && !isNotFound) return <Screen>{children(exhibition)}</Screen>;
 
   const { action, ...notFoundTexts } = strings.exhibition.notFound;

@@ -12,14 +12,14 @@ export function ExhibitionNotice({
   exhibition: Schemas['Exhibition'];
   now: number;
 }) {
-  const text = strings.exhibition;
-  if (exhibition.status === 'draft') return <Notice icon="eye-off-outline" {...text.draft} />;
+  const texts = strings.exhibition;
+  if (exhibition.status === 'draft') return <Notice icon="eye-off-outline" {...texts.draft} />;
   if (hasEnded(exhibition, now)) {
-    return <Notice icon="time-outline" message={text.ended(formatDate(exhibition.endDate))} />;
+    return <Notice icon="time-outline" message={texts.ended(formatDate(exhibition.endDate))} />;
   }
   if (now < Date.parse(exhibition.startsAt)) {
     return (
-      <Notice icon="calendar-outline" message={text.upcoming(formatDate(exhibition.startDate))} />
+      <Notice icon="calendar-outline" message={texts.upcoming(formatDate(exhibition.startDate))} />
     );
   }
   return null;

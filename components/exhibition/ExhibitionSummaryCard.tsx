@@ -24,7 +24,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
   const styles = useStyles();
 
   const { venue, thumbsUp, thumbsDown } = exhibition;
-  const text = strings.exhibition;
+  const texts = strings.exhibition;
   const lastDaysLabel = getLastDaysLabel(exhibition, now);
   const [today] = getOpeningWeek(venue, now, useUses24HourClock());
   const status = useOpeningStatus(venue.openingSchedule);
@@ -33,7 +33,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
 
   return (
     <Card style={styles.row}>
-      <Cell label={text.dates}>
+      <Cell label={texts.dates}>
         <Text bold>{formatDateRange(exhibition.startDate, exhibition.endDate)}</Text>
         {lastDaysLabel && (
           <Text variant="small" color="accentText" bold>
@@ -42,7 +42,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
         )}
       </Cell>
       {Boolean(hours) && (
-        <Cell label={today ? text.today : text.hours}>
+        <Cell label={today ? texts.today : texts.hours}>
           <Text bold numberOfLines={3}>
             {hours}
           </Text>
@@ -53,7 +53,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
           )}
         </Cell>
       )}
-      <Cell label={text.visitors} accessibilityLabel={text.tally(thumbsUp, thumbsDown)}>
+      <Cell label={texts.visitors} accessibilityLabel={texts.tally(thumbsUp, thumbsDown)}>
         <View style={styles.tally}>
           <Icon name="thumbs-up" size={sizes.iconSmall} />
           <Text bold style={styles.thumbsUp}>
@@ -63,7 +63,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
           <Text bold>{thumbsDown}</Text>
         </View>
         <Text variant="small" color="textSecondary">
-          {ratingCount > 0 ? text.ratingCount(ratingCount) : text.noRatings}
+          {ratingCount > 0 ? texts.ratingCount(ratingCount) : texts.noRatings}
         </Text>
       </Cell>
     </Card>

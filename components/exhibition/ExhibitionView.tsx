@@ -38,7 +38,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
   const wallHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
   const [isScrolled, setIsScrolled] = useState(false);
   const hasWall = hasHero(exhibition);
-  const isOver = hasEnded(exhibition, now);
+  const isEnded = hasEnded(exhibition, now);
   useLocationTracking();
   usePrefetchExhibitionImages(exhibition);
 
@@ -49,7 +49,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
         isOverWall={hasWall && !isScrolled}
         showsTitle={isScrolled}
 
-        canBookmark={exhibition.status !== 'draft' && !isOver}
+        canBookmark={exhibition.status !== 'draft' && !isEnded}
       />
       <ScrollView
         scrollEventThrottle={32}
@@ -76,7 +76,7 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
       </ScrollView>
       <ActionBar>
         <NextWaypointBar exhibition={exhibition} />
-        <ExhibitionActions exhibition={exhibition} offersGuidance={!hasArrived && !isOver} />
+        <ExhibitionActions exhibition={exhibition} offersGuidance={!hasArrived && !isEnded} />
       </ActionBar>
     </>
   );

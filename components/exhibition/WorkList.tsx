@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { WorkFace } from '@/components/wall/WorkFace';
 import { gutter, spacing } from '@/constants/theme';
@@ -22,8 +22,7 @@ export function WorkList({ exhibition }: { exhibition: Schemas['Exhibition'] }) 
   if (works.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <SectionLabel>{strings.exhibition.workCount(works.length)}</SectionLabel>
+    <Section label={strings.exhibition.workCount(works.length)}>
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -56,12 +55,11 @@ export function WorkList({ exhibition }: { exhibition: Schemas['Exhibition'] }) 
           );
         }}
       />
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
   list: { marginHorizontal: -gutter },
   listContent: { gap: spacing.sm, paddingHorizontal: gutter, paddingTop: spacing.xxs },
   thumbnail: { height: THUMBNAIL_BOX.height, justifyContent: 'flex-end', marginBottom: spacing.xs },

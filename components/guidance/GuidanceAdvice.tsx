@@ -22,47 +22,47 @@ interface GuidanceAdviceProps {
   onOpenWithoutVisit: () => void;
 }
 
-/** The one thing that the walker should know or do now, most urgent first. */
+/** The one thing that the user should know or do now, most urgent first. */
 export function GuidanceAdvice({
   venue,
   guidance,
   opensExhibitors,
   onOpenWithoutVisit,
 }: GuidanceAdviceProps) {
-  const { position, isLongWalk, isRouting, route } = guidance;
+  const { position, isLongRoute, isRouting, route } = guidance;
   const { isApproximate, action: permissionAction } = useLocationPermission();
   const openMapsApp = useOpenMapsApp(venue);
   const now = useNow();
-  const text = strings.guidance;
-  const mapsAction = { label: text.openInMaps, onPress: openMapsApp };
+  const texts = strings.guidance;
+  const mapsAction = { label: texts.openInMaps, onPress: openMapsApp };
 
   if (!isRouting) {
     return (
       <>
-        <Text color="textSecondary">{text.longWalk}</Text>
+        <Text color="textSecondary">{texts.longRouteAdvice}</Text>
         <Button variant="primary" size="large" icon="open-outline" {...mapsAction} />
-        <Button icon="walk" label={text.walkAnyway} onPress={guidance.acceptLongWalk} />
+        <Button icon="walk" label={texts.requestLongRoute} onPress={guidance.acceptLongRoute} />
       </>
     );
   }
   if (position && isNearUnconfirmed(position, venue)) {
     const openAction = {
-      label: opensExhibitors ? text.openExhibitors : text.openExhibition,
+      label: opensExhibitors ? texts.openExhibitors : texts.openExhibition,
       onPress: onOpenWithoutVisit,
     };
     return (
       <Notice
         tone="warning"
         icon="location"
-        title={text.nearDoorTitle}
-        message={text.nearDoor(venue.address || venue.name)}
+        title={texts.nearEntranceTitle}
+        message={texts.nearEntrance(venue.address || venue.name)}
         actions={isApproximate ? [openAction, permissionAction] : [openAction]}
       />
     );
   }
   if (isApproximate)
     return (
-      <Notice tone="warning" message={text.approximate} actions={[permissionAction, mapsAction]} />
+      <Notice tone="warning" message={texts.approximate} actions={[permissionAction, mapsAction]} />
     );
   if (route.error) {
     const retryActions = route.retry ? [{ label: strings.common.retry, onPress: route.retry }] : [];
@@ -70,7 +70,7 @@ export function GuidanceAdvice({
       <Notice
         tone="warning"
         icon="compass-outline"
-        message={getErrorMessage(route.error, text.routeErrors)}
+        message={getErrorMessage(route.error, texts.routeErrors)}
         actions={[mapsAction, ...retryActions]}
       />
     );
@@ -82,16 +82,16 @@ export function GuidanceAdvice({
   return (
     <>
       {isClosedOnArrival ? (
-        <Notice tone="warning" icon="time" message={text.closedOnArrival} />
+        <Notice tone="warning" icon="time" message={texts.closedOnArrival} />
       ) : (
         <View style={styles.hint}>
           <Icon name="enter-outline" size={sizes.iconSmall} color="textSecondary" />
           <Text variant="small" color="textSecondary" style={styles.hintText}>
-            {opensExhibitors ? text.exhibitorsOpenAtDoor : text.opensAtDoor}
+            {opensExhibitors ? texts.exhibitorsOpenOnArrival : texts.exhibitionOpensOnArrival}
           </Text>
         </View>
       )}
-      {(isLongWalk || !position) && <Button icon="open-outline" {...mapsAction} />}
+      {(isLongRoute || !position) && <Button icon="open-outline" {...mapsAction} />}
     </>
   );
 }

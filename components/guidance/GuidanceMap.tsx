@@ -20,7 +20,7 @@ interface GuidanceMapProps {
   padding: MapPadding;
 }
 
-/** Keeps what is left of the route in view, until the walker moves the map. */
+/** Keeps what is left of the route in view, until the user moves the map. */
 export function GuidanceMap({ destination, guidance, padding }: GuidanceMapProps) {
   const { position, straightLineMeters, route } = guidance;
   const { progress } = route;

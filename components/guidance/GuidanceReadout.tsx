@@ -37,12 +37,12 @@ export function GuidanceReadout({
     MAX_COMPASS_SIZE,
     useWindowDimensions().width * COMPASS_WIDTH_FRACTION,
   );
-  const text = strings.guidance;
+  const texts = strings.guidance;
 
   if (!position || straightLineMeters === null) {
     return (
       <>
-        <SectionLabel>{text.findingPosition}</SectionLabel>
+        <SectionLabel>{texts.findingPosition}</SectionLabel>
         <PlaceholderGroup>
           <Placeholder width="50%" height={typography.figure.lineHeight} />
           <Placeholder width="70%" height={typography.body.lineHeight} />
@@ -57,14 +57,14 @@ export function GuidanceReadout({
       <View style={styles.row}>
         <Compass bearing={getBearing(position, venue)} heading={heading} size={compassSize} />
         <View style={styles.figures}>
-          <SectionLabel>{progress ? text.stillToWalk : text.straightLine}</SectionLabel>
+          <SectionLabel>{progress ? texts.remainingDistance : texts.straightLine}</SectionLabel>
           <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
             {formatDistance(progress?.remainingMeters ?? straightLineMeters, unitSystem)}
           </Text>
           {progress && (
             <Text>
               <Text bold>{formatDuration(progress.remainingSeconds)}</Text>
-              {text.arrivalTime(
+              {texts.arrivalTime(
                 formatTime(
                   now + progress.remainingSeconds * 1000,
                   uses24HourClock,
@@ -74,14 +74,14 @@ export function GuidanceReadout({
             </Text>
           )}
           {!progress && isRouting && !route.error && (
-            <Text color="textSecondary">{text.findingRoute}</Text>
+            <Text color="textSecondary">{texts.findingRoute}</Text>
           )}
           <OpeningStatus venue={venue} />
         </View>
       </View>
       {isCompassMissing && (
         <Text variant="small" color="textSecondary">
-          {text.noCompass}
+          {texts.noCompass}
         </Text>
       )}
     </>

@@ -7,7 +7,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { gutter } from '@/constants/theme';
 import { useDestination } from '@/hooks/guidance/use-destination';
 import { useOpenDestination } from '@/hooks/guidance/use-open-destination';
-import { hasStatus } from '@/libs/api/api-error';
+import { isNotFoundError } from '@/libs/api/api-error';
 
 import { GuidanceView } from './GuidanceView';
 
@@ -29,7 +29,7 @@ export function GuidanceScreen({
       />
     );
   }
-  if (hasStatus(error, 400) || hasStatus(error, 404)) return <NotFoundScreen />;
+  if (isNotFoundError(error)) return <NotFoundScreen />;
   return (
     <Screen>
       <ScreenHeader />

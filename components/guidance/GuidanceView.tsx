@@ -46,7 +46,7 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
       onOpen(true);
     },
   });
-  const text = strings.guidance;
+  const texts = strings.guidance;
   const eventName = exhibition?.title ?? fairName;
 
   if (permission && !isGranted) {
@@ -56,7 +56,7 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
         <ScrollBody>
           <EmptyState
             icon="navigate-outline"
-            title={text.locationTitle}
+            title={texts.locationTitle}
             message={strings.location.neededForGuidance}
             action={action}
           />
@@ -81,12 +81,12 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
         <GuidanceReadout venue={venue} guidance={guidance} />
         {confirmArrival ? (
           <>
-            <Text color="textSecondary">{text.alreadyHere}</Text>
+            <Text color="textSecondary">{texts.alreadyHere}</Text>
             <Button
               variant="primary"
               size="large"
               icon="enter-outline"
-              label={text.confirmArrival}
+              label={texts.confirmArrival}
               onPress={confirmArrival}
             />
           </>

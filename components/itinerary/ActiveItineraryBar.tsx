@@ -12,13 +12,13 @@ export function ActiveItineraryBar() {
   const nextWaypoint = active?.itinerary.waypoints[active.nextWaypointIndex];
   if (!active || !nextWaypoint) return null;
 
-  const text = strings.itinerary;
-  const progress = text.progress(active.nextWaypointIndex + 1, active.itinerary.waypoints.length);
+  const texts = strings.itinerary;
+  const progress = texts.progress(active.nextWaypointIndex + 1, active.itinerary.waypoints.length);
   return (
     <Card>
       <ListRow
         icon="footsteps"
-        title={text.title}
+        title={texts.title}
         subtitle={`${progress} · ${nextWaypoint.venue.name}`}
         onPress={() => router.push('/itinerary/active')}
       />

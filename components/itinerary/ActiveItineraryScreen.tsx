@@ -9,7 +9,7 @@ import { NoItineraryScreen } from './NoItineraryScreen';
 export function ActiveItineraryScreen() {
   const active = useAppStore('itinerary', (state) => state.active);
   const { continueItinerary, finishItinerary, cancelItinerary } = useItineraryActions();
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   if (!active) return <NoItineraryScreen />;
 
   const { itinerary, nextWaypointIndex } = active;
@@ -20,13 +20,13 @@ export function ActiveItineraryScreen() {
           variant="primary"
           size="large"
           icon="navigate"
-          label={text.continueWalk}
+          label={texts.continueItinerary}
           onPress={continueItinerary}
         />
         <Button
           variant="plain"
           size="small"
-          label={text.endWalk}
+          label={texts.endItinerary}
           onPress={() => void cancelItinerary()}
         />
       </>
@@ -35,7 +35,7 @@ export function ActiveItineraryScreen() {
         variant="primary"
         size="large"
         icon="flag"
-        label={text.finish}
+        label={texts.finish}
         onPress={finishItinerary}
       />
     );

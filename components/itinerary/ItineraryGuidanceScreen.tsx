@@ -29,7 +29,7 @@ export function ItineraryGuidanceScreen() {
     leg,
     exhibitions: [exhibition],
   } = waypoint;
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
 
   function skipWaypoint() {
     if (index + 1 === waypointCount) return finishItinerary();
@@ -46,13 +46,13 @@ export function ItineraryGuidanceScreen() {
     <View style={styles.controls}>
       <Button
         icon="list"
-        label={text.showPlan}
+        label={texts.listWaypoints}
         onPress={() => router.push('/itinerary/active')}
         style={styles.control}
       />
       <Button
         icon="play-skip-forward-outline"
-        label={text.skip}
+        label={texts.skip}
         onPress={skipWaypoint}
         style={styles.control}
       />
@@ -64,7 +64,7 @@ export function ItineraryGuidanceScreen() {
       venue={venue}
       exhibition={exhibition}
       leg={{
-        label: text.progress(index + 1, waypointCount),
+        label: texts.progress(index + 1, waypointCount),
         plannedRoute: leg && !leg.isEstimate ? leg : undefined,
         controls,
       }}

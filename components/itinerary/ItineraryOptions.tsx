@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconButton } from '@/components/ui/IconButton';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { ItineraryForm } from '@/hooks/itinerary/use-itinerary-form';
@@ -19,7 +19,7 @@ import {
   toTimestamp,
 } from '@/libs/itinerary/start-time';
 
-const text = strings.itinerary;
+const texts = strings.itinerary;
 
 const DURATION_OPTIONS = [10, 20, 30, 45].map((value) => ({
   value,
@@ -27,8 +27,8 @@ const DURATION_OPTIONS = [10, 20, 30, 45].map((value) => ({
 }));
 
 const ORIGIN_OPTIONS = [
-  { value: true, label: text.startHere },
-  { value: false, label: text.startAtFirstWaypoint },
+  { value: true, label: texts.startHere },
+  { value: false, label: texts.startAtFirstWaypoint },
 ];
 
 function StartTimePicker({ form }: { form: ItineraryForm }) {
@@ -48,8 +48,8 @@ function StartTimePicker({ form }: { form: ItineraryForm }) {
   return (
     <>
       <ChipGroup<string | null>
-        label={text.when}
-        options={[{ value: null, label: text.now }, ...dayOptions]}
+        label={texts.when}
+        options={[{ value: null, label: texts.now }, ...dayOptions]}
         value={startTime?.date ?? null}
         onChange={(date) =>
           setStartTime(date === null ? null : getDefaultStartTime(date, now, utcOffsetMinutes))
@@ -59,7 +59,7 @@ function StartTimePicker({ form }: { form: ItineraryForm }) {
         <View style={styles.stepper}>
           <IconButton
             icon="remove"
-            label={text.earlier}
+            label={texts.earlier}
             disabled={
               startTime.minuteOfDay <= getEarliestStartMinute(startTime.date, now, utcOffsetMinutes)
             }
@@ -74,7 +74,7 @@ function StartTimePicker({ form }: { form: ItineraryForm }) {
           </Text>
           <IconButton
             icon="add"
-            label={text.later}
+            label={texts.later}
             disabled={startTime.minuteOfDay >= LAST_START_MINUTE}
             onPress={() => shiftBy(START_TIME_STEP_MINUTES)}
           />
@@ -88,34 +88,30 @@ export function ItineraryOptions({ form }: { form: ItineraryForm }) {
   return (
     <>
       {form.canStartHere && (
-        <View style={styles.section}>
-          <SectionLabel>{text.start}</SectionLabel>
+        <Section label={texts.start}>
           <ChipGroup
-            label={text.start}
+            label={texts.start}
             options={ORIGIN_OPTIONS}
             value={form.startsHere}
             onChange={form.setStartsHere}
           />
-        </View>
+        </Section>
       )}
-      <View style={styles.section}>
-        <SectionLabel>{text.when}</SectionLabel>
+      <Section label={texts.when}>
         <StartTimePicker form={form} />
-      </View>
-      <View style={styles.section}>
-        <SectionLabel>{text.timePerExhibition}</SectionLabel>
+      </Section>
+      <Section label={texts.timePerExhibition}>
         <ChipGroup
-          label={text.timePerExhibition}
+          label={texts.timePerExhibition}
           options={DURATION_OPTIONS}
           value={form.minutesPerExhibition}
           onChange={form.setMinutesPerExhibition}
         />
-      </View>
+      </Section>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

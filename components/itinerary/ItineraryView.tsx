@@ -56,18 +56,18 @@ function ItinerarySummary({ itinerary }: { itinerary: Schemas['Itinerary'] }) {
   const unitSystem = useUnitSystem();
   const uses24HourClock = useUses24HourClock();
   const now = useNow();
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   const offset = itinerary.waypoints[0]?.venue.utcOffsetMinutes;
   const startsAt = Date.parse(itinerary.startsAt);
   const exhibitionCount = itinerary.waypoints.flatMap(({ exhibitions }) => exhibitions).length;
   return (
     <View style={styles.summary}>
-      <SectionLabel>{text.title}</SectionLabel>
+      <SectionLabel>{texts.title}</SectionLabel>
       <Text variant="title" role="heading">
-        {text.summary(exhibitionCount, formatDistance(itinerary.distanceMeters, unitSystem))}
+        {texts.summary(exhibitionCount, formatDistance(itinerary.distanceMeters, unitSystem))}
       </Text>
       <Text color="textSecondary">
-        {text.timeSpan(
+        {texts.timeSpan(
           formatRelativeDay(toIsoDate(startsAt, offset), toIsoDate(now, offset)),
           formatTime(startsAt, uses24HourClock, offset),
           formatTime(Date.parse(itinerary.endsAt), uses24HourClock, offset),

@@ -21,7 +21,7 @@ export function NextWaypointBar({ exhibition }: { exhibition: { id: string } }) 
   const exhibitionIndex = exhibitionsHere.findIndex(({ id }) => id === exhibition.id);
   if (exhibitionIndex === -1) return null;
 
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   const nextExhibition = exhibitionsHere[exhibitionIndex + 1];
   const nextWaypoint = waypoints[nextWaypointIndex];
 
@@ -29,19 +29,19 @@ export function NextWaypointBar({ exhibition }: { exhibition: { id: string } }) 
     if (nextExhibition) {
       return {
         title: nextExhibition.title,
-        subtitle: text.alsoHere,
+        subtitle: texts.alsoHere,
         onPress: () => router.replace(`/exhibitions/${nextExhibition.id}`),
       };
     }
     if (nextWaypoint) {
-      const progress = text.progress(nextWaypointIndex + 1, waypoints.length);
+      const progress = texts.progress(nextWaypointIndex + 1, waypoints.length);
       return {
-        title: text.next(nextWaypoint.venue.name),
+        title: texts.next(nextWaypoint.venue.name),
         subtitle: progress,
         onPress: continueItinerary,
       };
     }
-    return { title: text.finish, subtitle: text.lastWaypoint, onPress: finishItinerary };
+    return { title: texts.finish, subtitle: texts.lastWaypoint, onPress: finishItinerary };
   }
 
   return (

@@ -8,15 +8,15 @@ import { strings } from '@/libs/i18n/strings';
 
 export function NoItineraryScreen() {
   const router = useRouter();
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   return (
     <Screen>
-      <ScreenHeader title={text.title} />
+      <ScreenHeader title={texts.title} />
       <ScrollBody>
         <EmptyState
           icon="footsteps-outline"
-          message={text.noWalk}
-          action={{ label: text.planWalk, onPress: () => router.replace('/itinerary') }}
+          message={texts.noItinerary}
+          action={{ label: texts.planItinerary, onPress: () => router.replace('/itinerary') }}
         />
       </ScrollBody>
     </Screen>

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -8,9 +6,8 @@ import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { useBookmarks } from '@/hooks/bookmarks/use-bookmarks';
 import {
   MAX_EXHIBITION_COUNT,
@@ -37,8 +34,7 @@ function CandidateSection({
 }) {
   if (candidates.length === 0) return null;
   return (
-    <View style={styles.section}>
-      <SectionLabel>{title}</SectionLabel>
+    <Section label={title}>
       <ListGroup>
         {candidates.map((candidate) => (
           <CandidateRow
@@ -49,7 +45,7 @@ function CandidateSection({
           />
         ))}
       </ListGroup>
-    </View>
+    </Section>
   );
 }
 
@@ -59,7 +55,7 @@ export function PlanItineraryScreen() {
   const form = useItineraryForm(bookmarked);
   useLocationTracking();
 
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   const bookmarkedIds = new Set(bookmarked.map(({ exhibition }) => exhibition.id));
   const nearby = (nearbyQuery.data ?? []).filter(
     ({ exhibition }) => !bookmarkedIds.has(exhibition.id),
@@ -69,12 +65,12 @@ export function PlanItineraryScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={text.planWalk} />
+      <ScreenHeader title={texts.planItinerary} />
       <ScrollBody>
-        <Text color="textSecondary">{text.choose(MAX_EXHIBITION_COUNT)}</Text>
+        <Text color="textSecondary">{texts.choose(MAX_EXHIBITION_COUNT)}</Text>
         <ItineraryOptions form={form} />
         <CandidateSection title={strings.bookmarks.title} candidates={bookmarked} form={form} />
-        <CandidateSection title={text.nearby} candidates={nearby} form={form} />
+        <CandidateSection title={texts.nearby} candidates={nearby} form={form} />
         {nearbyQuery.isLoading && (
           <PlaceholderGroup>
             <Placeholder height={72} />
@@ -88,14 +84,14 @@ export function PlanItineraryScreen() {
             actions={[{ label: strings.common.retry, onPress: () => void nearbyQuery.refetch() }]}
           />
         )}
-        {hasNoCandidates && <Notice icon="bookmark-outline" message={text.noCandidates} />}
+        {hasNoCandidates && <Notice icon="bookmark-outline" message={texts.noCandidates} />}
       </ScrollBody>
       <ActionBar>
         {form.error && <Notice tone="error" message={getErrorMessage(form.error)} />}
         <Button
           variant="primary"
           size="large"
-          label={text.submit(form.selectedCount)}
+          label={texts.submit(form.selectedCount)}
           disabled={form.selectedCount === 0}
           loading={form.isPlanning}
           onPress={form.submit}
@@ -104,5 +100,3 @@ export function PlanItineraryScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.xs } });

@@ -16,19 +16,19 @@ export function ProposalScreen() {
   const proposal = useAppStore('itinerary', (state) => state.proposal);
   const { startItinerary } = useItineraryActions();
   const goBack = useGoBack();
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   if (!proposal) return <NoItineraryScreen />;
 
   if (proposal.waypoints.length === 0) {
     return (
       <Screen>
-        <ScreenHeader title={text.title} />
+        <ScreenHeader title={texts.title} />
         <ScrollBody>
           <EmptyState
             icon="time-outline"
-            title={text.nothingFitsTitle}
-            message={text.nothingFitsMessage}
-            action={{ label: text.changePlan, onPress: goBack }}
+            title={texts.noWaypointsTitle}
+            message={texts.noWaypointsMessage}
+            action={{ label: texts.editItinerary, onPress: goBack }}
           />
           <SkippedExhibitions skipped={proposal.skipped} />
         </ScrollBody>
@@ -44,7 +44,7 @@ export function ProposalScreen() {
           variant="primary"
           size="large"
           icon="navigate"
-          label={text.startWalk}
+          label={texts.startItinerary}
           onPress={() => void startItinerary(proposal)}
         />
       }

@@ -1,30 +1,24 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { spacing } from '@/constants/theme';
+import { Section } from '@/components/ui/Section';
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
 
 export function SkippedExhibitions({ skipped }: { skipped: Schemas['SkippedExhibition'][] }) {
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   if (skipped.length === 0) return null;
   return (
-    <View style={styles.section}>
-      <SectionLabel>{text.skippedTitle}</SectionLabel>
+    <Section label={texts.skippedTitle}>
       <ListGroup>
         {skipped.map(({ exhibitionId, exhibition, reason }) => (
           <ListRow
             key={exhibitionId}
             icon="time-outline"
-            title={exhibition?.title ?? text.unlistedTitle}
-            subtitle={text.skipReasons[reason]}
+            title={exhibition?.title ?? texts.unlistedTitle}
+            subtitle={texts.skipReasons[reason]}
           />
         ))}
       </ListGroup>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.xs } });

@@ -30,10 +30,10 @@ export function WaypointRow({
   const unitSystem = useUnitSystem();
   const uses24HourClock = useUses24HourClock();
   const { venue, leg, waitingSeconds } = waypoint;
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
   const formatInstant = (instant: string) =>
     formatTime(Date.parse(instant), uses24HourClock, venue.utcOffsetMinutes);
-  const describeLeg = leg?.isEstimate ? text.estimatedLeg : text.leg;
+  const describeLeg = leg?.isEstimate ? texts.estimatedLeg : texts.leg;
 
   return (
     <View>
@@ -68,7 +68,7 @@ export function WaypointRow({
       <View style={[styles.timeline, styles.exhibitions]}>
         {waitingSeconds >= 60 && (
           <Text variant="small" color="accentText">
-            {text.waiting(formatDuration(waitingSeconds))}
+            {texts.waiting(formatDuration(waitingSeconds))}
           </Text>
         )}
         {waypoint.exhibitions.map((exhibition) => (
@@ -80,7 +80,7 @@ export function WaypointRow({
             <Text variant="caption" color="textSecondary">
               {`${formatInstant(exhibition.viewingStartsAt)} – ${formatInstant(exhibition.viewingEndsAt)}`}
             </Text>
-            {exhibition.hasUnknownHours && <Tag label={text.unknownHours} />}
+            {exhibition.hasUnknownHours && <Tag label={texts.unknownHours} />}
           </ExhibitionCard>
         ))}
       </View>

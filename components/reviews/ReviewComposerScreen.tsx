@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SignedOutState } from '@/components/visits/SignedOutState';
 import { gutter, sizes, spacing, typography } from '@/constants/theme';
 import { useReviewSubject } from '@/hooks/reviews/use-review-subject';
-import { hasStatus } from '@/libs/api/api-error';
+import { isNotFoundError } from '@/libs/api/api-error';
 import { strings } from '@/libs/i18n/strings';
 
 import { ReviewForm } from './ReviewForm';
@@ -35,8 +35,7 @@ export function ReviewComposerScreen({ exhibitionId }: { exhibitionId: string })
   function renderStateWithoutVisit() {
     if (!isSignedIn) return <SignedOutState />;
     if (isFetching) return <ComposerPlaceholder />;
-    if (!data && !hasStatus(error, 404) && !hasStatus(error, 400))
-      return <ErrorState error={error} onRetry={refetch} />;
+    if (!data && !isNotFoundError(error)) return <ErrorState error={error} onRetry={refetch} />;
     const { action: label, ...texts } = strings.reviews.visitRequired;
     const onPress = () => router.dismissTo(`/exhibitions/${exhibitionId}`);
     return <EmptyState icon="footsteps-outline" {...texts} action={{ label, onPress }} />;

@@ -23,7 +23,7 @@ function describeCity({ name, region, country, exhibitionCount }: City): string 
   const hasRegion = region !== null && region !== name;
   const location = hasRegion ? `${region}, ${country}` : country;
   if (!exhibitionCount) return location;
-  return [location, strings.search.showCount(exhibitionCount)].join(hasRegion ? '\n' : ' · ');
+  return [location, strings.search.exhibitionCount(exhibitionCount)].join(hasRegion ? '\n' : ' · ');
 }
 
 export function CityRow({ city, selection, variant }: CityRowProps) {

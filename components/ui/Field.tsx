@@ -1,12 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import {
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputInstance,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -25,7 +18,6 @@ export interface FieldProps extends TextInputProps {
   counter?: string;
   icon?: IconName;
   trailing?: ReactNode;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -37,7 +29,6 @@ export function Field({
   counter,
   icon,
   trailing,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -50,7 +41,7 @@ export function Field({
   useAnnouncement(error);
 
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View style={styles.container}>
       {!hideLabel && (
         <Text variant="small" bold aria-hidden>
           {label}

@@ -48,8 +48,8 @@ export function OtherExhibitions({
             !visitedIds.has(exhibition.id) && (
               <Button
                 size="small"
-                label={strings.visits.sawIt}
-                accessibilityLabel={strings.visits.sawExhibition(exhibition.title)}
+                label={strings.visits.markOtherVisited}
+                accessibilityLabel={strings.visits.markOtherVisitedLabel(exhibition.title)}
                 onPress={() => markVisited(exhibition)}
               />
             )

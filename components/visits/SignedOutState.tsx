@@ -8,7 +8,7 @@ export function SignedOutState() {
     <EmptyState
       icon="checkmark-done-outline"
       {...strings.visits.signedOut}
-      action={{ label: strings.visits.signIn, onPress: openSignIn }}
+      action={{ label: strings.account.signIn, onPress: openSignIn }}
     />
   );
 }

@@ -29,7 +29,7 @@ function GuestCard() {
   return (
     <PanelCard
       icon={<Icon name="checkmark-done" color="textSecondary" />}
-      button={<Button size="small" label={strings.visits.signIn} onPress={() => openSignIn()} />}>
+      button={<Button size="small" label={strings.account.signIn} onPress={() => openSignIn()} />}>
       <Text variant="small" color="textSecondary">
         {strings.visits.guestPrompt}
       </Text>

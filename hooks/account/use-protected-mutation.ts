@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
-import { hasErrorCode } from '@/libs/account/account-errors';
 import { unwrapResponse } from '@/libs/api/api-client';
+import { hasErrorCode } from '@/libs/api/api-error';
 import type { Schemas } from '@/libs/api/types';
 
 export interface PendingChallenge {

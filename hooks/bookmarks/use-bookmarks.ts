@@ -29,7 +29,7 @@ export function useBookmarks() {
 
   useEffect(() => {
     const { putBookmark, removeBookmark } = stores.bookmarks.getState();
-    // Only the server's word removes a bookmark: the stored copy may predate an extension.
+    // Only a fresh response removes a bookmark: the stored copy may predate an extension.
     loaded.forEach((exhibition) =>
       hasEnded(exhibition, Date.now()) ? removeBookmark(exhibition.id) : putBookmark(exhibition),
     );

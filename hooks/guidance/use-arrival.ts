@@ -9,7 +9,7 @@ import { isQualifyingFix } from '@/libs/visits/visit-qualification';
 
 interface ArrivalOptions {
   entrance: Coordinate;
-  /** When the walker is at the entrance from the start, waits for `confirmArrival`. */
+  /** When the user is at the entrance from the start, waits for `confirmArrival`. */
   confirmsWhenAlreadyThere: boolean;
   /** Gets the fix that proves the arrival. */
   onArrive: (fix: LocationFix) => void;

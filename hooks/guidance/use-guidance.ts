@@ -10,28 +10,28 @@ import type { Route } from '@/libs/guidance/route-progress';
 import { useWalkingRoute } from './use-walking-route';
 
 /** Beyond this straight-line distance, the maps app is offered before the walking route. */
-const LONG_WALK_METERS = 2000;
+const LONG_ROUTE_METERS = 2000;
 
-/** The walker's position and route on the way to `destination`. Keeps the screen awake. */
+/** The user's position and route on the way to `destination`. Keeps the screen awake. */
 export function useGuidance(destination: Coordinate, plannedRoute?: Route) {
   const { system } = useAppServices().adapters;
   const position = usePosition();
-  const [isLongWalkAccepted, setIsLongWalkAccepted] = useState(plannedRoute !== undefined);
+  const [isLongRouteAccepted, setIsLongRouteAccepted] = useState(plannedRoute !== undefined);
   useLocationTracking();
   useFocusEffect(useCallback(() => system.keepScreenAwake(), [system]));
 
   const straightLineMeters = position && getDistanceMeters(position, destination);
-  const isLongWalk = straightLineMeters !== null && straightLineMeters > LONG_WALK_METERS;
-  const isRouting = !isLongWalk || isLongWalkAccepted;
+  const isLongRoute = straightLineMeters !== null && straightLineMeters > LONG_ROUTE_METERS;
+  const isRouting = !isLongRoute || isLongRouteAccepted;
   const route = useWalkingRoute({ position, destination, isEnabled: isRouting, plannedRoute });
 
   return {
     position,
     straightLineMeters,
-    isLongWalk,
+    isLongRoute,
     isRouting,
     route,
-    acceptLongWalk: () => setIsLongWalkAccepted(true),
+    acceptLongRoute: () => setIsLongRouteAccepted(true),
   };
 }
 

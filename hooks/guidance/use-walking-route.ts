@@ -17,11 +17,11 @@ interface WalkingRouteOptions {
   position: Coordinate | null;
   destination: Coordinate;
   isEnabled: boolean;
-  /** A route that is known already; it is used for as long as the walker is on it. */
+  /** A route that is known already; it is used for as long as the user is on it. */
   plannedRoute?: Route;
 }
 
-/** Follows the walker along a route, and requests a new one, at most every 15 s, while there is none to follow. */
+/** Follows the user along a route, and requests a new one, at most every 15 s, while there is none to follow. */
 export function useWalkingRoute({
   position,
   destination,

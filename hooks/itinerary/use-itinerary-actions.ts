@@ -14,7 +14,7 @@ export function useItineraryActions() {
   const router = useRouter();
   const confirm = useConfirm();
   const showToast = useShowToast();
-  const text = strings.itinerary;
+  const texts = strings.itinerary;
 
   /** Guidance sits directly on the map, so that the stack does not grow with each waypoint. */
   function continueItinerary() {
@@ -27,7 +27,7 @@ export function useItineraryActions() {
     const hasWaypointsLeft = active && active.nextWaypointIndex < active.itinerary.waypoints.length;
     if (
       hasWaypointsLeft &&
-      !(await confirm({ title: text.replaceTitle, confirmLabel: text.replace }))
+      !(await confirm({ title: texts.replaceTitle, confirmLabel: texts.replace }))
     )
       return;
     start(itinerary);
@@ -44,14 +44,14 @@ export function useItineraryActions() {
   function finishItinerary() {
     router.dismissTo('/');
     stores.itinerary.getState().end();
-    showToast(text.finished);
+    showToast(texts.finished);
   }
 
   async function cancelItinerary() {
     const options = {
-      title: text.endWalkTitle,
-      message: text.endWalkMessage,
-      confirmLabel: text.endWalk,
+      title: texts.endItineraryTitle,
+      message: texts.endItineraryMessage,
+      confirmLabel: texts.endItinerary,
       isDestructive: true,
     };
     if (await confirm(options)) finishItinerary();

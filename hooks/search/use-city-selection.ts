@@ -14,7 +14,7 @@ import { buildCityPath, parseCityParams, type CitySummary } from '@/libs/search/
 
 import { useGuestPosition } from './use-guest-position';
 
-/** Flies the map to a city. A locked city leads to Sign-in, which returns here to finish the job. */
+/** Flies the map to a city. A locked city leads to Sign-in, which returns here and selects it. */
 export function useCitySelection() {
   const { api, stores } = useAppServices();
   const router = useRouter();
@@ -34,7 +34,7 @@ export function useCitySelection() {
     // Callbacks passed to mutate run only for the latest call, and not after the user has left.
     focus.mutate(city, {
       onSuccess({ exhibitionCount, ...camera }) {
-        const notice = exhibitionCount === 0 ? strings.search.nothingOn(city.name) : undefined;
+        const notice = exhibitionCount === 0 ? strings.search.noExhibitions(city.name) : undefined;
         stores.recentSearches.getState().addCity(city);
         stores.map.getState().focusOn(camera, notice);
         router.dismissTo('/');

@@ -10,7 +10,3 @@ export function getAccountErrorMessage(error: unknown): string {
     ? rateLimited(Math.ceil(retryAfterSeconds / 60))
     : getErrorMessage(error, byCode);
 }
-
-export function hasErrorCode(error: unknown, code: string): boolean {
-  return error instanceof ApiError && error.code === code;
-}

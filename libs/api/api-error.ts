@@ -23,3 +23,12 @@ export function createApiError(status: number, body: unknown): ApiError {
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** For a read by id: an unknown id answers 404, and a malformed one 400. */
+export function isNotFoundError(error: unknown): boolean {
+  return hasStatus(error, 404) || hasStatus(error, 400);
+}

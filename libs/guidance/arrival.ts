@@ -2,10 +2,10 @@ import type { LocationFix } from '@/libs/adapters/location';
 import { limits } from '@/libs/api/generated/limits';
 import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
 
-/** Caps how far away an inaccurate position still counts as near the door. */
+/** Caps how far away an inaccurate position still counts as near the entrance. */
 const MAX_UNCERTAINTY_METERS = 100;
 
-/** True when the walker may be at `entrance` but `position` is too coarse, or mocked, to prove it. */
+/** True when the user may be at `entrance` but `position` is too coarse, or mocked, to prove it. */
 export function isNearUnconfirmed(
   position: Omit<LocationFix, 'timestamp'>,
   entrance: Coordinate,

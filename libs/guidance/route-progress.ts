@@ -3,7 +3,7 @@ import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
 
 export type Route = Schemas['Route'];
 
-/** Further than this from the line, the walker has left the route. */
+/** Further than this from the line, the user has left the route. */
 export const OFF_ROUTE_METERS = 40;
 
 export interface RouteProgress {

@@ -2,7 +2,7 @@ import { ApiError } from '@/libs/api/api-error';
 
 import { strings } from './strings';
 
-/** Words an error for the user. `messagesByCode` holds the calling feature's own problem codes. */
+/** The user-facing message for `error`. `messagesByCode` holds the calling feature's own problem codes. */
 export function getErrorMessage(
   error: unknown,
   messagesByCode: Partial<Record<string, string>> = {},

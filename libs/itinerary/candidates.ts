@@ -19,7 +19,7 @@ export function sortByDistance<Item extends { venue: Coordinate }>(
   );
 }
 
-/** A fair's hundreds of booths would bury the galleries, so a booth is a candidate only once bookmarked. */
+/** A fair's hundreds of booths would fill the list, so a booth is a candidate only once bookmarked. */
 export function getViewportCandidates({ venues }: Schemas['Viewport']): Candidate[] {
   return venues.flatMap(({ details: venue }) =>
     venue && venue.kind !== 'fair'

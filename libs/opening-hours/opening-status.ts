@@ -43,9 +43,9 @@ export function describeOpeningStatus(
   uses24HourClock: boolean,
 ): OpeningStatusText | null {
   if (!isKnownAt(schedule, now)) return null;
-  const text = strings.openingHours;
+  const texts = strings.openingHours;
   const interval = findUpcomingInterval(schedule, now);
-  if (!interval) return { lead: text.closed, rest: '', color: 'error' };
+  if (!interval) return { lead: texts.closed, rest: '', color: 'error' };
 
   const offset = interval.utcOffsetMinutes;
   const opensAt = Date.parse(interval.opensAt);
@@ -55,23 +55,23 @@ export function describeOpeningStatus(
     const time = formatTime(opensAt, uses24HourClock, offset);
     const opening =
       openingDate === toIsoDate(now, offset) ? time : `${formatWeekday(openingDate)} ${time}`;
-    return { lead: text.closed, rest: text.opensAt(opening), color: 'error' };
+    return { lead: texts.closed, rest: texts.opensAt(opening), color: 'error' };
   }
 
   // An interval that is cut at the end of the schedule has no known closing time.
   if (closesAt >= Date.parse(schedule.validUntil) || closesAt - now > DAY_MS) {
-    return { lead: text.open, rest: '', color: 'success' };
+    return { lead: texts.open, rest: '', color: 'success' };
   }
   if (closesAt - now < CLOSING_SOON_MS) {
     return {
-      lead: text.closesIn(formatDuration((closesAt - now) / 1000)),
+      lead: texts.closesIn(formatDuration((closesAt - now) / 1000)),
       rest: '',
       color: 'accentText',
     };
   }
   return {
-    lead: text.open,
-    rest: text.until(formatTime(closesAt, uses24HourClock, offset)),
+    lead: texts.open,
+    rest: texts.until(formatTime(closesAt, uses24HourClock, offset)),
     color: 'success',
   };
 }

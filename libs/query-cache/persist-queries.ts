@@ -54,7 +54,7 @@ export function persistQueries(options: PersistenceOptions): void {
   const queryCache = queryClient.getQueryCache();
   const budget = createCacheBudget();
 
-  function chargeBudget(query: Query, length: number): void {
+  function addToBudget(query: Query, length: number): void {
     for (const queryHash of budget.add(getGroupName(query), query.queryHash, length)) {
       storage.removeItem(queryHash);
       const evictedQuery = queryCache.get(queryHash);
@@ -66,7 +66,7 @@ export function persistQueries(options: PersistenceOptions): void {
     // The budget, not the garbage collector, decides how long a persisted query lives.
     query.setOptions({ ...query.options, gcTime: Infinity });
     const json = serializeQuery(query, getUserId());
-    chargeBudget(query, json.length);
+    addToBudget(query, json.length);
     storage.setItem(query.queryHash, json);
   }
 
@@ -90,7 +90,7 @@ export function persistQueries(options: PersistenceOptions): void {
   }
 
   for (const { storedQuery, length } of loadStoredQueries(options)) {
-    chargeBudget(restoreQuery(queryClient, storedQuery), length);
+    addToBudget(restoreQuery(queryClient, storedQuery), length);
   }
   queryCache.subscribe(mirrorEvent);
 }

@@ -17,7 +17,7 @@ interface FixSource {
   subscribe: (listener: () => void) => () => void;
 }
 
-function judgeFix(fix: LocationFix | null, entrances: Coordinate[]): SamplingResult {
+function evaluateFix(fix: LocationFix | null, entrances: Coordinate[]): SamplingResult {
   if (!fix) return { failure: 'no_fix' };
   const failure = findFixFailure(fix, entrances, Date.now());
   if (failure === null) return { fix, failure };
@@ -42,7 +42,7 @@ export function sampleFixes(
 ): () => void {
   function checkLatestFix(hasTimedOut: boolean) {
     const { fix } = source.getState();
-    const result = judgeFix(fix, entrances);
+    const result = evaluateFix(fix, entrances);
     if (!hasTimedOut && !isConclusive(result, fix?.accuracyM ?? Infinity)) return;
     cancel();
     onResult(result);

@@ -149,7 +149,7 @@ export function getWorksCamera(scene: Scene<unknown>, viewport: Viewport): Camer
   return getOverviewCamera({ ...scene, bounds }, viewport);
 }
 
-/** Shows all walls in a strip, with the band in which works hang centred vertically. */
+/** Shows all walls in a strip, with the band that holds the works centred vertically. */
 export function getStripCamera(scene: Scene<unknown>, viewport: Viewport): Camera {
   const { bounds, works } = scene;
   const bottomCm = Math.min(SILHOUETTE_HEIGHT_CM / 2, ...works.map((work) => work.yCm));

@@ -1,7 +1,7 @@
 import { formatCount } from '../format-count';
 
 export const itinerary = {
-  planWalk: 'Plan a walk',
+  planItinerary: 'Plan a walk',
   choose: (maxCount: number) =>
     `Choose up to ${maxCount} shows. Vernimap puts them in the order that fits their opening hours.`,
   limitReached: (maxCount: number) => `A walk has up to ${maxCount} shows.`,
@@ -36,24 +36,24 @@ export const itinerary = {
     too_far: 'Too far to walk',
     not_enough_time: 'Closes before there is time to see it',
   },
-  nothingFitsTitle: 'Nothing fits',
-  nothingFitsMessage:
+  noWaypointsTitle: 'Nothing fits',
+  noWaypointsMessage:
     'None of these shows can be seen at that time. Try another day or an earlier start.',
-  changePlan: 'Change the plan',
-  startWalk: 'Start the walk',
-  continueWalk: 'Continue the walk',
-  endWalk: 'End the walk',
-  endWalkTitle: 'End this walk?',
-  endWalkMessage: 'The remaining stops are dropped. Your saved shows stay.',
+  editItinerary: 'Change the plan',
+  startItinerary: 'Start the walk',
+  continueItinerary: 'Continue the walk',
+  endItinerary: 'End the walk',
+  endItineraryTitle: 'End this walk?',
+  endItineraryMessage: 'The remaining stops are dropped. Your saved shows stay.',
   replaceTitle: 'Replace the walk you’re on?',
   replace: 'Start the new walk',
   progress: (number: number, count: number) => `Stop ${number} of ${count}`,
   skip: 'Skip this stop',
-  showPlan: 'All stops',
+  listWaypoints: 'All stops',
   alsoHere: 'Also at this stop',
   next: (venueName: string) => `Next: ${venueName}`,
   lastWaypoint: 'That was the last stop',
   finish: 'Finish the walk',
   finished: 'That’s the end of your walk.',
-  noWalk: 'There’s no walk under way.',
+  noItinerary: 'There’s no walk under way.',
 };

@@ -4,10 +4,10 @@ export const search = {
   label: 'Search a city',
   sections: { nearby: 'Near you', worldwide: 'Worldwide', recent: 'Recent' },
   clearRecent: 'Clear recent searches',
-  showCount: (count: number) => `${formatCount(count, 'show')} on now`,
+  exhibitionCount: (count: number) => `${formatCount(count, 'show')} on now`,
   nameWithMatch: (name: string, matchedName: string) => `${name} (${matchedName})`,
   locked: 'Locked, sign in to open',
-  nothingOn: (city: string) => `Nothing is on in ${city} right now.`,
+  noExhibitions: (city: string) => `Nothing is on in ${city} right now.`,
   awaitingPosition: 'Cities near you unlock as soon as your phone finds its position.',
   start: {
     title: 'Where to next?',

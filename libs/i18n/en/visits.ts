@@ -9,7 +9,6 @@ export const visits = {
     title: 'Keep what you’ve seen',
     message: 'With a free account, every show you walk into is saved here, and you can rate it.',
   },
-  signIn: 'Sign in',
   yesterday: 'Yesterday',
   noLongerListed: 'No longer listed',
   waitingToSend: 'Waiting to send',
@@ -26,8 +25,8 @@ export const visits = {
   hereToday: (time: string) => `You were here today at ${time}.`,
   hereOn: (date: string) => `You were here on ${date}.`,
   alsoHere: 'Also on here',
-  sawIt: 'Saw it',
-  sawExhibition: (title: string) => `Saw it: ${title}`,
+  markOtherVisited: 'Saw it',
+  markOtherVisitedLabel: (title: string) => `Saw it: ${title}`,
 
   tooFar: (distance: string) => `You’re ${distance} from the entrance. Try again at the door.`,
   fixFailures: {

@@ -1,5 +1,4 @@
 export const wall = {
-  title: 'Walls',
   position: (wallNumber: number, wallCount: number, size: string) =>
     `Wall ${wallNumber} of ${wallCount} · ${size}`,
   resetView: 'Reset view',
