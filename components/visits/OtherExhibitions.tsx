@@ -27,7 +27,7 @@ export function OtherExhibitions({
   const router = useRouter();
   const recordArrival = useRecordArrival();
   const { exhibitionIds: visitedIds } = useVisitedIds();
-  const { venue: details } = useVenueDetails(venue.id, []);
+  const { venue: details } = useVenueDetails(venue.id, [], 'all');
   const exhibitions = details?.exhibitions.filter((other) => other.id !== id) ?? [];
   if (exhibitions.length === 0) return null;
 

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { useNow } from '@/hooks/use-now';
 import { unwrapResponse } from '@/libs/api/api-client';
+import type { Schemas } from '@/libs/api/types';
 import { mergeAreaVenues, removeEndedExhibitions, type VenuePin } from '@/libs/map/area';
 
 import { getCachedAreas } from './use-area-query';
@@ -12,11 +13,19 @@ function findDetails(venues: VenuePin[], venueId: string | null) {
   return venues.find(({ id }) => id === venueId)?.details;
 }
 
-/** What a venue's sheet shows. It is requested only when `loadedVenues` does not carry it. */
-export function useVenueDetails(venueId: string | null, loadedVenues: VenuePin[]) {
+/**
+ * What a venue's sheet shows. It is requested only when `loadedVenues` does not carry it.
+ * `filterOverride` replaces the map's filter in that request.
+ */
+export function useVenueDetails(
+  venueId: string | null,
+  loadedVenues: VenuePin[],
+  filterOverride?: Schemas['ExhibitionFilter'],
+) {
   const { api } = useAppServices();
   const queryClient = useQueryClient();
-  const filter = useAppStore('map', (state) => state.filter);
+  const mapFilter = useAppStore('map', (state) => state.filter);
+  const filter = filterOverride ?? mapFilter;
   const nowMs = useNow();
   const loadedDetails = findDetails(loadedVenues, venueId);
 
@@ -38,8 +47,8 @@ export function useVenueDetails(venueId: string | null, loadedVenues: VenuePin[]
 
   const cachedDetails = useMemo(() => {
     if (venueId === null || loadedDetails) return undefined;
-    return findDetails(mergeAreaVenues(getCachedAreas(queryClient, filter)), venueId);
-  }, [venueId, loadedDetails, queryClient, filter]);
+    return findDetails(mergeAreaVenues(getCachedAreas(queryClient, mapFilter)), venueId);
+  }, [venueId, loadedDetails, queryClient, mapFilter]);
 
   const details = loadedDetails ?? data ?? cachedDetails;
   const venue = useMemo(() => details && removeEndedExhibitions(details, nowMs), [details, nowMs]);

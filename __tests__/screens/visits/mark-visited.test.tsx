@@ -8,6 +8,7 @@ import {
   EXHIBITION_ID,
   VENUE_ID,
 } from '../../support/fixtures';
+import { advanceTime } from '../../support/interactions';
 import { EXHIBITION_PATH, failTemporarily, renderMemberApp } from '../../support/member-app';
 import { renderApp } from '../../support/render-app';
 import { buildVisit, ENTRANCE, moveNorth } from '../../support/visit-fixtures';
@@ -67,7 +68,7 @@ it.each([
   const { app, button } = await openExhibition({ position });
   await fireEvent.press(button);
 
-  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  await advanceTime(20_000);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(app.getBodies('POST /visits')).toEqual([]);
@@ -127,6 +128,24 @@ it("marks the venue's other exhibition with one tap", async () => {
     EXHIBITION_ID,
     'other',
   ]);
+});
+
+it("lists the venue's other exhibitions whatever the map's filter", async () => {
+  const exhibitions = [buildExhibition(), buildExhibition({ id: 'other', title: 'Silver Rain' })];
+  const { app, button } = await openExhibition(
+    { position: ENTRANCE },
+    {
+      [`GET /venues/${VENUE_ID}`]: ({ url }) =>
+        buildVenueDetails({
+          exhibitions: url.searchParams.get('filter') === 'all' ? exhibitions : [],
+        }),
+    },
+  );
+  await act(() => app.stores.map.setState({ filter: 'fair' }));
+
+  await fireEvent.press(button);
+
+  expect(await screen.findByRole('button', { name: 'Saw it: Silver Rain' })).toBeOnTheScreen();
 });
 
 it("shows the reason for the server's refusal and withdraws Rate", async () => {
