@@ -5,7 +5,8 @@ import type { Schemas } from '@/libs/api/types';
 
 import { createProblem } from '../support/fake-api';
 import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
-import { enterText, pressButton, renderListings } from '../support/render-listings';
+import { enterText, pressButton } from '../support/interactions';
+import { renderListings } from '../support/render-listings';
 
 const IMPORT_ROUTE = `POST /exhibitions/${EXHIBITION_ID}/checklist`;
 const exhibition = { ...buildExhibition(), phase: 'current' };

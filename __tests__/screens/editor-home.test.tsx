@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createProblem } from '../support/fake-api';
-import {
-  buildEditorVenue,
-  buildListing,
-  enterText,
-  pressButton,
-  renderListings,
-} from '../support/render-listings';
+import { enterText, pressButton } from '../support/interactions';
+import { buildEditorVenue, buildListing, renderListings } from '../support/render-listings';
 import { createSignedInStorages } from '../support/session';
 
 const fair = {

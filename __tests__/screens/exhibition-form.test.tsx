@@ -5,12 +5,12 @@ import {
   buildEditorWall,
   buildEditorWork,
   PICKED_DATE,
-  pressButton,
   renderAsEditor,
 } from '../support/editor-exhibition';
 import { createProblem, neverRespond } from '../support/fake-api';
 import { buildVenue, EXHIBITION_ID, VENUE_ID } from '../support/fixtures';
-import { buildEditorVenue, enterText } from '../support/render-listings';
+import { enterText, pressButton } from '../support/interactions';
+import { buildEditorVenue } from '../support/render-listings';
 
 // The first id of each test is the fixture's, and later ones differ from it.
 const mockRandomUuid = jest.fn();

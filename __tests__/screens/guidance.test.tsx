@@ -8,6 +8,7 @@ import {
   EXHIBITION_ID,
   VENUE_ID,
 } from '../support/fixtures';
+import { advanceTime } from '../support/interactions';
 import { buildFairPin } from '../support/map-fixtures';
 import { renderApp } from '../support/render-app';
 
@@ -42,10 +43,6 @@ async function renderGuidance({ api = {}, ...options } = {}) {
     moveTo: (position) => act(() => app.adapters.location.moveTo(position)),
     countRouteRequests: () => app.getBodies('GET /route').length,
   };
-}
-
-function advanceTime(ms: number) {
-  return act(() => jest.advanceTimersByTimeAsync(ms));
 }
 
 it('counts the remaining distance down along the route', async () => {

@@ -4,16 +4,15 @@ import { REQUEST_TIMEOUT_MS } from '@/libs/api/api-client';
 import { DAY_MS } from '@/libs/dates/dates';
 import { WORLD_CAMERA } from '@/libs/map/camera';
 
-import { neverRespond } from '../support/fake-api';
+import { failToConnect, neverRespond } from '../support/fake-api';
 import { START_POSITION } from '../support/fake-location';
 import { buildExhibition, VENUE_ID } from '../support/fixtures';
+import { advanceTime } from '../support/interactions';
 import { buildVenuePin } from '../support/map-fixtures';
 import { buildViewport, renderMap } from '../support/render-map';
 
 const LISBON = { lat: 38.71, lng: -9.14, zoom: 15 };
 const lisbonVenue = { id: 'lisbon', name: 'Sala do Tejo', lat: LISBON.lat, lng: LISBON.lng };
-
-const failRequest = () => Promise.reject(new TypeError('Network request failed'));
 
 describe('the camera', () => {
   it('centres on the device', async () => {
@@ -100,14 +99,14 @@ describe('loading', () => {
     await map.panTo(LISBON);
     await waitForVenues();
     answerFirstRequest();
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
 
     expect(getPinNames()).toEqual(['Sala do Tejo']);
   });
 
   it('reports a timeout and loads the area on Retry', async () => {
     const { api, waitForVenues } = await renderMap(neverRespond);
-    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 100));
+    await advanceTime(REQUEST_TIMEOUT_MS + 100);
     expect(await screen.findByText(/taking too long/)).toBeOnTheScreen();
 
     api.handlers['GET /venues'] = buildViewport(buildVenuePin());
@@ -174,13 +173,13 @@ describe('offline after a restart', () => {
     const { storage, cacheStorage } = firstLaunch.adapters;
     await firstLaunch.unmount();
 
-    const { map, waitForVenues } = await renderMap(failRequest, {
+    const { map, waitForVenues } = await renderMap(failToConnect, {
       position: null,
       adapters: { storage, cacheStorage },
-      api: { 'GET /tiles/coverage': failRequest, 'GET /health': failRequest },
+      api: { 'GET /tiles/coverage': failToConnect, 'GET /health': failToConnect },
     });
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
     await waitForVenues();
     await map.pressPins(VENUE_ID);
 

@@ -4,6 +4,7 @@ import type { QueuedWrite } from '@/libs/write-queue/write-queue';
 
 import { createProblem, failToConnect, type ApiHandlers } from '../support/fake-api';
 import { buildExhibition } from '../support/fixtures';
+import { advanceTime, pressButton } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { buildUser, createSignedInStorages } from '../support/session';
 
@@ -21,9 +22,6 @@ function renderAsMember(url: string, api: ApiHandlers = {}, user = buildUser()) 
     api: { 'GET /me': user, ...api },
   });
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 const chooseImperial = async () =>
   fireEvent.press(await screen.findByRole('radio', { name: 'Imperial' }));
@@ -60,7 +58,7 @@ describe('units', () => {
     await waitFor(() => expect(app.stores.connectivity.getState().isOffline).toBe(true));
 
     app.api.handlers['PATCH /me'] = echoUnits;
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await advanceTime(10_000);
 
     await waitFor(() => expect(app.stores.session.getState().user?.unitsPref).toBe('imperial'));
   });

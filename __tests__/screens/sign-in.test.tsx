@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createProblem } from '../support/fake-api';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { buildUser, createSignedInStorages } from '../support/session';
 
@@ -9,9 +10,6 @@ const LINK = '/sign-in/verify?token=abc';
 const EMAIL = 'ana@vernimap.test';
 const session = { sessionToken: 'new-token', user: buildUser({ id: 'user-2', email: EMAIL }) };
 const api = { 'POST /auth/link': {}, 'POST /auth/verify': session };
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitEmail(email = EMAIL) {
   await fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);

@@ -1,14 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProblem } from '../support/fake-api';
 import { VENUE_ID } from '../support/fixtures';
-import {
-  buildEditorVenue,
-  buildListing,
-  enterText,
-  pressButton,
-  renderListings,
-} from '../support/render-listings';
+import { advanceTime, enterText, pressButton } from '../support/interactions';
+import { buildEditorVenue, buildListing, renderListings } from '../support/render-listings';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -18,8 +13,6 @@ const api = {
   'GET /editor/city-suggestion': { suggestion: { city: 'Espoo', countryCode: 'FI' } },
   'POST /venues': buildEditorVenue(),
 };
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 test('creates a venue at the current position, in the suggested city', async () => {
   const app = await renderListings(NEW_URL, { api, position: { lat: 60.2, lng: 24.65 } });

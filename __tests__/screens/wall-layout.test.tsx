@@ -5,11 +5,11 @@ import {
   buildEditorExhibition,
   buildEditorWall,
   buildEditorWork,
-  pressButton,
   renderAsEditor,
 } from '../support/editor-exhibition';
 import { createProblem } from '../support/fake-api';
 import { EXHIBITION_ID } from '../support/fixtures';
+import { advanceTime, pressButton } from '../support/interactions';
 
 const PATCH_ROUTE = 'PATCH /works/work-1';
 const works = [
@@ -49,7 +49,7 @@ it('moves a dragged work and stops it at the edge of the wall', async () => {
   // At this width the wall is drawn at 1 point per centimetre, with its left end at x = 58.
   const { height } = Object.assign({}, ...stage.props.style);
   await act(async () => stage.props.onLayout({ nativeEvent: { layout: { width: 670, height } } }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
   const start = { x: 58 + 270, y: height - 24 - 150 };
 
   await act(async () =>

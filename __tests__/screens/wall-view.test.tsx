@@ -6,6 +6,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import type { Schemas } from '@/libs/api/types';
 
 import { buildExhibition, EXHIBITION_ID } from '../support/fixtures';
+import { advanceTime } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { buildWallWithWorks, buildWallWork } from '../support/wall-fixtures';
 
@@ -28,7 +29,7 @@ async function openWalls(walls: Schemas['Wall'][]) {
 }
 
 async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
 }
 
 async function zoomToMaximum() {
@@ -157,7 +158,7 @@ it.each([
   await act(() => gesture.activate(getEvent(0)));
   for (let frame = 1; frame <= FRAME_COUNT; frame += 1) {
     await act(() => gesture.update(getEvent(frame)));
-    await act(() => jest.advanceTimersByTimeAsync(16));
+    await advanceTime(16);
   }
 
   expect(getAnimatedStyle(screen.getByLabelText(WORK_LABEL))).not.toEqual(startStyle);

@@ -5,13 +5,12 @@ import {
   buildEditorWall,
   buildEditorWork,
   buildLocalImage,
-  pressButton,
   renderAsEditor,
   UPLOADED_IMAGE_URL,
 } from '../support/editor-exhibition';
 import { createProblem } from '../support/fake-api';
 import { EXHIBITION_ID } from '../support/fixtures';
-import { enterText } from '../support/render-listings';
+import { enterText, pressButton } from '../support/interactions';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { Button } from '@/components/ui/Button';
 import type { CropRect, DatePickerProps, LocalImage } from '@/libs/adapters/editor';
 import type { EditorExhibition, EditorWall, EditorWork } from '@/libs/editor/types';
@@ -92,9 +90,4 @@ export async function renderAsEditor(url: string, options: EditorOptions = {}) {
     },
   });
   return { ...app, editor };
-}
-
-/** Unlike `fireEvent.press`, it does not await a handler that is itself waiting for a dialog. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Schemas } from '@/libs/api/types';
 
 import { buildExhibition, buildVenue, VENUE_ID } from './fixtures';
@@ -32,12 +30,4 @@ export function renderListings(url: string, options: Parameters<typeof renderApp
       ...options.adapters,
     },
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -7,7 +7,7 @@ import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { useNow } from '@/hooks/use-now';
 import { hasStatus } from '@/libs/api/api-error';
 import { hasEnded } from '@/libs/exhibition/exhibition-dates';
-import { sortByDistance } from '@/libs/itinerary/candidates';
+import { sortByDistance } from '@/libs/geo/coordinates';
 
 /** The bookmarked exhibitions that are still on, nearest first. Refreshes the stored copies. */
 export function useBookmarks() {
@@ -39,6 +39,6 @@ export function useBookmarks() {
     const listed = Object.values(exhibitionsById).filter(
       (exhibition) => !hasEnded(exhibition, now) && !unlistedIds.includes(exhibition.id),
     );
-    return sortByDistance(listed, origin);
+    return origin ? sortByDistance(listed, origin, ({ venue }) => venue) : listed;
   }, [exhibitionsById, unlistedIds, origin, now]);
 }

@@ -3,8 +3,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useSortOrigin } from '@/hooks/location/use-sort-origin';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { unwrapResponse, type ApiClient } from '@/libs/api/api-client';
-import type { Coordinate } from '@/libs/geo/coordinates';
-import { getViewportCandidates, sortByDistance, type Candidate } from '@/libs/itinerary/candidates';
+import { sortByDistance, type Coordinate } from '@/libs/geo/coordinates';
+import { getViewportCandidates, type Candidate } from '@/libs/itinerary/candidates';
 
 /** About 2 km, 700 m and 200 m. A crowded viewport comes without exhibitions, so a smaller one follows. */
 const SEARCH_RADII_DEGREES = [0.018, 0.006, 0.002];
@@ -29,7 +29,8 @@ async function fetchNearbyCandidates(
       api.GET('/venues', { params: { query: { bbox } }, signal }),
     );
     if (viewport.clusters.length === 0 && viewport.venues.every((venue) => venue.details)) {
-      return sortByDistance(getViewportCandidates(viewport), center).slice(0, MAX_CANDIDATE_COUNT);
+      const candidates = getViewportCandidates(viewport);
+      return sortByDistance(candidates, center, ({ venue }) => venue).slice(0, MAX_CANDIDATE_COUNT);
     }
   }
   return [];

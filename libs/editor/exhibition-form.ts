@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { bounds } from '@/libs/api/generated/limits';
 import type { Schemas } from '@/libs/api/types';
-import { getDistanceMeters } from '@/libs/geo/coordinates';
+import { sortByDistance } from '@/libs/geo/coordinates';
 import { strings } from '@/libs/i18n/strings';
 
 import { createTextSchema, dateOrderCheck, dateSchema } from './field-schemas';
@@ -59,8 +59,10 @@ export function listSelectableFairs(
   savedFair: Schemas['Fair'] | null,
 ): Schemas['Fair'][] {
   if (venue.kind === 'fair') return venue.fairs;
-  const otherFairs = openFairs
-    .filter((fair) => fair.id !== savedFair?.id)
-    .sort((first, second) => getDistanceMeters(venue, first) - getDistanceMeters(venue, second));
+  const otherFairs = sortByDistance(
+    openFairs.filter((fair) => fair.id !== savedFair?.id),
+    venue,
+    (fair) => fair,
+  );
   return savedFair ? [savedFair, ...otherFairs] : otherFairs;
 }

@@ -12,12 +12,14 @@ type ListingItem = Schemas['ExhibitionPhase'] | Exhibition;
 /** Each phase that has exhibitions, followed by them. The next to open or close comes first. */
 export function groupByPhase(exhibitions: Exhibition[]): ListingItem[] {
   return PHASE_ORDER.flatMap((phase) => {
-    const members = exhibitions.filter((exhibition) => exhibition.phase === phase);
+    const phaseExhibitions = exhibitions.filter((exhibition) => exhibition.phase === phase);
     const dateField = phase === 'current' ? 'endDate' : 'startDate';
     if (phase !== 'archived') {
-      members.sort((first, second) => Date.parse(first[dateField]) - Date.parse(second[dateField]));
+      phaseExhibitions.sort(
+        (first, second) => Date.parse(first[dateField]) - Date.parse(second[dateField]),
+      );
     }
-    return members.length > 0 ? [phase, ...members] : [];
+    return phaseExhibitions.length > 0 ? [phase, ...phaseExhibitions] : [];
   });
 }
 

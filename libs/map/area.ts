@@ -1,6 +1,6 @@
 import type { Schemas } from '@/libs/api/types';
 import { hasEnded } from '@/libs/exhibition/exhibition-dates';
-import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
+import { sortByDistance, type Coordinate } from '@/libs/geo/coordinates';
 
 import { containsCoordinate, type Bounds } from './viewport';
 
@@ -60,8 +60,5 @@ export function mergeAreaVenues(areas: Area[]): VenuePin[] {
 /** Nearest to `position` first, or by name without one. */
 export function sortVenues(venues: VenuePin[], position: Coordinate | null): VenuePin[] {
   if (!position) return [...venues].sort((first, second) => first.name.localeCompare(second.name));
-  return venues
-    .map((venue) => ({ venue, distanceMeters: getDistanceMeters(position, venue) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map(({ venue }) => venue);
+  return sortByDistance(venues, position, (venue) => venue);
 }

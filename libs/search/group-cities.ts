@@ -1,17 +1,17 @@
 import type { Schemas } from '@/libs/api/types';
-import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
+import { sortByDistance, type Coordinate } from '@/libs/geo/coordinates';
 
 type CityResult = Schemas['CityResult'];
 
+/** A locked result has none. */
+function hasCoordinate(city: CityResult): city is CityResult & Coordinate {
+  return city.lat !== undefined && city.lng !== undefined;
+}
+
 /** Separates the cities that `guestPosition` unlocks, nearest first, from the rest in their order. */
 export function groupCities(cities: CityResult[], guestPosition: Coordinate | undefined) {
-  const nearbyCities = cities
-    .flatMap((city) => {
-      const { lat, lng } = city;
-      if (!guestPosition || lat === undefined || lng === undefined) return [];
-      return { city, distanceMeters: getDistanceMeters(guestPosition, { lat, lng }) };
-    })
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map(({ city }) => city);
+  const nearbyCities: CityResult[] = guestPosition
+    ? sortByDistance(cities.filter(hasCoordinate), guestPosition, (city) => city)
+    : [];
   return { nearbyCities, otherCities: cities.filter((city) => !nearbyCities.includes(city)) };
 }

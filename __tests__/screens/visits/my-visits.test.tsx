@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '../../support/fake-api';
+import { advanceTime } from '../../support/interactions';
 import {
   EXHIBITION_PATH,
   failTemporarily,
@@ -137,7 +138,7 @@ it('holds a write after a 401 until its own user signs in again', async () => {
   const { startSession } = stores.session.getState();
 
   await act(() => startSession({ sessionToken: 'other-token', user: buildUser({ id: 'user-2' }) }));
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
   await act(() => startSession({ sessionToken: 'new-token', user: buildUser() }));
 
   await waitFor(() => expect(stores.writeQueue.getState().writes).toEqual([]));

@@ -4,14 +4,11 @@ import type { Schemas } from '@/libs/api/types';
 
 import { createProblem, type ApiHandlers } from '../../support/fake-api';
 import { buildExhibition } from '../../support/fixtures';
+import { pressButton } from '../../support/interactions';
 import { EXHIBITION_PATH, failTemporarily, renderMemberApp } from '../../support/member-app';
 import { buildReview, buildVisit, buildVisitPage } from '../../support/visit-fixtures';
 
 const REVIEW_PATH = `${EXHIBITION_PATH}/review`;
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openComposer(review: Schemas['Review'] | null = null, api: ApiHandlers = {}) {
   const app = await renderMemberApp(EXHIBITION_PATH, {
