@@ -2,7 +2,7 @@ import { POSITION_PRESETS } from '../../dev/preview/device-state';
 import { openCitySearch, searchCity } from '../support/account';
 import { expect, test } from '../support/test';
 
-test('3. Guest city search limit', async ({ page, phone }) => {
+test('Guest city search limit', async ({ page, phone }) => {
   await phone.openApp('/', { position: POSITION_PRESETS.Cologne });
   await openCitySearch(page);
 

@@ -18,7 +18,7 @@ async function expectMapOnLisbonCluster(page: Page): Promise<void> {
   await expect.poll(getOffsetMeters).toBeLessThan(250);
 }
 
-test('4. Member city search', async ({ page, phone }) => {
+test('Member city search', async ({ page, phone }) => {
   await signIn(page, phone);
   await openCitySearch(page);
 

@@ -2,7 +2,7 @@ import { findExhibition } from '../support/database';
 import { expect, getButton, test } from '../support/member-test';
 import { offsetNorth } from '../support/phone';
 
-test('7. Arrival', async ({ page, phone, member }) => {
+test('Arrival', async ({ page, phone, member }) => {
   const exhibition = await findExhibition('Counterweight');
   await phone.openApp(`/exhibitions/${exhibition.id}`);
   await getButton(page, 'Take me there').click();

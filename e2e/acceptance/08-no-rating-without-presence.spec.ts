@@ -3,7 +3,7 @@ import { expect, getButton, test } from '../support/member-test';
 import { createSessionToken } from '../support/sign-in';
 import { getStack } from '../support/stack';
 
-test('8. No rating without presence', async ({ page, phone, member, request }) => {
+test('No rating without presence', async ({ page, phone, member, request }) => {
   const { id } = await findExhibition('Counterweight');
 
   await phone.openApp(`/exhibitions/${id}`);

@@ -3,7 +3,7 @@ import { expect, getButton, saveReview, test } from '../support/member-test';
 
 const FULL_TEXT = 'Look up. '.repeat(55) + 'Twice';
 
-test('9. Review lifecycle', async ({ page, phone, member }) => {
+test('Review lifecycle', async ({ page, phone, member }) => {
   const { id } = await member.addVisit('Counterweight');
   const [{ up, down } = { up: NaN, down: NaN }] = await runSql<{ up: number; down: number }>(
     'select thumbs_up as up, thumbs_down as down from exhibitions where id = $1',

@@ -8,7 +8,7 @@ import {
 import { createEmail, signIn } from '../support/sign-in';
 import { expect, test } from '../support/test';
 
-test('11. Optional two-factor', async ({ page, phone }) => {
+test('Optional two-factor', async ({ page, phone }) => {
   const email = createEmail();
   await phone.openApp('/settings');
   await pressButton(page, 'Sign in');

@@ -1,6 +1,6 @@
-import { findExhibition } from './support/database';
-import { expect, test } from './support/test';
-import { moveFingers } from './support/touch';
+import { findExhibition } from '../support/database';
+import { expect, test } from '../support/test';
+import { moveFingers } from '../support/touch';
 
 test('a tapped work opens, and a swipe shows the next one', async ({ page, phone }) => {
   const { id } = await findExhibition('Counterweight');
