@@ -11,7 +11,7 @@ import { offsetNorth } from '../support/phone';
 const LONG_TITLE =
   'On the Impossibility of Keeping the Light of a Northern Afternoon in a Room with Only One Window, and Other Small Studies';
 
-/** The browser has no system text size, so this applies the limits of components/ui/Text by hand. */
+/** The browser has no system text size, so this applies the default limits of components/ui/Text. */
 async function enlargeText(page: Page): Promise<void> {
   await page.evaluate(() => {
     const texts = Array.from(
@@ -76,6 +76,7 @@ test('long titles and 200 exhibitors', async ({ page, phone, captureScreen }) =>
 
   await page.getByRole('button', { name: 'Take me there' }).click();
   await expect(page.getByText('In a straight line')).toBeVisible();
+  await waitForMap(page);
   await captureScreen('long-guidance');
 });
 
