@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { HOUR_MS } from './durations.js';
 
 type Environment = Record<string, string | undefined>;
 
@@ -18,6 +19,8 @@ const serverEnvironmentSchema = commandEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  // The app abandons a request after 10 s.
+  QUERY_TIMEOUT_MS: z.coerce.number().int().min(1).max(HOUR_MS).default(5000),
   MEDIA_DIRECTORY: directorySchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
@@ -59,6 +62,7 @@ export function loadConfig(environment: Environment) {
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL,
     trustedProxyCount: variables.TRUST_PROXY,
+    queryTimeoutMs: variables.QUERY_TIMEOUT_MS,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,

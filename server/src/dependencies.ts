@@ -27,5 +27,7 @@ export function createDependencies(
     getNow = () => new Date(),
     rateLimits = defaultRateLimits,
   } = overrides;
-  return { config, logger, getNow, rateLimits, ...connectDatabase(config.databaseUrl, logger) };
+  const { databaseUrl, queryTimeoutMs } = config;
+  const connection = connectDatabase(databaseUrl, { logger, queryTimeoutMs });
+  return { config, logger, getNow, rateLimits, ...connection };
 }

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { loadCities } from './cities/load-cities.js';
 import type { Config } from './config.js';
+import { connectDatabase } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createDependencies, type Dependencies, type DependencyOverrides } from './dependencies.js';
 import { jobs } from './jobs/jobs.js';
@@ -20,6 +21,17 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
+/** Uses a pool without the query timeout, because it may wait for another process's migration. */
+async function initializeDatabase({ config, logger }: Dependencies): Promise<void> {
+  const { database } = connectDatabase(config.databaseUrl, { logger });
+  try {
+    await migrateDatabase(database);
+    await loadCities(database);
+  } finally {
+    await database.destroy();
+  }
+}
+
 /** Migrates the database, loads the cities once, listens and starts the periodic jobs. */
 export async function startServer(
   config: Config,
@@ -29,8 +41,7 @@ export async function startServer(
   const { database, logger } = dependencies;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   try {
-    await migrateDatabase(database);
-    await loadCities(database);
+    await initializeDatabase(dependencies);
     await once(server.listen({ port: config.port, host: config.host }), 'listening');
   } catch (error) {
     await database.destroy();

@@ -1,5 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
 import type { Tables } from '../database/tables/index.js';
 import { buildDistanceMeters, type Circle, isInCircle, type Position } from './radius-filter.js';
 
@@ -16,7 +17,7 @@ const MAX_PREFIX_MATCH_COUNT = 200;
 const NEAREST_CITY_RADIUS_METERS = 100_000;
 
 interface NameCriteria {
-  /** Search keys that start with this one match. It must hold no LIKE wildcard. */
+  /** Search keys that start with this one match. */
   prefixKey: string;
   /** These search keys match in full, whatever their weight. */
   exactKeys: string[];
@@ -24,18 +25,26 @@ interface NameCriteria {
   area?: Circle;
 }
 
-export function findNameMatches(
-  database: Database,
-  { prefixKey, exactKeys, area }: NameCriteria,
-): Promise<NameMatch[]> {
+/** Sorts after every other character under the C collation. */
+const MAX_CODE_POINT = '\u{10FFFF}';
+const EMPTY_AREA: Circle = { lat: 0, lng: 0, radiusMeters: 0 };
+
+const findNameRows = prepareQuery((database, bind: Bind<Omit<NameCriteria, 'area'> & Circle>) => {
+  // The subquery hides the value from the planner, so that every search shares one plan.
+  const prefixKey = sql<string>`(select ${bind('prefixKey')}::text)`;
   const names = database.selectFrom('cityNames').select(['cityNames.geoId', 'searchKey']);
-  const prefixMatches = names.where('searchKey', 'like', `${prefixKey}%`);
-  const topWeightedMatches = prefixMatches.orderBy('weight', 'desc').limit(MAX_PREFIX_MATCH_COUNT);
+  const prefixMatches = names
+    .where('searchKey', '>=', prefixKey)
+    .where('searchKey', '<', sql<string>`${prefixKey} || ${MAX_CODE_POINT}`);
+  const topWeightedMatches = prefixMatches
+    .orderBy('weight', 'desc')
+    .limit(sql.lit(MAX_PREFIX_MATCH_COUNT));
+  const area = { lat: bind('lat'), lng: bind('lng'), radiusMeters: bind('radiusMeters') };
   const nearbyMatches = prefixMatches
     .innerJoin('cities', 'cities.geoId', 'cityNames.geoId')
-    .where(area ? isInCircle('cities', area) : sql.lit(false));
+    .where(isInCircle('cities', area));
   const matches = names
-    .where('searchKey', 'in', exactKeys)
+    .where(isAnyOf('searchKey', bind('exactKeys'), 'text'))
     .union(sql<{ geoId: number; searchKey: string }>`${topWeightedMatches}`)
     .union(nearbyMatches);
 
@@ -47,9 +56,24 @@ export function findNameMatches(
         .onRef('cityNames.searchKey', '=', 'matches.searchKey'),
     )
     .innerJoin('cities', 'cities.geoId', 'matches.geoId')
-    .selectAll('cities')
-    .select(['matches.searchKey', 'alternateSpellings', 'weight'])
-    .execute();
+    .select([
+      'cities.geoId',
+      'name',
+      'region',
+      'regionCode',
+      'countryCode',
+      'lat',
+      'lng',
+      'population',
+    ])
+    .select(['matches.searchKey', 'alternateSpellings', 'weight']);
+});
+
+export function findNameMatches(
+  database: Database,
+  { area = EMPTY_AREA, ...keys }: NameCriteria,
+): Promise<NameMatch[]> {
+  return findNameRows(database, { ...keys, ...area });
 }
 
 export function findCity(database: Database, geoId: number): Promise<City | undefined> {

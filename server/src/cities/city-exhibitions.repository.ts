@@ -1,5 +1,6 @@
 import { expressionBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { type Bind, isAnyOf, type Operand, prepareQuery } from '../database/prepared-query.js';
 import type { Tables } from '../database/tables/index.js';
 import { isExhibitionCurrent, isFairCurrent } from '../exhibitions/current.js';
 import { isInCircle } from './radius-filter.js';
@@ -12,7 +13,7 @@ const CITY_EXTENT = {
 };
 
 /** A subquery that counts the current exhibitions in the enclosing query's row of `cities`. */
-function selectExhibitionCount(now: Date) {
+function selectExhibitionCount(now: Operand<Date>) {
   return (
     expressionBuilder<Tables, 'cities'>()
       .selectFrom('venues')
@@ -44,12 +45,14 @@ export function listExhibitionPoints(database: Database, geoId: number, now: Dat
     .execute();
 }
 
-export async function countCurrentExhibitions(database: Database, geoIds: number[], now: Date) {
-  if (geoIds.length === 0) return [];
-  return database
+const findCountRows = prepareQuery((database, bind: Bind<{ geoIds: number[]; now: Date }>) =>
+  database
     .selectFrom('cities')
-    .crossJoinLateral(selectExhibitionCount(now).as('counts'))
+    .crossJoinLateral(selectExhibitionCount(bind('now')).as('counts'))
     .select(['geoId', 'exhibitionCount'])
-    .where('geoId', 'in', geoIds)
-    .execute();
+    .where(isAnyOf('cities.geoId', bind('geoIds'), 'integer')),
+);
+
+export async function countCurrentExhibitions(database: Database, geoIds: number[], now: Date) {
+  return geoIds.length === 0 ? [] : findCountRows(database, { geoIds, now });
 }

@@ -1,4 +1,5 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Operand } from '../database/prepared-query.js';
 
 export interface Position {
   lat: number;
@@ -12,7 +13,7 @@ export interface Circle extends Position {
 export const METERS_PER_DEGREE = 111_320;
 
 /** Each number is a value, or a column of an enclosing query. */
-type Operands<Shape> = { [Key in keyof Shape]: number | RawBuilder<number> };
+type Operands<Shape> = { [Key in keyof Shape]: Operand<number> };
 
 /** The distance from `center` to the row of `table`, on a plane: good to 0.5 % at 50 km. */
 export function buildDistanceMeters(table: 'cities' | 'venues', center: Operands<Position>) {
@@ -35,5 +36,5 @@ export function isInCircle(table: 'cities' | 'venues', circle: Operands<Circle>)
   // The second box holds the part of a circle that lies across the antimeridian.
   return sql<SqlBool>`(
     (${isInBoxAround(lng)} or ${isInBoxAround(sql`${lng} - sign(${lng}) * 360`)})
-    and ${buildDistanceMeters(table, circle)} <= ${circle.radiusMeters})`;
+    and ${buildDistanceMeters(table, circle)} <= ${circle.radiusMeters}::float8)`;
 }

@@ -16,9 +16,16 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 const CONNECTION_MESSAGE_PATTERN =
   /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
+/** Holds when PostgreSQL did not answer within the client's `query_timeout`. */
+export function isQueryTimeoutError(error: unknown): boolean {
+  return error instanceof Error && error.message === 'Query read timeout';
+}
+
 export function isDatabaseUnavailableError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
   const hasNetworkCode = 'code' in error && NETWORK_ERROR_CODES.has(String(error.code));
-  return hasNetworkCode || CONNECTION_MESSAGE_PATTERN.test(error.message);
+  return (
+    hasNetworkCode || isQueryTimeoutError(error) || CONNECTION_MESSAGE_PATTERN.test(error.message)
+  );
 }

@@ -1,6 +1,7 @@
 import { type InferResult, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
-import { getEndOfDay, getLocalDate, resolveWallTime } from '../venues/local-time.js';
+import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
+import { getEndOfDay, getLocalDate, resolveWallClockTime } from '../venues/local-time.js';
 import { buildImageUrl, imageAspectRatio } from '../works/image-columns.js';
 import { type ExhibitionFilter, isExhibitionCurrent, isExhibitionListed } from './current.js';
 import type { ExhibitionSummary } from './exhibition-summary.schemas.js';
@@ -44,23 +45,35 @@ export function toExhibitionSummary<Row extends SummaryRow>(
   return {
     ...row,
     status: row.status === 'published' && hasEnded ? 'archived' : row.status,
-    startsAt: resolveWallTime(row.startDate, row.timeZone).instant,
+    startsAt: resolveWallClockTime(row.startDate, row.timeZone).instant,
     endsAt: getEndOfDay(row.endDate, row.timeZone),
   };
 }
 
-export async function findExhibitionRecord(database: Database, id: string, now: Date) {
-  const row = await selectExhibitionSummaries(database)
+const findExhibitionRows = prepareQuery((database, bind: Bind<{ id: string }>) =>
+  selectExhibitionSummaries(database)
     .select([
       'exhibitions.text',
       'exhibitions.artistNames as customArtistNames',
       buildImageUrl('exhibitions.coverImageName').as('customCoverImageUrl'),
     ])
-    .where('exhibitions.id', '=', id)
-    .where('exhibitions.deletedAt', 'is', null)
-    .executeTakeFirst();
+    .where('exhibitions.id', '=', bind('id'))
+    .where('exhibitions.deletedAt', 'is', null),
+);
+
+export async function findExhibitionRecord(database: Database, id: string, now: Date) {
+  const [row] = await findExhibitionRows(database, { id });
   return row && toExhibitionSummary(row, now);
 }
+
+const findVenueExhibitionRows = prepareQuery(
+  (database, bind: Bind<{ venueIds: string[]; filter: ExhibitionFilter; now: Date }>) =>
+    selectExhibitionSummaries(database)
+      .where(isAnyOf('exhibitions.venueId', bind('venueIds')))
+      .where(isExhibitionListed(bind('now'), bind('filter')))
+      .orderBy('exhibitions.endDate')
+      .orderBy('exhibitions.title'),
+);
 
 /** Returns the current exhibitions of the venues, those that end soonest first. */
 export async function findVenueExhibitions(
@@ -69,23 +82,22 @@ export async function findVenueExhibitions(
   filter: ExhibitionFilter,
   now: Date,
 ): Promise<ExhibitionSummary[]> {
-  const rows = await selectExhibitionSummaries(database)
-    .where('exhibitions.venueId', '=', sql<string>`any(${venueIds})`)
-    .where(isExhibitionListed(now, filter))
-    .orderBy('exhibitions.endDate')
-    .orderBy('exhibitions.title')
-    .execute();
+  const rows = await findVenueExhibitionRows(database, { venueIds, filter, now });
   return rows.map((row) => toExhibitionSummary(row, now));
 }
 
+const findFairExhibitionRows = prepareQuery(
+  (database, bind: Bind<{ fairIds: string[]; now: Date }>) =>
+    selectExhibitionSummaries(database)
+      .select(['venues.address', 'venues.parentFairId', 'venues.lat', 'venues.lng'])
+      .where(isAnyOf('exhibitions.fairId', bind('fairIds')))
+      .where(isExhibitionCurrent(bind('now')))
+      .orderBy(sql`lower(venues.name)`)
+      .orderBy('exhibitions.title'),
+);
+
 /** Returns the current exhibitions of the fairs with their exhibitors' fields, by exhibitor name. */
 export async function findFairExhibitions(database: Database, fairIds: string[], now: Date) {
-  const rows = await selectExhibitionSummaries(database)
-    .select(['venues.address', 'venues.parentFairId', 'venues.lat', 'venues.lng'])
-    .where('exhibitions.fairId', 'in', fairIds)
-    .where(isExhibitionCurrent(now))
-    .orderBy(sql`lower(venues.name)`)
-    .orderBy('exhibitions.title')
-    .execute();
+  const rows = await findFairExhibitionRows(database, { fairIds, now });
   return rows.map((row) => toExhibitionSummary(row, now));
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection.js';
+import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
 import { buildVenueDate, isFairCurrent } from '../exhibitions/current.js';
 import type { Fair } from './fairs.schemas.js';
 
@@ -7,8 +8,12 @@ export function selectFairs(database: Database) {
   return database
     .selectFrom('fairs')
     .innerJoin('venues', 'venues.id', 'fairs.venueId')
-    .selectAll('fairs')
     .select([
+      'fairs.id',
+      'fairs.venueId',
+      'fairs.name',
+      'fairs.startDate',
+      'fairs.endDate',
       'venues.name as venueName',
       'venues.address',
       'venues.city',
@@ -29,13 +34,9 @@ export function findCurrentAndUpcomingFairs(database: Database, now: Date): Prom
   return selectFairs(database).where('fairs.endDate', '>=', buildVenueDate(now)).execute();
 }
 
-export function findCurrentFairs(
-  database: Database,
-  venueIds: string[],
-  now: Date,
-): Promise<Fair[]> {
-  return selectFairs(database)
-    .where('fairs.venueId', 'in', venueIds)
-    .where(isFairCurrent(now))
-    .execute();
-}
+export const findCurrentFairs = prepareQuery(
+  (database, bind: Bind<{ venueIds: string[]; now: Date }>) =>
+    selectFairs(database)
+      .where(isAnyOf('fairs.venueId', bind('venueIds')))
+      .where(isFairCurrent(bind('now'))),
+);

@@ -1,5 +1,6 @@
 import { type Response, Router } from 'express';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateRequest } from './authentication.js';
 import type { AddressRateLimitName, Endpoint, Handler, HandlerInput } from './endpoint.js';
@@ -30,6 +31,15 @@ interface UntypedResult {
   body?: unknown;
 }
 
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** Parsing strips every field that `schema` does not declare, so private columns cannot leak. */
+function serializeBody(schema: z.ZodType, body: unknown): string {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, compiledSchema);
+  return JSON.stringify(compiledSchema.parse(body));
+}
+
 function sendResult(response: Response, endpoint: Endpoint, result: UntypedResult): void {
   const status = Number(result.status);
   const definition = endpoint.responses[status];
@@ -40,8 +50,7 @@ function sendResult(response: Response, endpoint: Endpoint, result: UntypedResul
       .set(result.headers ?? {})
       .send(result.body);
   } else if (definition) {
-    // Parsing strips every field that the schema does not declare, so private columns cannot leak.
-    const json = JSON.stringify(definition.parse(result.body));
+    const json = serializeBody(definition, result.body);
     // end() skips the ETag that json() would compute for a response that no one caches.
     response
       .type('json')

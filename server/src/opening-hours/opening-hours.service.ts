@@ -1,11 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { addDays, getLocalDate, resolveWallTime } from '../venues/local-time.js';
+import { DAY_MS } from '../durations.js';
+import { addDays, getLocalDate, resolveWallClockTime } from '../venues/local-time.js';
 import type {
   OpeningHoursProblem,
   OpeningInterval,
   OpeningSchedule,
 } from './opening-hours.schemas.js';
-import { readWallIntervals } from './wall-intervals.js';
+import { readWallClockIntervals } from './wall-clock-intervals.js';
 
 /** Today and seven more days, so a venue that opens once a week always has a next opening. */
 const WEEK_DAY_COUNT = 8;
@@ -23,18 +24,18 @@ const readings = new LRUCache<string, Reading>({ max: 20_000 });
 function computeSchedule(venue: VenueHours, fromDate: string, dayCount: number): Reading {
   const { openingHours, countryCode, timeZone } = venue;
   const untilDate = addDays(fromDate, dayCount);
-  const wallIntervals = readWallIntervals(openingHours, countryCode, fromDate, untilDate);
-  if (typeof wallIntervals === 'string') return wallIntervals;
+  const wallClockIntervals = readWallClockIntervals(openingHours, countryCode, fromDate, untilDate);
+  if (typeof wallClockIntervals === 'string') return wallClockIntervals;
 
-  const intervals = wallIntervals.map(([opensAt, closesAt]) => {
-    const { instant, utcOffsetMinutes } = resolveWallTime(opensAt, timeZone);
+  const intervals = wallClockIntervals.map(([opensAt, closesAt]) => {
+    const { instant, utcOffsetMinutes } = resolveWallClockTime(opensAt, timeZone);
     return {
       opensAt: instant,
-      closesAt: resolveWallTime(closesAt, timeZone).instant,
+      closesAt: resolveWallClockTime(closesAt, timeZone).instant,
       utcOffsetMinutes,
     };
   });
-  return { intervals, validUntil: resolveWallTime(untilDate, timeZone).instant };
+  return { intervals, validUntil: resolveWallClockTime(untilDate, timeZone).instant };
 }
 
 /** Returns the schedule of `dayCount` local days from the one that holds `from`, or why there is none. */
@@ -70,7 +71,7 @@ export function getOpenIntervals(
   until: Date,
 ): OpeningInterval[] | null {
   // Two more days cover the partial days at both ends.
-  const dayCount = Math.ceil((until.getTime() - from.getTime()) / 86_400_000) + 2;
+  const dayCount = Math.ceil((until.getTime() - from.getTime()) / DAY_MS) + 2;
   const schedule = getOpeningSchedule(venue, from, dayCount);
   return (
     schedule &&

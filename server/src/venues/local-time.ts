@@ -1,11 +1,8 @@
-import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+import { DAY_MS, MINUTE_MS } from '../durations.js';
 
 // A time zone conversion takes tens of microseconds, and a viewport repeats the same few of them
 // thousands of times, so each function here is memoised.
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 interface LocalTime {
   /** `YYYY-MM-DD` */
@@ -19,28 +16,33 @@ interface ZonedInstant {
   utcOffsetMinutes: number;
 }
 
-const localTimes = new LRUCache<string, LocalTime, DateTimeFactory>({
-  max: 1000,
-  memoMethod: (_key, _staleValue, { context: createDateTime }) => {
-    const dateTime = createDateTime();
-    return { date: dateTime.toFormat('yyyy-MM-dd'), utcOffsetMinutes: dateTime.offset };
-  },
-});
+const MAX_KEY_COUNT_PER_ZONE = 1000;
 
-const zonedInstants = new LRUCache<string, ZonedInstant, DateTimeFactory>({
-  max: 50_000,
-  memoMethod: (_key, _staleValue, { context: createDateTime }) => {
-    const dateTime = createDateTime();
-    return { instant: dateTime.toJSDate().toISOString(), utcOffsetMinutes: dateTime.offset };
-  },
-});
+/** Has a cache for each zone, because joining `zone` and `key` would cost more than the lookup. */
+function memoizeByZone<Key, Value>(convert: (key: Key, zone: string) => Value) {
+  const caches = new Map<string, Map<Key, Value>>();
+  return (key: Key, zone: string): Value => {
+    let cache = caches.get(zone);
+    if (!cache || cache.size > MAX_KEY_COUNT_PER_ZONE) {
+      cache = new Map();
+      caches.set(zone, cache);
+    }
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = convert(key, zone);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
 
-type DateTimeFactory = () => DateTime;
+const convertEpochMinute = memoizeByZone((epochMinute: number, zone): LocalTime => {
+  const dateTime = DateTime.fromMillis(epochMinute * MINUTE_MS, { zone });
+  return { date: dateTime.toFormat('yyyy-MM-dd'), utcOffsetMinutes: dateTime.offset };
+});
 
 export function getLocalTime(instant: Date, zone: string): LocalTime {
-  return localTimes.memo(`${zone} ${Math.floor(instant.getTime() / MINUTE_MS)}`, {
-    context: () => DateTime.fromJSDate(instant, { zone }),
-  });
+  return convertEpochMinute(Math.floor(instant.getTime() / MINUTE_MS), zone);
 }
 
 /** Returns the calendar day, `YYYY-MM-DD`, of `instant` in the time zone. */
@@ -49,18 +51,15 @@ export function getLocalDate(instant: Date, zone: string): string {
 }
 
 /** Converts `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm` on the zone's wall clock to an instant. */
-export function resolveWallTime(wallTime: string, zone: string): ZonedInstant {
-  return zonedInstants.memo(`${zone} ${wallTime}`, {
-    context: () => DateTime.fromISO(wallTime, { zone }),
-  });
-}
+export const resolveWallClockTime = memoizeByZone((wallClockTime: string, zone): ZonedInstant => {
+  const dateTime = DateTime.fromISO(wallClockTime, { zone });
+  return { instant: dateTime.toJSDate().toISOString(), utcOffsetMinutes: dateTime.offset };
+});
 
 /** Returns the instant at which the calendar day `date` is over in the time zone. */
-export function getEndOfDay(date: string, zone: string): string {
-  return zonedInstants.memo(`${zone} ${date} end`, {
-    context: () => DateTime.fromISO(addDays(date, 1), { zone }),
-  }).instant;
-}
+export const getEndOfDay = memoizeByZone(
+  (date: string, zone) => resolveWallClockTime(addDays(date, 1), zone).instant,
+);
 
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);

@@ -1,5 +1,6 @@
 import type { InferResult } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { type Bind, prepareQuery } from '../database/prepared-query.js';
 
 /** Selects rows for `toVenue`, without deleted venues. */
 export function selectVenues(database: Database) {
@@ -23,6 +24,11 @@ export function selectVenues(database: Database) {
 
 export type VenueRow = InferResult<ReturnType<typeof selectVenues>>[number];
 
-export function findVenueRow(database: Database, id: string): Promise<VenueRow | undefined> {
-  return selectVenues(database).where('venues.id', '=', id).executeTakeFirst();
+const findVenueRows = prepareQuery((database, bind: Bind<{ id: string }>) =>
+  selectVenues(database).where('venues.id', '=', bind('id')),
+);
+
+export async function findVenueRow(database: Database, id: string): Promise<VenueRow | undefined> {
+  const [row] = await findVenueRows(database, { id });
+  return row;
 }

@@ -23,7 +23,7 @@ export function registerVenueRoutes(api: Api, { database, getNow }: Dependencies
     responses: { 200: viewportSchema },
   }).handle(async ({ query }) => ({
     status: 200,
-    body: await readViewport({ ...query, now: getNow() }),
+    body: await readViewport({ ...query.bbox, filter: query.filter, now: getNow() }),
   }));
 
   registerEndpoint(api, {

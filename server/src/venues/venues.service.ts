@@ -14,8 +14,22 @@ import type { Venue, VenueDetails } from './venues.schemas.js';
 type Contents = Omit<VenueDetails, keyof Venue>;
 
 export function toVenue(row: VenueRow, now: Date): Venue {
-  const { utcOffsetMinutes } = getLocalTime(now, row.timeZone);
-  return { utcOffsetMinutes, openingSchedule: getOpeningSchedule(row, now), ...row };
+  // Spreading `row` takes many times as long, and a viewport has up to 2,000 rows.
+  return {
+    id: row.id,
+    name: row.name,
+    kind: row.kind,
+    lat: row.lat,
+    lng: row.lng,
+    address: row.address,
+    city: row.city,
+    countryCode: row.countryCode,
+    parentFairId: row.parentFairId,
+    openingHours: row.openingHours,
+    timeZone: row.timeZone,
+    openingSchedule: getOpeningSchedule(row, now),
+    utcOffsetMinutes: getLocalTime(now, row.timeZone).utcOffsetMinutes,
+  };
 }
 
 /** Throws a 404 if the venue is missing or deleted. */
@@ -31,7 +45,7 @@ async function findFairContents(
   now: Date,
 ): Promise<Map<string, Contents>> {
   const contents = new Map<string, Contents>();
-  const fairs = venueIds.length > 0 ? await findCurrentFairs(database, venueIds, now) : [];
+  const fairs = venueIds.length > 0 ? await findCurrentFairs(database, { venueIds, now }) : [];
   if (fairs.length === 0) return contents;
 
   const fairExhibitions = await findFairExhibitions(
@@ -76,12 +90,12 @@ export async function loadVenueDetails(
     findFairContents(database, fairVenueIds, now),
   ]);
   const exhibitionsByVenueId = Map.groupBy(exhibitions, ({ venueId }) => venueId);
-  return (venue) => ({
-    ...venue,
-    ...(fairContents.get(venue.id) ?? {
+  return (venue) => {
+    const contents = fairContents.get(venue.id) ?? {
       fair: null,
       exhibitors: [],
       exhibitions: exhibitionsByVenueId.get(venue.id) ?? [],
-    }),
-  });
+    };
+    return { ...venue, ...contents };
+  };
 }

@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { type Bind, prepareQuery } from '../database/prepared-query.js';
 import {
   type ExhibitionFilter,
   isExhibitionCurrent,
@@ -8,10 +9,8 @@ import {
 } from '../exhibitions/current.js';
 import type { BoundingBox } from './bounding-box.js';
 import { selectVenues } from './venues.repository.js';
-import type { VenueCluster } from './venues.schemas.js';
 
-export interface ViewportQuery {
-  bbox: BoundingBox;
+export interface ViewportQuery extends BoundingBox {
   filter: ExhibitionFilter;
   now: Date;
 }
@@ -22,58 +21,89 @@ interface Listing {
   endDate: string;
 }
 
-function isInBoundingBox({ west, south, east, north }: BoundingBox) {
-  const longitudeCondition =
-    east <= 180
-      ? sql`venues.lng between ${west}::float8 and ${east}::float8`
-      : sql`(venues.lng >= ${west}::float8 or venues.lng <= ${east - 360}::float8)`;
-  return sql<SqlBool>`${longitudeCondition} and venues.lat between ${south}::float8 and ${north}::float8`;
+/** The second range holds the part of a box that lies across the antimeridian. */
+function isInBoundingBox(bind: Bind<BoundingBox>) {
+  const isInLatitudeRange = sql`venues.lat between ${bind('south')}::float8 and ${bind('north')}::float8`;
+  const east = sql`${bind('east')}::float8`;
+  return sql<SqlBool>`(
+    venues.lng between ${bind('west')}::float8 and ${east} and ${isInLatitudeRange}
+    or venues.lng between -180 and ${east} - 360 and ${isInLatitudeRange})`;
+}
+
+/** Selects from the exhibitions that give the enclosing query's venue its pin. */
+function buildExhibitionSource(bind: Bind<ViewportQuery>) {
+  return sql`exhibitions where exhibitions.venue_id = venues.id
+    and ${isExhibitionListed(bind('now'), bind('filter'))}`;
+}
+
+/** Selects from the fairs that give the enclosing query's venue, of kind fair, its pin. */
+function buildFairSource(bind: Bind<ViewportQuery>) {
+  return sql`fairs where fairs.venue_id = venues.id and ${isFairCurrent(bind('now'))}
+    and ${bind('filter')} <> 'independent'`;
 }
 
 /** Yields one row for a venue that has a pin, and none otherwise. */
-function buildListing({ filter, now }: ViewportQuery) {
+function buildListing(bind: Bind<ViewportQuery>) {
+  // `offset 0` keeps the test of `kind` outside the aggregate, whose set-up is slow.
   return sql<Listing>`(
     select count(*) as exhibition_count, 0 as exhibitor_count, max(end_date) as end_date
-    from exhibitions
-    where venues.kind <> 'fair' and exhibitions.venue_id = venues.id and ${isExhibitionListed(now, filter)}
+    from ${buildExhibitionSource(bind)} and venues.kind <> 'fair'
     having count(*) > 0
     union all
-    select count(shown.id), count(distinct shown.venue_id), max(fairs.end_date)
-    from fairs left join lateral (
-      select exhibitions.id, exhibitions.venue_id
-      from exhibitions join venues on venues.id = exhibitions.venue_id
-      where exhibitions.fair_id = fairs.id and ${isExhibitionCurrent(now)}
-    ) shown on true
-    where ${sql.lit(filter !== 'independent')} and venues.kind = 'fair'
-      and fairs.venue_id = venues.id and ${isFairCurrent(now)}
-    having count(*) > 0
+    select * from (
+      select count(current_exhibitions.id), count(distinct current_exhibitions.venue_id),
+        max(current_fairs.end_date)
+      from (select id, end_date from ${buildFairSource(bind)}) current_fairs left join lateral (
+        select exhibitions.id, exhibitions.venue_id
+        from exhibitions join venues on venues.id = exhibitions.venue_id
+        where exhibitions.fair_id = current_fairs.id and ${isExhibitionCurrent(bind('now'))}
+      ) current_exhibitions on true
+      having count(*) > 0 offset 0
+    ) fair_listing where venues.kind = 'fair'
   )`.as('listing');
 }
 
-function selectPins(database: Database, query: ViewportQuery) {
+/** Selects the venues that can have a pin, with or without a current exhibition. */
+function selectCandidates(database: Database, bind: Bind<BoundingBox>) {
   return selectVenues(database)
-    .crossJoinLateral(buildListing(query))
     .where('venues.parentFairId', 'is', null)
-    .where(isInBoundingBox(query.bbox));
+    .where(isInBoundingBox(bind));
 }
 
-export function findPins(database: Database, query: ViewportQuery, limit: number) {
-  return selectPins(database, query).selectAll('listing').limit(limit).execute();
-}
+/** Yields a row if the box holds more than `limit` venues, with or without a pin. */
+export const findVenuePastLimit = prepareQuery(
+  (database, bind: Bind<BoundingBox & { limit: number }>) =>
+    selectCandidates(database, bind)
+      .clearSelect()
+      .select('venues.lng')
+      .offset(bind('limit'))
+      .limit(1),
+);
+
+export const findPins = prepareQuery((database, bind: Bind<ViewportQuery & { limit: number }>) =>
+  selectCandidates(database, bind)
+    .crossJoinLateral(buildListing(bind))
+    .selectAll('listing')
+    .limit(bind('limit')),
+);
 
 /** Counts pins in square grid cells of `cellDegrees`, each placed at the mean of its pins. */
-export function findClusters(
-  database: Database,
-  query: ViewportQuery,
-  cellDegrees: number,
-): Promise<VenueCluster[]> {
-  return selectPins(database, query)
-    .clearSelect()
-    .select(({ fn }) => [
-      fn.avg<number>('venues.lat').as('lat'),
-      fn.avg<number>('venues.lng').as('lng'),
-      fn.countAll<number>().as('venueCount'),
-    ])
-    .groupBy([sql`floor(venues.lat / ${cellDegrees})`, sql`floor(venues.lng / ${cellDegrees})`])
-    .execute();
-}
+export const findClusters = prepareQuery(
+  (database, bind: Bind<ViewportQuery & { cellDegrees: number }>) =>
+    selectCandidates(database, bind)
+      .where(
+        sql<SqlBool>`case venues.kind
+      when 'fair' then exists (select from ${buildFairSource(bind)})
+      else exists (select from ${buildExhibitionSource(bind)}) end`,
+      )
+      .clearSelect()
+      .select(({ fn }) => [
+        fn.avg<number>('venues.lat').as('lat'),
+        fn.avg<number>('venues.lng').as('lng'),
+        fn.countAll<number>().as('venueCount'),
+      ])
+      .groupBy([
+        sql`floor(venues.lat / ${bind('cellDegrees')})`,
+        sql`floor(venues.lng / ${bind('cellDegrees')})`,
+      ]),
+);

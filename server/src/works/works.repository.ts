@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection.js';
+import { type Bind, prepareQuery } from '../database/prepared-query.js';
 import { buildImageUrl, imageAspectRatio } from './image-columns.js';
 import type { Wall } from './works.schemas.js';
 
@@ -25,22 +26,28 @@ export function selectWorks(database: Database) {
     ]);
 }
 
+const findWallRows = prepareQuery((database, bind: Bind<{ exhibitionId: string }>) =>
+  database
+    .selectFrom('walls')
+    .select(['id', 'exhibitionId', 'order', 'widthCm', 'heightCm'])
+    .where('exhibitionId', '=', bind('exhibitionId'))
+    .orderBy('order')
+    .orderBy('id'),
+);
+
+const findWorkRows = prepareQuery((database, bind: Bind<{ exhibitionId: string }>) =>
+  selectWorks(database)
+    .innerJoin('walls', 'walls.id', 'works.wallId')
+    .where('walls.exhibitionId', '=', bind('exhibitionId'))
+    .orderBy('works.xCm')
+    .orderBy('works.createdAt')
+    .orderBy('works.id'),
+);
+
 export async function findWalls(database: Database, exhibitionId: string): Promise<Wall[]> {
   const [walls, works] = await Promise.all([
-    database
-      .selectFrom('walls')
-      .selectAll()
-      .where('exhibitionId', '=', exhibitionId)
-      .orderBy('order')
-      .orderBy('id')
-      .execute(),
-    selectWorks(database)
-      .innerJoin('walls', 'walls.id', 'works.wallId')
-      .where('walls.exhibitionId', '=', exhibitionId)
-      .orderBy('works.xCm')
-      .orderBy('works.createdAt')
-      .orderBy('works.id')
-      .execute(),
+    findWallRows(database, { exhibitionId }),
+    findWorkRows(database, { exhibitionId }),
   ]);
   const worksByWallId = Map.groupBy(works, (work) => work.wallId);
   return walls.map((wall) => ({ ...wall, works: worksByWallId.get(wall.id) ?? [] }));

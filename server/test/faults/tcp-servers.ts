@@ -29,9 +29,11 @@ export async function startSilentServer(): Promise<string> {
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   let isDown = false;
+  const upstreams = new Set<Socket>();
   const { host, dropConnections } = await startTcpServer((client) => {
     if (isDown) return void client.resetAndDestroy();
     const upstream = connect(Number(target.port || 5432), target.hostname);
+    upstreams.add(upstream.on('close', () => upstreams.delete(upstream)));
     upstream.on('error', () => client.destroy());
     client.on('close', () => upstream.destroy());
     client.pipe(upstream).pipe(client);
@@ -41,6 +43,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
     stop() {
       isDown = true;
       dropConnections();
+    },
+    /** Open connections stay open and never answer again. */
+    freeze() {
+      upstreams.forEach((upstream) => upstream.unpipe());
     },
     start() {
       isDown = false;

@@ -5,13 +5,13 @@ import {
   getOpenIntervals,
   getOpeningSchedule,
 } from '../../src/opening-hours/opening-hours.service.js';
-import { readWallIntervals } from '../../src/opening-hours/wall-intervals.js';
+import { readWallClockIntervals } from '../../src/opening-hours/wall-clock-intervals.js';
 
 afterEach(() => vi.unstubAllEnvs());
 
 /** Reads the week from Monday 7 June 2027 as `Tue 11:00-18:00, …`. */
 function readWeek(text: string): string {
-  const intervals = readWallIntervals(text, 'FI', '2027-06-07', '2027-06-14');
+  const intervals = readWallClockIntervals(text, 'FI', '2027-06-07', '2027-06-14');
   if (typeof intervals === 'string') return intervals;
   const formatDay = (wallTime: string) =>
     DateTime.fromISO(wallTime, { locale: 'en' }).toFormat('ccc');

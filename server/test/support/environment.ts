@@ -4,6 +4,8 @@ export const testEnvironment = {
   HOST: '127.0.0.1',
   PORT: '0',
   PUBLIC_URL: 'https://api.vernimap.test',
+  // Long enough that a slow machine fails no test.
+  QUERY_TIMEOUT_MS: '120000',
   MEDIA_DIRECTORY: 'media',
   SMTP_URL: 'smtp://127.0.0.1:1',
   MAIL_FROM: 'Vernimap <mail@vernimap.test>',

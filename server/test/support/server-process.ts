@@ -12,8 +12,8 @@ export interface ServerProcess {
 /** Starts the server in a child process, on a loopback port, with the real clock and no rate limits. */
 export async function spawnServer(environment: Record<string, string>): Promise<ServerProcess> {
   const child = fork(new URL('server-entry.ts', import.meta.url), {
-    // The heap flag is that of `npm start`.
-    execArgv: ['--max-semi-space-size=16', '--import', 'tsx'],
+    // The heap flags are those of `npm start`.
+    execArgv: ['--max-semi-space-size=16', '--max-old-space-size=1024', '--import', 'tsx'],
     env: { ...process.env, ...testEnvironment, ...environment },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

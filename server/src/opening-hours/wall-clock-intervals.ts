@@ -5,7 +5,7 @@ import { MAX_OPENING_HOURS_LENGTH, type OpeningHoursProblem } from './opening-ho
 import { AmbiguousTimeError } from './time-ranges.js';
 
 /** Opening and closing time on the venue's wall clock, as `YYYY-MM-DDTHH:mm`. */
-type WallInterval = [opensAt: string, closesAt: string];
+type WallClockInterval = [opensAt: string, closesAt: string];
 
 /** After these warnings the library's reading is a guess. */
 const UNCERTAIN_WARNINGS = new Set<opening_hours_warning_type>([
@@ -35,16 +35,16 @@ function toProcessDate(date: string): Date {
   return new Date(`${date}T00:00`);
 }
 
-function toWallTime(date: Date): string {
+function toWallClockTime(date: Date): string {
   return DateTime.fromJSDate(date).toFormat("yyyy-MM-dd'T'HH:mm");
 }
 
-function evaluate(
+function evaluateOpeningHours(
   text: string,
   countryCode: string,
   fromDate: string,
   untilDate: string,
-): WallInterval[] | undefined {
+): WallClockInterval[] | undefined {
   const address = { country_code: countryCode.toLowerCase(), state: '' };
   const hours = new OpeningHours(normalizeOpeningHours(text), { lat: 0, lon: 0, address });
   if (!hasExplicitTimes(hours.prettifyValue())) return undefined;
@@ -53,19 +53,22 @@ function evaluate(
 
   const intervals = hours.getOpenIntervals(toProcessDate(fromDate), toProcessDate(untilDate));
   if (intervals.some(([, , isUnknown]) => isUnknown)) return undefined;
-  return intervals.map(([opensAt, closesAt]) => [toWallTime(opensAt), toWallTime(closesAt)]);
+  return intervals.map(([opensAt, closesAt]) => [
+    toWallClockTime(opensAt),
+    toWallClockTime(closesAt),
+  ]);
 }
 
 /** Returns the open intervals from the start of `fromDate` to the start of `untilDate`. */
-export function readWallIntervals(
+export function readWallClockIntervals(
   text: string,
   countryCode: string,
   fromDate: string,
   untilDate: string,
-): WallInterval[] | OpeningHoursProblem {
+): WallClockInterval[] | OpeningHoursProblem {
   if (text.trim() === '' || text.length > MAX_OPENING_HOURS_LENGTH) return 'free_text';
   try {
-    return evaluate(text, countryCode, fromDate, untilDate) ?? 'free_text';
+    return evaluateOpeningHours(text, countryCode, fromDate, untilDate) ?? 'free_text';
   } catch (error) {
     // The library throws for any text outside its grammar.
     return error instanceof AmbiguousTimeError ? 'ambiguous_time' : 'free_text';
