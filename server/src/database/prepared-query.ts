@@ -29,7 +29,7 @@ export function prepareQuery<Values, Row>(
   let compiledQuery: CompiledQuery<Row> | undefined;
 
   function compileQuery(database: Database): CompiledQuery<Row> {
-    const query = buildQuery(database, (name) => sql`${new Placeholder(name)}`).compile();
+    const query = buildQuery(database, (name) => sql`${new Placeholder<Values>(name)}`).compile();
     if (!statementNames.has(query.sql)) {
       statementNames.set(query.sql, `statement_${statementNames.size}`);
     }
