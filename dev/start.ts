@@ -55,6 +55,13 @@ function startExpo(projectDirectory: string, args: string[]) {
   });
 }
 
+/** Metro compiles on the first request, so this lets it work while the database is being seeded. */
+async function requestPreviewBundle(): Promise<void> {
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(html) ?? [];
+  if (bundlePath) await fetch(new URL(bundlePath, PREVIEW_URL));
+}
+
 function printAddresses(lanHost: string): void {
   console.log(`
 Vernimap is running. Ctrl-C stops it.
@@ -88,6 +95,8 @@ async function startDevelopment(): Promise<void> {
       },
       'inherit',
     ),
+    startExpo('.', ['--dev-client', '--port', String(PORTS.metro)]),
+    startExpo('dev/preview', ['--localhost', '--port', String(PORTS.preview)]),
   ];
 
   const stopController = new AbortController();
@@ -97,21 +106,15 @@ async function startDevelopment(): Promise<void> {
     await Promise.all(children.map((child) => child.stop()));
     process.exit(exitCode);
   }
-  const stopWhenAnyExits = () =>
-    children.forEach(({ exited }) => void exited.then(() => stopAll(1)));
+  for (const { exited } of children) void exited.then(() => stopAll(1));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll(0));
 
   try {
-    // The API comes first, so that a database problem is the only line printed.
-    stopWhenAnyExits();
-    await waitForUrl(`http://localhost:${PORTS.api}/health`, stopController.signal);
-    children.push(
-      startExpo('.', ['--dev-client', '--port', String(PORTS.metro)]),
-      startExpo('dev/preview', ['--localhost', '--port', String(PORTS.preview)]),
-    );
-    stopWhenAnyExits();
-    await waitForUrl(`http://localhost:${PORTS.metro}/status`, stopController.signal);
     await waitForUrl(PREVIEW_URL, stopController.signal);
+    // A failure shows in Metro's own output.
+    requestPreviewBundle().catch(() => null);
+    await waitForUrl(`http://localhost:${PORTS.metro}/status`, stopController.signal);
+    await waitForUrl(`http://localhost:${PORTS.api}/health`, stopController.signal);
     printAddresses(lanHost);
   } catch (error) {
     if (!stopController.signal.aborted) throw error;
