@@ -54,7 +54,7 @@ const viewArbitrary = fc
   }));
 
 describe('for any walls and pinches', () => {
-  it('draws every wall and work in its true ratio to the 170 cm silhouette', () => {
+  it('draws every wall and work in its true ratio to the 170 cm silhouette', async () => {
     const property = fc.property(viewArbitrary, ({ scene, camera }) => {
       const silhouette = projectRect(positionSilhouette([], scene.bounds).rect, camera, VIEWPORT);
       for (const rect of [...scene.walls, ...scene.works]) {
@@ -63,10 +63,10 @@ describe('for any walls and pinches', () => {
         expect(height / silhouette.height).toBeCloseTo(rect.heightCm / 170, 8);
       }
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('keeps the factor between 0.5 and 20, also when it zooms to a work', () => {
+  it('keeps the factor between 0.5 and 20, also when it zooms to a work', async () => {
     const property = fc.property(viewArbitrary, ({ scene, camera }) => {
       for (const { pixelsPerCm } of [
         camera,
@@ -76,19 +76,19 @@ describe('for any walls and pinches', () => {
         expect(pixelsPerCm).toBeLessThanOrEqual(20);
       }
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('keeps the point between the fingers still', () => {
+  it('keeps the point between the fingers still', async () => {
     const property = fc.property(viewArbitrary, pinchArbitrary, ({ camera }, { ratio, focus }) => {
       const expected = unprojectPoint(focus, camera, VIEWPORT);
       const actual = unprojectPoint(focus, zoomCamera(camera, ratio, focus, VIEWPORT), VIEWPORT);
       expect(Math.hypot(actual.xCm - expected.xCm, actual.yCm - expected.yCm)).toBeLessThan(1e-6);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('mounts all that the viewport shows', () => {
+  it('mounts all that the viewport shows', async () => {
     const property = fc.property(viewArbitrary, ({ scene, camera }) => {
       const cameraWindow = getCameraWindow(camera, VIEWPORT, scene.walls);
       const topLeft = unprojectPoint({ x: 0, y: 0 }, camera, VIEWPORT);
@@ -102,7 +102,7 @@ describe('for any walls and pinches', () => {
       expect(getRightCm(cameraWindow)).toBeGreaterThan(bottomRight.xCm);
       expect(getTopCm(cameraWindow)).toBeGreaterThan(topLeft.yCm);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 

@@ -48,7 +48,7 @@ it('finds a small work from a tap just beside it', () => {
 });
 
 describe('the silhouette', () => {
-  it('is always in view, and solid only where it covers no work', () => {
+  it('is always in view, and solid only where it covers no work', async () => {
     const rectArbitrary = fc.record({
       xCm: fc.nat(2000),
       yCm: fc.nat(300),
@@ -63,7 +63,7 @@ describe('the silhouette', () => {
       );
       expect(freeSpan !== null && works.some((work) => doRectsOverlap(work, rect))).toBe(false);
     });
-    fc.assert(property, { seed: 170, numRuns: 300 });
+    await fc.assert(property, { seed: 170, numRuns: 300 });
   });
 
   it('moves to the next gap when a work is at the left edge', () => {

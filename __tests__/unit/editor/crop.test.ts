@@ -37,7 +37,7 @@ it('tolerates a ratio that is 2 % off but not 5 %', () => {
   expect(doAspectRatiosMatch(1, 1.05)).toBe(false);
 });
 
-it('keeps the ratio and stays inside the image after any gestures', () => {
+it('keeps the ratio and stays inside the image after any gestures', async () => {
   const side = fc.integer({ min: 50, max: 4096 });
   const offset = fc.integer({ min: -5000, max: 5000 });
   const factor = fc.double({ min: 0.02, max: 50, noNaN: true });
@@ -59,5 +59,5 @@ it('keeps the ratio and stays inside the image after any gestures', () => {
     expect(rounded.originX + rounded.width).toBeLessThanOrEqual(width);
     expect(rounded.originY + rounded.height).toBeLessThanOrEqual(height);
   });
-  fc.assert(property, { seed: 1, numRuns: 200 });
+  await fc.assert(property, { seed: 1, numRuns: 200 });
 });
