@@ -45,17 +45,11 @@ export function ItineraryGuidanceScreen() {
   const controls = (
     <View style={styles.controls}>
       <Button
-        icon="list"
         label={texts.listWaypoints}
         onPress={() => router.push('/itinerary/active')}
         style={styles.control}
       />
-      <Button
-        icon="play-skip-forward-outline"
-        label={texts.skip}
-        onPress={skipWaypoint}
-        style={styles.control}
-      />
+      <Button label={texts.skip} onPress={skipWaypoint} style={styles.control} />
     </View>
   );
   return (

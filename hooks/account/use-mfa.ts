@@ -15,7 +15,7 @@ function useApplyMfaChange(): (user: Schemas['User']) => void {
   const showToast = useShowToast();
   return (user) => {
     session.getState().updateUser(user);
-    showToast(strings.account.security[user.mfaEnabled ? 'turnedOn' : 'turnedOff']);
+    if (!user.mfaEnabled) showToast(strings.account.security.turnedOff);
     playSuccessHaptic();
   };
 }

@@ -63,7 +63,6 @@ export const account = {
     turnOffTitle: 'Turn off two-factor?',
     turnOffMessage: 'We’ll text you one last code, then delete your phone number.',
     turnOffConfirm: 'Turn off',
-    turnedOn: 'We’ll text this phone at each sign-in.',
     turnedOff: 'Your phone number has been deleted.',
   },
   phone: {
