@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,10 +10,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
-import { useOpenSignIn } from '@/hooks/account/use-sign-in-navigation';
+import { useOpenSignInReturningTo } from '@/hooks/account/use-sign-in-navigation';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { hasStatus } from '@/libs/api/api-error';
 import { strings } from '@/libs/i18n/strings';
+
+import { EditorSessionGate } from './EditorSessionGate';
 
 /** A malformed id answers 400. */
 const UNAVAILABLE_STATUSES = [400, 403, 404];
@@ -49,20 +52,17 @@ export function NotEditableScreen({ title }: { title: string }) {
   return <LockedScreen title={title} reason="unavailable" onPress={useGoBack()} />;
 }
 
-interface EditorLoaderProps<Data> {
-  title: string;
-  query: UseQueryResult<Data>;
-  children: (data: Data) => ReactNode;
+function SignedOutScreen({ title }: { title: string }) {
+  const openSignIn = useOpenSignInReturningTo();
+  // A new record's parent is in the query, so the return path keeps it. `id` is in the path.
+  const query = new URLSearchParams(useLocalSearchParams<Record<string, string>>());
+  query.delete('id');
+  const returnPath = `${usePathname()}?${query}`;
+  return <LockedScreen title={title} reason="signedOut" onPress={() => openSignIn(returnPath)} />;
 }
 
-/** The states of an editor's screen before its data. A failed refetch leaves an open form alone. */
-export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>) {
-  const user = useCurrentUser();
-  const openSignIn = useOpenSignIn();
-  const { data, error, isFetching, refetch } = query;
-
-  if (!user) return <LockedScreen title={title} reason="signedOut" onPress={openSignIn} />;
-  if (data !== undefined) return children(data);
+function PendingScreen({ title, query }: { title: string; query: UseQueryResult }) {
+  const { error, isFetching, refetch } = query;
   if (UNAVAILABLE_STATUSES.some((status) => hasStatus(error, status))) {
     return <NotEditableScreen title={title} />;
   }
@@ -78,5 +78,24 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
         </PlaceholderGroup>
       )}
     </StateScreen>
+  );
+}
+
+interface EditorLoaderProps<Data> {
+  title: string;
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** The states of an editor's screen before its data. A failed refetch leaves an open form alone. */
+export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>) {
+  const user = useCurrentUser();
+  return (
+    <EditorSessionGate
+      content={user && query.data !== undefined ? children(query.data) : null}
+      fallback={
+        user ? <PendingScreen title={title} query={query} /> : <SignedOutScreen title={title} />
+      }
+    />
   );
 }
