@@ -19,7 +19,7 @@ import { WallLighting } from './WallLighting';
 import { WorkFace } from './WorkFace';
 
 const FLOOR_HEIGHT = spacing.xl;
-/** Keeps a wall of hundreds of small works as cheap as any other. */
+/** Keeps a wall of hundreds of small works cheap to draw. */
 const MAX_WORK_COUNT = 40;
 
 interface WallPreviewProps {
