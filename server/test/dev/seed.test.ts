@@ -83,7 +83,7 @@ describe('ensureDevDatabase', () => {
 
   it('gives the remedy for a refused login', async () => {
     const url = new URL(await createTestDatabase());
-    url.username = 'vernimap_missing_role';
+    url.searchParams.set('user', 'vernimap_missing_role');
     await expect(ensureDevDatabase(url.href)).rejects.toThrow(/refused the login.*createuser/);
   });
 });

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import pg from 'pg';
 import { addCleanup } from '../support/cleanup.js';
 
 async function startTcpServer(onConnection: (socket: Socket) => void) {
@@ -27,19 +28,24 @@ export async function startSilentServer(): Promise<string> {
 
 /** Forwards to the test database, so that a test can cut it off without restarting PostgreSQL. */
 export async function startDatabaseProxy(databaseUrl: string) {
-  const target = new URL(databaseUrl);
+  const target = new pg.Client(databaseUrl);
   let isDown = false;
   const upstreams = new Set<Socket>();
   const { host, dropConnections } = await startTcpServer((client) => {
     if (isDown) return void client.resetAndDestroy();
-    const upstream = connect(Number(target.port || 5432), target.hostname);
+    const upstream = target.host.startsWith('/')
+      ? connect(`${target.host}/.s.PGSQL.${target.port}`)
+      : connect(target.port, target.host);
     upstreams.add(upstream.on('close', () => upstreams.delete(upstream)));
     upstream.on('error', () => client.destroy());
     client.on('close', () => upstream.destroy());
     client.pipe(upstream).pipe(client);
   });
+  const proxyUrl = Object.assign(new URL(databaseUrl), { host });
+  // A Unix socket's directory is a query parameter, which would override the proxy's host.
+  proxyUrl.searchParams.delete('host');
   return {
-    databaseUrl: Object.assign(new URL(databaseUrl), { host }).href,
+    databaseUrl: proxyUrl.href,
     stop() {
       isDown = true;
       dropConnections();
