@@ -50,7 +50,7 @@ function createVisits(exhibition: SampleExhibition): SampleVisit[] {
   return visits;
 }
 
-function createRows({ email, exhibition, review }: SampleVisit, today: string) {
+function createVisitAndReviewRows({ email, exhibition, review }: SampleVisit, today: string) {
   const owner = { userId: getUserId(email), exhibitionId: getExhibitionId(exhibition) };
   const id = createSampleId('visit', owner.userId, owner.exhibitionId);
   const random = createRandom(id);
@@ -85,7 +85,7 @@ export async function insertMembers(
   const rows = exhibitions
     .filter((exhibition) => exhibition.startDayOffset < 0)
     .flatMap(createVisits)
-    .map((visit) => createRows(visit, today));
+    .map((visit) => createVisitAndReviewRows(visit, today));
   await database
     .insertInto('users')
     .values(emails.map((email) => ({ id: getUserId(email), email })))

@@ -29,6 +29,7 @@ export interface SampleExhibition {
   fairId?: string;
 }
 
+/** The first rows of venues.csv. */
 const HELSINKI_VENUE_COUNT = 50;
 
 const OPENING_HOURS = [

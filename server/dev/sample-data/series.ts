@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PALETTES, type PaletteName } from '../artwork/palettes.js';
-import { STYLES, type Artwork, type StyleName } from '../artwork/render-artwork.js';
+import type { Artwork } from '../artwork/render-artwork.js';
+import { STYLES, type StyleName } from '../artwork/style-table.js';
 import { getCyclicItem } from '../random.js';
 import { readCsv } from './read-csv.js';
 
