@@ -6,7 +6,8 @@ import { type ChecklistTable, createRowError, readChecklistTable } from './check
 import { parseArtist, parseYear } from './checklist-values.js';
 import type { ChecklistPreview, ChecklistRow } from './checklists.schemas.js';
 import { parseDimensions, parseSides } from './dimensions.js';
-import { type LengthUnit, normalizeText, parseUnit } from './measurements.js';
+import { normalizeText } from './normalize-text.js';
+import { type LengthUnit, parseUnit } from './units-and-axes.js';
 
 const DEFAULT_TITLE = 'Untitled';
 const MAX_QUOTED_LENGTH = 120;
@@ -25,7 +26,10 @@ function readField({ columns }: ChecklistTable, { cells }: Row, field: Checklist
 /** False for a room heading, a total, a note, or the header repeated on a new page. */
 function isWorkRow(table: ChecklistTable, row: Row): boolean {
   const readText = (field: ChecklistField) => readField(table, row, field).text;
-  if (table.columns.every(({ field, header }) => readText(field) === header)) return false;
+  const isHeader = table.columns.every(
+    ({ field, header }) => readText(field).toLowerCase() === header.toLowerCase(),
+  );
+  if (isHeader) return false;
   const hasSize = readText('dimensions') !== '' || readText('height') !== '';
   if (!readText('title') && !readText('artist') && !hasSize) return false;
 

@@ -3,7 +3,8 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { HttpError } from '../http/problem.js';
 import { matchColumns, type ChecklistColumn } from './checklist-columns.js';
 import { cleanCell } from './checklist-values.js';
-import { normalizeText, parseUnit } from './measurements.js';
+import { normalizeText } from './normalize-text.js';
+import { parseUnit } from './units-and-axes.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;

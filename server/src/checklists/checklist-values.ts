@@ -1,5 +1,5 @@
 import { MAX_YEAR, MIN_YEAR } from '../works/work-limits.js';
-import { normalizeText } from './measurements.js';
+import { normalizeText } from './normalize-text.js';
 
 const ARTIST_ROLE = /^(artist|maker|creator|painter|photographer|sculptor|designer)s?\s*:\s*/i;
 const ANY_ROLE = /^[\p{L} ]{3,30}:/u;

@@ -1,16 +1,18 @@
 import { roundToMillimeter } from '../layout/wall-layout.js';
 import { MAX_SIDE_CM, MIN_SIDE_CM } from '../works/work-limits.js';
 import {
-  CENTIMETERS_PER_UNIT,
-  findAxisOrder,
   findMeasurements,
-  normalizeText,
   parseSingleLength,
-  type Axis,
   type Length,
-  type LengthUnit,
   type Measurement,
 } from './measurements.js';
+import { normalizeText } from './normalize-text.js';
+import {
+  CENTIMETERS_PER_UNIT,
+  findAxisOrder,
+  type Axis,
+  type LengthUnit,
+} from './units-and-axes.js';
 
 export const DIMENSION_ISSUES = [
   'missing',
@@ -32,6 +34,8 @@ export interface DimensionDefaults {
 
 const CATALOGUE_AXIS_ORDER: Axis[] = ['height', 'width', 'depth'];
 const MAX_TEXT_LENGTH = 1000;
+/** The resolution of a video or a digital image, such as `1920 x 1080 px`, is not a size. */
+const PIXEL_SIZE_PATTERN = /\d+ ?(?:px ?)?x ?\d+ ?(?:px|pixels?|p)\b/g;
 
 function createIssue(issue: NonNullable<Dimensions['issue']>): Dimensions {
   return { heightCm: null, widthCm: null, issue };
@@ -65,9 +69,10 @@ function toDimensions(
   const axisOrder = defaults.axisOrder ?? CATALOGUE_AXIS_ORDER;
   const getSides = (axis: Axis) =>
     lengths.filter((length, index) => (length.axis ?? axisOrder[index]) === axis);
-  const [height, width, extraSide] = [...getSides('height'), ...getSides('width')];
-  if (!height || !width || extraSide || getSides('height').length !== 1)
-    return createIssue('unreadable');
+  const [height, extraHeight] = getSides('height');
+  // Beside a height alone, L is the horizontal side: an English length or a French largeur.
+  const [width = getSides('length')[0], extraWidth] = getSides('width');
+  if (!height || !width || extraHeight || extraWidth) return createIssue('unreadable');
   if (Number.isNaN(height.value + width.value)) return createIssue('unreadable');
 
   const isAmbiguous =
@@ -110,7 +115,9 @@ export function parseDimensions(rawText: string, defaults: DimensionDefaults = {
   const text = normalizeText(rawText.slice(0, MAX_TEXT_LENGTH));
   if (text === '') return createIssue('missing');
 
-  const measurements = findMeasurements(text).filter(({ lengths }) => lengths.length > 1);
+  const measurements = findMeasurements(text.replace(PIXEL_SIZE_PATTERN, ';')).filter(
+    ({ lengths }) => lengths.length > 1,
+  );
   const overallIndex = text.includes('each')
     ? measurements.findIndex(({ precedingText }) => /overall[^;]*$/.test(precedingText))
     : -1;

@@ -1,7 +1,4 @@
-export const CENTIMETERS_PER_UNIT = { mm: 0.1, cm: 1, m: 100, in: 2.54, ft: 30.48 } as const;
-
-export type LengthUnit = keyof typeof CENTIMETERS_PER_UNIT;
-export type Axis = 'height' | 'width' | 'depth';
+import { AXIS, parseAxis, parseUnit, UNIT, type Axis, type LengthUnit } from './units-and-axes.js';
 
 /** One length as written, such as `H 6' 6 3/4"`. */
 export interface Length {
@@ -21,28 +18,9 @@ export interface Measurement {
   hasSplitNumber: boolean;
 }
 
-const UNIT_PATTERNS: Record<LengthUnit, string> = {
-  mm: 'mm|millimet(?:er|re)s?',
-  cm: 'cms?|[cz]entimet(?:er|re)s?',
-  m: 'm|met(?:er|re)s?',
-  in: 'in(?! (?:a |the )?(?:frame|total|all|parts)\\b)|ins|inch|inches|zoll|"',
-  ft: "ft|feet|foot|'",
-};
-
-const AXIS_PATTERNS: Record<Axis, string> = {
-  height: 'h|ht|height|high|hohe|hauteur|alto|altura|altezza|hoogte',
-  width: 'w|wd|width|wide|b|breite|largeur|ancho|largura|larghezza|breedte',
-  depth: 'd|depth|deep|t|tiefe|p|profondeur|diam|diameter|l|length',
-};
-
-// "x" may follow a unit or an axis label without a space, as in "80cmx60cm".
-const WORD_END = '(?![a-wyz])';
 const FRACTION = String.raw`\d+/\d+`;
 const NUMBER = String.raw`\d+[ -]${FRACTION}|${FRACTION}|\d+(?:[.,]\d+)*|(?<![a-z])\.\d+`;
-const UNIT = `(?:${Object.values(UNIT_PATTERNS).join('|')})${WORD_END}`;
-const AXIS = `(?:${Object.values(AXIS_PATTERNS).join('|')})${WORD_END}`;
 
-const LEGEND_PATTERN = new RegExp(`(?<![a-z])${AXIS}(?: ?[x/] ?${AXIS}){1,2}`);
 const LENGTH_PATTERN = new RegExp(
   String.raw`(?:(?<![a-wyz])(?<leadingAxis>${AXIS})[.:= ]*)?` +
     String.raw`(?:(?<feet>\d+) ?(?:ft\.?|')[ -]?(?=(?:${NUMBER}) ?(?:in|")))?` +
@@ -50,37 +28,6 @@ const LENGTH_PATTERN = new RegExp(
     String.raw`(?: ?\(?(?<trailingAxis>${AXIS})(?![.:= ]*\d| ?x ?${AXIS})\)?(?: ?(?<lateUnit>${UNIT}))?)?`,
   'g',
 );
-
-/** Lowercases `text` and reduces its typographic variants to ASCII. */
-export function normalizeText(text: string): string {
-  return (
-    text
-      // NFKD would otherwise turn 11½ into 111/2.
-      .replace(/[¼-¾⅐-⅞]/g, ' $&')
-      .normalize('NFKD')
-      .replace(/\p{M}|\p{Cf}/gu, '')
-      .toLowerCase()
-      .replace(/[′’‘]/g, "'")
-      .replace(/''|[“”]/g, '"')
-      .replace(/[×✕✖*х]|\bby\b/g, 'x')
-      .replace(/⁄/g, '/')
-      .replace(/[\p{Pd}−]/gu, '-')
-      .replace(/\s+/g, ' ')
-      .trim()
-  );
-}
-
-/** Returns the function that finds the key whose pattern matches a whole word. */
-function createWordParser<Key extends string>(patterns: Record<Key, string>) {
-  const expressions = (Object.keys(patterns) as Key[]).map(
-    (key) => [key, new RegExp(`^(?:${patterns[key]})$`)] as const,
-  );
-  return (word: string | undefined) =>
-    expressions.find(([, expression]) => expression.test(word ?? ''))?.[0];
-}
-
-export const parseUnit = createWordParser(UNIT_PATTERNS);
-export const parseAxis = createWordParser(AXIS_PATTERNS);
 
 function parseNumber(digits: string): number {
   return digits.split(/[ -]/).reduce((sum, term) => {
@@ -131,12 +78,6 @@ export function findMeasurements(text: string): Measurement[] {
     endIndex = match.index + match[0].length;
   }
   return measurements;
-}
-
-/** Reads an axis legend such as `(W x H x D)` from normalized text. */
-export function findAxisOrder(text: string): Axis[] | undefined {
-  const legend = LEGEND_PATTERN.exec(text);
-  return legend?.[0].split(/ ?[x/] ?/).flatMap((word) => parseAxis(word) ?? []);
 }
 
 const SINGLE_LENGTH_PATTERN = new RegExp(
