@@ -1,6 +1,9 @@
 import path from 'node:path';
+import pg from 'pg';
 import { type CommandConfig, loadCommandConfig } from '../config.js';
 import { connectDatabase, type Database } from '../database/connection.js';
+
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 interface CommandContext {
   config: CommandConfig;
@@ -15,6 +18,13 @@ export async function runWithContext(
   const { database } = connectDatabase(config.databaseUrl);
   try {
     await action({ config, database });
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE))
+      throw error;
+    throw new Error(
+      `The database is not migrated (${error.message}). Run the migrate command first.`,
+      { cause: error },
+    );
   } finally {
     await database.destroy();
   }

@@ -3,7 +3,7 @@ import { importBundledStreets, importStreets } from '../routing/import-streets.j
 import { buildTiles } from '../tiles/build/build-tiles.js';
 import { resolveFileArgument, runWithContext } from './context.js';
 
-export function registerGeoCommands(program: Command): void {
+export function registerMapDataCommands(program: Command): void {
   program
     .command('import-streets')
     .description('import the walking network of an OpenStreetMap extract')
