@@ -1,3 +1,5 @@
+import type { BBox } from 'geojson';
+
 /** Longitude and latitude in degrees, in GeoJSON order. */
 export type LngLat = [lng: number, lat: number];
 
@@ -36,4 +38,18 @@ export function getOverlapArea(first: Bounds, second: Bounds): number {
   const width = Math.min(first.east, second.east) - Math.max(first.west, second.west);
   const height = Math.min(first.north, second.north) - Math.max(first.south, second.south);
   return Math.max(width, 0) * Math.max(height, 0);
+}
+
+/** Lists the corners clockwise from the north-west. */
+export function listCorners({ west, south, east, north }: Bounds): LngLat[] {
+  return [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ];
+}
+
+export function toBbox({ west, south, east, north }: Bounds): BBox {
+  return [west, south, east, north];
 }

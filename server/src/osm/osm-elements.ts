@@ -1,8 +1,7 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { buffer } from 'node:stream/consumers';
+import { createReadStream, statSync } from 'node:fs';
 import type { TransformCallback } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 
 export type OsmTags = Partial<Record<string, string>>;
@@ -25,7 +24,7 @@ export interface OsmWay {
 export interface OsmRelation {
   type: 'relation';
   id: number;
-  members: { type: 'node' | 'way' | 'relation'; ref: number; role: string }[];
+  members: { type: OsmElementType; ref: number; role: string }[];
   tags?: OsmTags;
 }
 
@@ -34,6 +33,8 @@ interface OsmHeader {
   type?: undefined;
   bbox?: { left: number; bottom: number; right: number; top: number } | null;
 }
+
+export type OsmElementType = 'node' | 'way' | 'relation';
 
 type OsmElement = OsmHeader | OsmNode | OsmWay | OsmRelation;
 
@@ -52,7 +53,8 @@ class OsmParser extends OSMTransform {
 
 /** Throws unless `filePath` is a file of at most `maxMegabytes` with an OSM PBF signature. */
 export async function assertOsmFile(filePath: string, maxMegabytes: number): Promise<void> {
-  const stats = await stat(filePath);
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats) throw new Error(`${filePath} does not exist`);
   if (!stats.isFile()) throw new Error(`${filePath} is not a file`);
 
   const signature = await buffer(createReadStream(filePath, { end: 31 }));

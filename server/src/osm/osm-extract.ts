@@ -2,6 +2,7 @@ import { getBoundsOf, type Bounds, type LngLat } from './bounds.js';
 import {
   assertOsmFile,
   visitOsmElements,
+  type OsmElementType,
   type OsmNode,
   type OsmRelation,
   type OsmTags,
@@ -24,7 +25,7 @@ export interface OsmExtract {
 }
 
 interface ReadOptions {
-  isSelected: (tags: OsmTags, type: 'node' | 'way' | 'relation') => boolean;
+  isSelected: (tags: OsmTags, type: OsmElementType) => boolean;
   maxMegabytes?: number;
   onProgress?: ProgressListener;
 }

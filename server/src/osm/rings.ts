@@ -29,3 +29,11 @@ export function isCounterclockwise(ring: LngLat[]): boolean {
   if (!origin) return false;
   return listSegments(ring).reduce((sum, segment) => sum + getSide(segment, origin), 0) > 0;
 }
+
+export function closeRing(line: LngLat[]): LngLat[] {
+  return [...line, ...line.slice(0, 1)];
+}
+
+export function isRing(line: LngLat[]): boolean {
+  return String(line[0]) === String(line.at(-1));
+}

@@ -1,12 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { BUNDLED_GLYPHS_DIRECTORY } from '../osm/bundled-data.js';
+import { compress } from './gzip.js';
 
 const FONT_DIRECTORIES = { 'DM Sans Regular': 'dm-sans-regular', 'DM Sans Bold': 'dm-sans-bold' };
-
-const compress = promisify(gzip);
 
 /** Returns every bundled glyph range, gzipped, by `FONT_STACK/START-END`. */
 async function loadGlyphRanges(): Promise<Map<string, Buffer>> {

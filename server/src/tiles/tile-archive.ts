@@ -1,8 +1,8 @@
 import { open } from 'node:fs/promises';
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
 import { Compression, PMTiles, SharedPromiseCache, TileType, type Source } from 'pmtiles';
+import { z } from 'zod';
 import type { Bounds } from '../osm/bounds.js';
+import { decompress } from './gzip.js';
 import type { TileCoordinates } from './tile-coordinates.js';
 
 export interface TileArchive {
@@ -16,7 +16,10 @@ export interface TileArchive {
 /** Far above any real tile or directory; a corrupt length must not allocate gigabytes. */
 const MAX_READ_BYTES = 32_000_000;
 
-export const decompressTile = promisify(gunzip);
+/** Every Protomaps basemap has this layer; OpenMapTiles and Shortbread archives do not. */
+const REQUIRED_LAYER = 'earth';
+
+const metadataSchema = z.object({ vector_layers: z.array(z.object({ id: z.string() })) });
 
 /** Opens the file for each read, so that no handle outlives an archive that was replaced. */
 function createFileSource(filePath: string): Source {
@@ -38,19 +41,31 @@ function createFileSource(filePath: string): Source {
 
 /** Tiles are sent as stored. Decompressing one only checks its gzip checksum. */
 async function verifyTile(gzippedData: ArrayBuffer): Promise<ArrayBuffer> {
-  await decompressTile(gzippedData);
+  await decompress(gzippedData);
   return gzippedData;
 }
 
-/** Rejects unless the file is a complete PMTiles archive of gzipped vector tiles. */
+/** The app's style finds no layers in tiles of another schema, and would draw an empty map. */
+async function assertProtomapsSchema(source: Source): Promise<void> {
+  const { data: metadata } = metadataSchema.safeParse(await new PMTiles(source).getMetadata());
+  const layerNames = metadata?.vector_layers.map(({ id }) => id);
+  if (!layerNames || layerNames.includes(REQUIRED_LAYER)) return;
+  throw new Error(
+    `expected the Protomaps basemap schema, found the layers ${layerNames.join(', ')}`,
+  );
+}
+
+/** Rejects unless the file is a complete PMTiles archive of gzipped Protomaps vector tiles. */
 export async function openTileArchive(filePath: string, fileSize: number): Promise<TileArchive> {
-  const reader = new PMTiles(createFileSource(filePath), new SharedPromiseCache(), verifyTile);
+  const source = createFileSource(filePath);
+  const reader = new PMTiles(source, new SharedPromiseCache(), verifyTile);
   const header = await reader.getHeader();
   if (header.tileType !== TileType.Mvt || header.tileCompression !== Compression.Gzip) {
     throw new Error('expected gzip-compressed vector tiles');
   }
   const expectedSize = header.tileDataOffset + (header.tileDataLength ?? 0);
   if (fileSize < expectedSize) throw new Error(`expected ${expectedSize} bytes, found ${fileSize}`);
+  await assertProtomapsSchema(source);
 
   return {
     filePath,
@@ -61,8 +76,8 @@ export async function openTileArchive(filePath: string, fileSize: number): Promi
       north: header.maxLat,
     },
     maxZoom: header.maxZoom,
-    async readTile({ z, x, y }) {
-      const tile = await reader.getZxy(z, x, y);
+    async readTile(coordinates) {
+      const tile = await reader.getZxy(coordinates.z, coordinates.x, coordinates.y);
       return tile && Buffer.from(tile.data);
     },
   };

@@ -2,7 +2,7 @@ import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
 import { getGlyphRange } from './glyphs.js';
-import { decompressTile } from './tile-archive.js';
+import { decompress } from './gzip.js';
 import { glyphParamsSchema, tileCoverageSchema, tileParamsSchema } from './tiles.schemas.js';
 import { createTileService } from './tiles.service.js';
 
@@ -14,7 +14,7 @@ async function createGzipResult(request: Request, gzippedData: Buffer, maxAgeSec
   const isGzipAccepted = request.acceptsEncodings('gzip') === 'gzip';
   return {
     status: 200 as const,
-    body: isGzipAccepted ? gzippedData : await decompressTile(gzippedData),
+    body: isGzipAccepted ? gzippedData : await decompress(gzippedData),
     headers: {
       'Cache-Control': `public, max-age=${maxAgeSeconds}`,
       Vary: 'Accept-Encoding',

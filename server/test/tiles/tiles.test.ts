@@ -18,7 +18,10 @@ function createLabelArchive(name: string, bounds: Bounds = EQUATOR_BOUNDS): Buff
     { type: 'Point', coordinates: [0.005, 0.005] },
     { kind: 'locality', name, min_zoom: 0 },
   );
-  return createArchive({ places: [point] }, { bounds, minZoom: 15, maxZoom: 15, attribution: '' });
+  return createArchive(
+    { earth: [], places: [point] },
+    { bounds, minZoom: 15, maxZoom: 15, attribution: '' },
+  );
 }
 
 /** Writes to TILES_DIRECTORY and advances the clock past the interval at which it is scanned. */
@@ -124,6 +127,16 @@ describe('TILES_DIRECTORY', () => {
     );
     await addArchive(app, 'small.pmtiles', createLabelArchive('Small'));
     expect((await getBinary(app, EQUATOR_TILE)).body.toString()).toContain('Large');
+  });
+
+  it('skips an archive of another schema and logs its layers', async () => {
+    const app = await createTestApp();
+    const description = { bounds: EQUATOR_BOUNDS, minZoom: 15, maxZoom: 15, attribution: '' };
+    await addArchive(app, 'other.pmtiles', createArchive({ transportation: [] }, description));
+    expect((await app.request.get('/tiles/coverage')).body.areas).not.toContainEqual(
+      EQUATOR_BOUNDS,
+    );
+    expect(app.logLines.join()).toContain('found the layers transportation');
   });
 
   it.each([

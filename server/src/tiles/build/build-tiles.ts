@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { toBbox } from '../../osm/bounds.js';
 import { readOsmExtract, type ProgressListener } from '../../osm/osm-extract.js';
 import { writeFileAtomically } from '../../write-file-atomically.js';
 import { listTiles, MAX_TILE_ZOOM } from '../tile-coordinates.js';
@@ -26,9 +27,10 @@ export async function buildTiles(
   const { bounds } = extract;
   if (extract.ways.length === 0)
     throw new Error(`${filePath} holds no streets, buildings or water`);
-  if (!listTiles(bounds, MAX_TILE_ZOOM).drop(MAX_TILE_COUNT_AT_MAX_ZOOM).next().done) {
+  const excessTiles = listTiles(bounds, MAX_TILE_ZOOM).drop(MAX_TILE_COUNT_AT_MAX_ZOOM);
+  if (!excessTiles.next().done) {
     throw new Error(
-      `${filePath} spans ${Object.values(bounds).join(',')}, which is more than the limit of ` +
+      `${filePath} spans ${toBbox(bounds).join(',')}, which is more than the limit of ` +
         `${MAX_TILE_COUNT_AT_MAX_ZOOM} tiles at zoom ${MAX_TILE_ZOOM}. ` +
         'Use a Protomaps archive for areas larger than a city.',
     );

@@ -64,7 +64,7 @@ const LANDUSE_VALUES = Object.entries({
 });
 const MINOR_LANDUSE_KINDS = ['garden', 'playground', 'pitch', 'grass', 'scrub', 'school', 'pier'];
 
-function isEnabled(value: string | undefined): boolean {
+function isTagSet(value: string | undefined): boolean {
   return value !== undefined && value !== 'no';
 }
 
@@ -95,7 +95,7 @@ export function classifyPoint(tags: OsmTags): Classification | undefined {
 }
 
 export function classifyLine(tags: OsmTags): Classification | undefined {
-  const isTunnel = isEnabled(tags.tunnel) && tags.tunnel !== 'building_passage';
+  const isTunnel = isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage';
   if (tags.waterway) {
     const properties = lookUpKind(WATERWAY_KINDS, tags.waterway, tags);
     return properties && !isTunnel ? { layer: 'water', properties } : undefined;
@@ -109,18 +109,18 @@ export function classifyLine(tags: OsmTags): Classification | undefined {
   const road = lookUpKind(ROAD_KINDS, tags.highway?.replace(/_link$/, ''), tags);
   // Sidewalks and crossings repeat the street beside them and would triple every line.
   const isRoadside = tags.footway === 'sidewalk' || tags.footway === 'crossing';
-  if (!road || isRoadside || tags.area === 'yes' || isEnabled(tags.indoor)) return undefined;
+  if (!road || isRoadside || tags.area === 'yes' || isTagSet(tags.indoor)) return undefined;
   const properties = {
     ...road,
     ...(tags.highway?.endsWith('_link') && { is_link: true, min_zoom: 12 }),
-    ...(isEnabled(tags.bridge) && { is_bridge: true }),
+    ...(isTagSet(tags.bridge) && { is_bridge: true }),
     ...(isTunnel && { is_tunnel: true }),
   };
   return { layer: 'roads', properties };
 }
 
 export function classifyArea(tags: OsmTags): Classification | undefined {
-  if (isEnabled(tags.building)) {
+  if (isTagSet(tags.building)) {
     if (isUnderground(tags)) return undefined;
     return { layer: 'buildings', properties: { kind: 'building', min_zoom: 14 } };
   }

@@ -1,7 +1,13 @@
 // OpenStreetMap has no sea polygons, only coastline ways with the land on their left.
 import { bboxClip } from '@turf/bbox-clip';
-import type { Bounds, LngLat } from '../../osm/bounds.js';
-import { isCounterclockwise, isInsideBoundary, listSegments } from '../../osm/rings.js';
+import { listCorners, toBbox, type Bounds, type LngLat } from '../../osm/bounds.js';
+import {
+  closeRing,
+  isCounterclockwise,
+  isInsideBoundary,
+  isRing,
+  listSegments,
+} from '../../osm/rings.js';
 
 /** A coastline between two points of the box's edge, located by `projectToEdge`. */
 interface Shore {
@@ -11,24 +17,6 @@ interface Shore {
 }
 
 const SIDE_COUNT = 4;
-
-/** Lists the corners clockwise from the north-west; a corner's index is its perimeter offset. */
-export function listCorners({ west, south, east, north }: Bounds): LngLat[] {
-  return [
-    [west, north],
-    [east, north],
-    [east, south],
-    [west, south],
-  ];
-}
-
-export function closeRing(line: LngLat[]): LngLat[] {
-  return [...line, ...line.slice(0, 1)];
-}
-
-function isRing(line: LngLat[]): boolean {
-  return String(line[0]) === String(line.at(-1));
-}
 
 /** Joins lines end to start, keeping their direction. */
 function joinLines(lines: LngLat[][]): LngLat[][] {
@@ -45,18 +33,13 @@ function joinLines(lines: LngLat[][]): LngLat[][] {
   return [...linesByStart.values()];
 }
 
-function clipLines(lines: LngLat[][], { west, south, east, north }: Bounds): LngLat[][] {
-  const { geometry } = bboxClip({ type: 'MultiLineString', coordinates: lines }, [
-    west,
-    south,
-    east,
-    north,
-  ]);
+function clipLines(lines: LngLat[][], bounds: Bounds): LngLat[][] {
+  const { geometry } = bboxClip({ type: 'MultiLineString', coordinates: lines }, toBbox(bounds));
   const parts = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
   return (parts as LngLat[][]).filter((part) => part.length > 1);
 }
 
-/** Projects a position onto the nearest side. `offset` runs clockwise from 0 to 4. */
+/** Projects a position onto the nearest side. `offset` runs clockwise from 0 to 4; a corner's is its index. */
 function projectToEdge([lng, lat]: LngLat, { west, south, east, north }: Bounds) {
   const eastward = (lng - west) / (east - west);
   const southward = (north - lat) / (north - south);

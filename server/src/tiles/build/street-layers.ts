@@ -1,8 +1,8 @@
 import { bboxClip } from '@turf/bbox-clip';
 import type { MultiLineString, MultiPolygon, Polygon } from 'geojson';
 import convertToGeoJson from 'osm2geojson-lite';
-import { containsPosition, type LngLat } from '../../osm/bounds.js';
-import type { OsmRelation, OsmTags } from '../../osm/osm-elements.js';
+import { containsPosition, listCorners, toBbox, type LngLat } from '../../osm/bounds.js';
+import type { OsmElementType, OsmRelation, OsmTags } from '../../osm/osm-elements.js';
 import {
   getMemberWays,
   getWayLines,
@@ -10,6 +10,7 @@ import {
   isClosedWay,
   type OsmExtract,
 } from '../../osm/osm-extract.js';
+import { closeRing } from '../../osm/rings.js';
 import {
   classifyArea,
   classifyLine,
@@ -17,7 +18,7 @@ import {
   type Classification,
   type LayerName,
 } from './classify-tags.js';
-import { closeRing, createSeaPolygons, listCorners } from './coastline.js';
+import { createSeaPolygons } from './coastline.js';
 import { createFeature, type TileFeature } from './create-archive.js';
 import { createWaterLabel } from './water-labels.js';
 
@@ -25,7 +26,7 @@ function isCoastline(tags: OsmTags | undefined): boolean {
   return tags?.natural === 'coastline';
 }
 
-export function isDrawnElement(tags: OsmTags, type: 'node' | 'way' | 'relation'): boolean {
+export function isDrawnElement(tags: OsmTags, type: OsmElementType): boolean {
   if (type === 'node') return !!classifyPoint(tags);
   if (type === 'relation') return tags.type === 'multipolygon' && !!classifyArea(tags);
   return isCoastline(tags) || !!classifyArea(tags) || !!classifyLine(tags);
@@ -42,8 +43,8 @@ function assembleMultipolygon(extract: OsmExtract, relation: OsmRelation) {
     { elements: [{ ...relation, members }] },
     { completeFeature: true },
   );
-  const geometries = result?.type === 'FeatureCollection' ? result.features : [];
-  return geometries
+  const features = result?.type === 'FeatureCollection' ? result.features : [];
+  return features
     .map(({ geometry }) => geometry)
     .find((geometry) => geometry.type === 'Polygon' || geometry.type === 'MultiPolygon');
 }
@@ -75,7 +76,7 @@ export function createStreetLayers(extract: OsmExtract): Record<LayerName, TileF
     { layer, properties }: Classification,
     shape: MultiLineString | Polygon | MultiPolygon,
   ) {
-    const { geometry } = bboxClip(shape, [bounds.west, bounds.south, bounds.east, bounds.north]);
+    const { geometry } = bboxClip(shape, toBbox(bounds));
     if (geometry.type === 'MultiPolygon') {
       geometry.coordinates = geometry.coordinates.filter((rings) => rings.length > 0);
     }
