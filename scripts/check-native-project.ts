@@ -15,7 +15,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 7_000_000;
-const DEVELOPMENT_SOURCE =
+const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|e2e|__tests__|server)\/|node_modules\/(maplibre-gl|react-native-web)\//;
 
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -56,7 +56,7 @@ function checkBundles(outputDirectory: string): void {
       `The ${platform} source map lists no native adapter`,
     );
     assert.deepEqual(
-      sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
+      sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
       [],
       `The ${platform} bundle holds development code`,
     );

@@ -1,12 +1,11 @@
-// Draws assets/map/pins/. Run with `npx tsx scripts/generate-pin-images.ts`.
-import { join } from 'node:path';
-
+// Draws the map's pins and cluster badges.
 import sharp from 'sharp';
 
 import { PIN_IMAGE_SCALE, pinColors } from '../constants/map-colors';
 
+const OUTPUT_DIRECTORY = 'assets/map/pins';
+
 const { accent, ink, paper } = pinColors;
-const outputDirectory = join(__dirname, '../assets/map/pins');
 
 interface Drawing {
   width: number;
@@ -26,20 +25,20 @@ function drawSquare(centerX: number, centerY: number, side: number, fill: string
 
 function drawVenuePin({ isSelected = false, isVisited = false }): Drawing {
   const side = isSelected ? 40 : 25;
-  const pointer = isSelected ? 8 : 5;
+  const pointerHeight = isSelected ? 8 : 5;
   const center = side / 2 + 2;
-  const frame = `M2 2h${side}v${side}H${center + pointer}l-${pointer} ${pointer}l-${pointer} -${pointer}H2z`;
-  const unit = side / 25;
-  const check = `<path d="M${center - 5 * unit} ${center}l${3.5 * unit} ${3.8 * unit}l${6.5 * unit} -${7.6 * unit}"
-    fill="none" stroke="${ink}" stroke-width="${2.4 * unit}" stroke-linecap="round" stroke-linejoin="round"/>`;
+  const frame = `M2 2h${side}v${side}H${center + pointerHeight}l-${pointerHeight} ${pointerHeight}l-${pointerHeight} -${pointerHeight}H2z`;
+  const scale = side / 25;
+  const checkMark = `<path d="M${center - 5 * scale} ${center}l${3.5 * scale} ${3.8 * scale}l${6.5 * scale} -${7.6 * scale}"
+    fill="none" stroke="${ink}" stroke-width="${2.4 * scale}" stroke-linecap="round" stroke-linejoin="round"/>`;
   const picture = drawSquare(center, center, side * 0.42, isSelected ? ink : accent);
   return {
     width: side + 4,
-    height: side + pointer + 4,
+    height: side + pointerHeight + 4,
     body:
       drawOutlinedShape(frame, isSelected ? accent : ink) +
       drawSquare(center, center, side * (isSelected ? 0.68 : 0.78), paper) +
-      (isVisited ? check : picture),
+      (isVisited ? checkMark : picture),
   };
 }
 
@@ -70,8 +69,12 @@ const drawings: Record<string, Drawing> = {
   'cluster-large': drawCluster(54),
 };
 
-for (const [name, { width, height, body }] of Object.entries(drawings)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
+async function generatePinImages(): Promise<void> {
+  for (const [name, { width, height, body }] of Object.entries(drawings)) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}"
     width="${width * PIN_IMAGE_SCALE}" height="${height * PIN_IMAGE_SCALE}">${body}</svg>`;
-  void sharp(Buffer.from(svg)).toFile(join(outputDirectory, `${name}.png`));
+    await sharp(Buffer.from(svg)).toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+  }
 }
+
+void generatePinImages();

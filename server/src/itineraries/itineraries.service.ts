@@ -1,20 +1,17 @@
 import type { Dependencies } from '../dependencies.js';
 import { DAY_MS } from '../durations.js';
 import { createValidationError } from '../http/problem.js';
-import { toVenue } from '../venues/venues.service.js';
-import { getAvailability, type Availability } from './availability.js';
-import { findItineraryExhibitions, type ItineraryExhibition } from './itineraries.repository.js';
+import { selectCandidates } from './candidates.js';
+import { findItineraryExhibitions } from './itineraries.repository.js';
 import {
   MAX_START_DELAY_DAYS,
   type Itinerary,
   type ItineraryRequest,
-  type SkippedExhibition,
-  type Waypoint,
+  type SkipReason,
 } from './itineraries.schemas.js';
 import { findLegs, type LegGetter } from './legs.js';
 import { findBestSchedule, type Viewing } from './schedule.js';
-
-type Candidate = ItineraryExhibition & Availability;
+import { createWaypoints } from './waypoints.js';
 
 /** Returns a whole second, so that every duration in the itinerary is an integer. */
 function resolveStartAt(startAt: string | undefined, now: Date): Date {
@@ -26,52 +23,12 @@ function resolveStartAt(startAt: string | undefined, now: Date): Date {
   return new Date(Math.floor(startAtMs / 1000) * 1000);
 }
 
-function selectCandidates(exhibitionIds: string[], records: ItineraryExhibition[], startAt: Date) {
-  const candidates: Candidate[] = [];
-  const skipped: SkippedExhibition[] = [];
-  for (const exhibitionId of new Set(exhibitionIds)) {
-    const record = records.find(({ exhibition }) => exhibition.id === exhibitionId);
-    if (!record) {
-      skipped.push({ exhibitionId, exhibition: null, reason: 'not_listed' });
-      continue;
-    }
-    const availability = getAvailability(record, startAt);
-    if (typeof availability === 'string') {
-      skipped.push({ exhibitionId, exhibition: record.exhibition, reason: availability });
-    } else {
-      candidates.push({ ...record, ...availability });
-    }
-  }
-  return { candidates, skipped };
-}
-
-function createWaypoints(
-  viewings: Viewing[],
-  candidates: Candidate[],
-  getLeg: LegGetter,
-  startAt: Date,
-  now: Date,
-): Waypoint[] {
-  const toInstant = (seconds: number) => new Date(startAt.getTime() + seconds * 1000);
-  const viewingsByWaypoint = [...Map.groupBy(viewings, ({ waypointIndex }) => waypointIndex)];
-  return viewingsByWaypoint.map(([waypointIndex, waypointViewings], position) => {
-    const [first, last] = [waypointViewings[0]!, waypointViewings.at(-1)!];
-    return {
-      venue: toVenue(candidates[first.exhibitionIndex]!.entranceVenue, now),
-      leg: getLeg(viewingsByWaypoint[position - 1]?.[0], waypointIndex) ?? null,
-      arrivesAt: toInstant(first.arrivesAt),
-      departsAt: toInstant(last.endsAt),
-      waitingSeconds: waypointViewings.reduce(
-        (sum, { arrivesAt, startsAt }) => sum + startsAt - arrivesAt,
-        0,
-      ),
-      exhibitions: waypointViewings.map(({ exhibitionIndex, startsAt, endsAt }) => {
-        const { exhibition, hasUnknownHours } = candidates[exhibitionIndex]!;
-        const times = { viewingStartsAt: toInstant(startsAt), viewingEndsAt: toInstant(endsAt) };
-        return { ...exhibition, ...times, hasUnknownHours };
-      }),
-    };
-  });
+/** Returns why the schedule leaves out an exhibition that is open at `waypointIndex`. */
+function getSkipReason(waypointIndex: number, viewings: Viewing[], getLeg: LegGetter): SkipReason {
+  const origins = [undefined, ...viewings.map((viewing) => viewing.waypointIndex)];
+  const legs = origins.map((from) => getLeg(from, waypointIndex)).filter((leg) => leg !== null);
+  const isTooFar = legs.length > 0 && legs.every((leg) => leg === undefined);
+  return isTooFar ? 'too_far' : 'not_enough_time';
 }
 
 /** Orders the exhibitions so that the most fit their opening hours and the walk ends earliest. */
@@ -98,15 +55,9 @@ export async function planItinerary(
     },
   });
 
-  const origins = [
-    ...(start ? [undefined] : []),
-    ...viewings.map(({ waypointIndex }) => waypointIndex),
-  ];
   for (const [index, { exhibition, entranceVenue }] of candidates.entries()) {
     if (viewings.some(({ exhibitionIndex }) => exhibitionIndex === index)) continue;
-    const isTooFar =
-      origins.length > 0 && origins.every((from) => !getLeg(from, venues.indexOf(entranceVenue)));
-    const reason = isTooFar ? 'too_far' : 'not_enough_time';
+    const reason = getSkipReason(venues.indexOf(entranceVenue), viewings, getLeg);
     skipped.push({ exhibitionId: exhibition.id, exhibition, reason });
   }
 

@@ -20,10 +20,8 @@ export async function findLegs(
   waypoints: Coordinates[],
   start: Coordinates | null | undefined,
 ): Promise<LegGetter> {
-  const positions = [...waypoints, ...(start ? [start] : [])].map(({ lng, lat }): LngLat => [
-    lng,
-    lat,
-  ]);
+  const points = start ? [...waypoints, start] : waypoints;
+  const positions = points.map(({ lng, lat }): LngLat => [lng, lat]);
   const routes = await getRoutingService(dependencies).findRouteMatrix(positions);
   const legs = positions.map((origin, from) =>
     positions.map((destination, to) => {

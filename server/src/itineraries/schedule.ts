@@ -22,10 +22,10 @@ export interface Viewing {
   endsAt: number;
 }
 
-/** A partial schedule: its last viewing and the schedule before it. */
-interface Label {
+/** The last viewing of a partial schedule, linked to the schedule before it. */
+interface PartialSchedule {
   viewing?: Viewing;
-  previous?: Label;
+  previous?: PartialSchedule;
   endsAt: number;
   walkingSeconds: number;
 }
@@ -33,22 +33,32 @@ interface Label {
 /** About a millisecond of work, after which other requests get their turn. */
 const SETS_PER_TIME_SLICE = 25;
 
-function extendLabel(problem: SchedulingProblem, label: Label, exhibitionIndex: number) {
+function appendViewing(
+  problem: SchedulingProblem,
+  schedule: PartialSchedule,
+  exhibitionIndex: number,
+) {
   const { waypointIndex, windows } = problem.exhibitions[exhibitionIndex]!;
-  const from = label.viewing?.waypointIndex;
+  const from = schedule.viewing?.waypointIndex;
   const legSeconds = from === waypointIndex ? 0 : problem.getWalkingSeconds(from, waypointIndex);
-  const arrivesAt = label.endsAt + legSeconds;
+  const arrivesAt = schedule.endsAt + legSeconds;
   for (const { opensAt, closesAt } of windows) {
     const startsAt = Math.max(arrivesAt, opensAt);
     const endsAt = startsAt + problem.viewingSeconds;
     if (endsAt > closesAt) continue;
     const viewing = { exhibitionIndex, waypointIndex, arrivesAt, startsAt, endsAt };
-    return { viewing, previous: label, endsAt, walkingSeconds: label.walkingSeconds + legSeconds };
+    return {
+      viewing,
+      previous: schedule,
+      endsAt,
+      walkingSeconds: schedule.walkingSeconds + legSeconds,
+    };
   }
   return undefined;
 }
 
-function dominates(first: Label, second: Label): boolean {
+/** Holds when no extension of `second` can be better than the same extension of `first`. */
+function dominates(first: PartialSchedule, second: PartialSchedule): boolean {
   return (
     first.viewing?.waypointIndex === second.viewing?.waypointIndex &&
     first.endsAt <= second.endsAt &&
@@ -57,11 +67,14 @@ function dominates(first: Label, second: Label): boolean {
 }
 
 /** Adds one viewing to every schedule. Keys are bit sets of the exhibitions viewed. */
-async function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<number, Label[]>) {
+async function extendSchedules(
+  problem: SchedulingProblem,
+  schedulesBySet: Map<number, PartialSchedule[]>,
+) {
   const { exhibitions } = problem;
-  const extended = new Map<number, Label[]>();
+  const extended = new Map<number, PartialSchedule[]>();
   let setCount = 0;
-  for (const [viewedSet, labels] of labelsBySet) {
+  for (const [viewedSet, schedules] of schedulesBySet) {
     if (++setCount % SETS_PER_TIME_SLICE === 0) await yieldToEventLoop();
     const isViewed = (index: number) => (viewedSet & (1 << index)) !== 0;
     const viewed = exhibitions.filter((_, index) => isViewed(index));
@@ -69,17 +82,13 @@ async function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<numb
       if (isViewed(index)) continue;
       const isWaypointVisited = viewed.some((other) => other.waypointIndex === waypointIndex);
       const nextSet = viewedSet | (1 << index);
-      for (const label of labels) {
+      for (const schedule of schedules) {
         // The exhibitions of one waypoint are viewed consecutively.
-        if (isWaypointVisited && label.viewing?.waypointIndex !== waypointIndex) continue;
-        const next = extendLabel(problem, label, index);
-        const existingLabels = extended.get(nextSet) ?? [];
-        if (!next || existingLabels.some((existingLabel) => dominates(existingLabel, next)))
-          continue;
-        extended.set(nextSet, [
-          ...existingLabels.filter((existingLabel) => !dominates(next, existingLabel)),
-          next,
-        ]);
+        if (isWaypointVisited && schedule.viewing?.waypointIndex !== waypointIndex) continue;
+        const next = appendViewing(problem, schedule, index);
+        const existing = extended.get(nextSet) ?? [];
+        if (!next || existing.some((other) => dominates(other, next))) continue;
+        extended.set(nextSet, [...existing.filter((other) => !dominates(next, other)), next]);
       }
     }
   }
@@ -92,13 +101,15 @@ async function extendSchedules(problem: SchedulingProblem, labelsBySet: Map<numb
  * arriving earlier is never worse.
  */
 export async function findBestSchedule(problem: SchedulingProblem): Promise<Viewing[]> {
-  let labelsBySet = new Map<number, Label[]>([[0, [{ endsAt: 0, walkingSeconds: 0 }]]]);
+  let schedulesBySet = new Map<number, PartialSchedule[]>([
+    [0, [{ endsAt: 0, walkingSeconds: 0 }]],
+  ]);
   for (;;) {
-    const extended = await extendSchedules(problem, labelsBySet);
+    const extended = await extendSchedules(problem, schedulesBySet);
     if (extended.size === 0) break;
-    labelsBySet = extended;
+    schedulesBySet = extended;
   }
-  const [best] = [...labelsBySet.values()]
+  const [best] = [...schedulesBySet.values()]
     .flat()
     .sort(
       (first, second) =>
@@ -106,6 +117,7 @@ export async function findBestSchedule(problem: SchedulingProblem): Promise<View
     );
 
   const viewings: Viewing[] = [];
-  for (let label = best; label?.viewing; label = label.previous) viewings.unshift(label.viewing);
+  for (let schedule = best; schedule?.viewing; schedule = schedule.previous)
+    viewings.unshift(schedule.viewing);
   return viewings;
 }

@@ -5,19 +5,24 @@ export const UNITS_PER_DEGREE = 1e7;
 /** Import splits longer segments, so a segment near a point also has an end near that point. */
 export const MAX_SEGMENT_METERS = 100;
 
-const UNITS_PER_CELL = 0.01 * UNITS_PER_DEGREE;
-const COLUMN_COUNT = 36_001;
+// Cell ids are stored in `street_cells`, so the grid cannot change without a migration.
+const CELLS_PER_DEGREE = 100;
+const UNITS_PER_CELL = UNITS_PER_DEGREE / CELLS_PER_DEGREE;
+const PRIME_MERIDIAN_COLUMN = 180 * CELLS_PER_DEGREE;
+const EQUATOR_ROW = 90 * CELLS_PER_DEGREE;
+/** Longitude 180 has a column of its own. */
+const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;
 
 export function toUnits(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
 }
 
 function getColumn(lngUnits: number): number {
-  return Math.floor(lngUnits / UNITS_PER_CELL) + 18_000;
+  return Math.floor(lngUnits / UNITS_PER_CELL) + PRIME_MERIDIAN_COLUMN;
 }
 
 function getRow(latUnits: number): number {
-  return Math.floor(latUnits / UNITS_PER_CELL) + 9000;
+  return Math.floor(latUnits / UNITS_PER_CELL) + EQUATOR_ROW;
 }
 
 export function getCellId(lngUnits: number, latUnits: number): number {

@@ -15,9 +15,8 @@ export async function saveWalkingNetwork(
 ): Promise<number> {
   const segmentsByCellId = new Map<number, StreetSegment[]>();
   for (const segment of network) {
-    for (const cellId of new Set(
-      segment.ends.map(([lng, lat]) => getCellId(toUnits(lng), toUnits(lat))),
-    )) {
+    const endCellIds = segment.ends.map(([lng, lat]) => getCellId(toUnits(lng), toUnits(lat)));
+    for (const cellId of new Set(endCellIds)) {
       const segments = segmentsByCellId.get(cellId) ?? [];
       segments.push(segment);
       segmentsByCellId.set(cellId, segments);

@@ -20,10 +20,10 @@ const NO_NODE = -1;
 /** With these two limits an unreachable target costs bounded time and memory. */
 const MAX_CELL_COUNT = 1000;
 const MAX_NODE_COUNT = 2_000_000;
-const BATCH_SIZE = 64;
+const NODES_PER_BATCH = 64;
 /** Less than a millisecond of work, after which other requests get their turn. */
 const BATCHES_PER_TIME_SLICE = 40;
-/** No path strays further from its target's latitude, so the estimate never exceeds the truth. */
+/** No path leaves its target's latitude by more than this, so the heuristic stays admissible. */
 const LATITUDE_MARGIN_DEGREES = 0.2;
 
 /** A* from one source. A further target reuses the nodes that earlier targets settled. */
@@ -74,12 +74,12 @@ export class PathSearch {
   }
 
   private hasNodeWithin(boundMeters: number): boolean {
-    return this.queue.length > 0 && this.queue.values[0]! < boundMeters;
+    return (this.queue.peekValue() ?? Infinity) < boundMeters;
   }
 
-  /** Settles up to BATCH_SIZE nodes. Stops at a cell that is not loaded, and returns its id. */
+  /** Settles up to NODES_PER_BATCH nodes. Stops at a cell that is not loaded, and returns its id. */
   private settleBatch(boundMeters: number): number | undefined {
-    for (let step = 0; step < BATCH_SIZE && this.hasNodeWithin(boundMeters); step++) {
+    for (let step = 0; step < NODES_PER_BATCH && this.hasNodeWithin(boundMeters); step++) {
       const nodeId = this.queue.peek()!;
       const state = this.states[nodeId >> NODE_INDEX_BITS]!;
       const node = nodeId & NODE_INDEX_MASK;

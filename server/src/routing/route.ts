@@ -44,6 +44,7 @@ export async function findRouteBetween(
   destination: SnappedPoint,
 ): Promise<Route | undefined> {
   const straightMeters = getDistanceMeters(origin.position, destination.position);
+  // Far from the streets, walking to them and back can be longer than the whole straight line.
   const accessMeters = origin.offsetMeters + destination.offsetMeters;
   if (straightMeters <= Math.max(DIRECT_ROUTE_METERS, accessMeters)) {
     return createRoute([origin.position, destination.position]);

@@ -1,16 +1,13 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import getDistanceMeters from 'haversine-distance';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/problem.js';
 import type { LngLat } from '../osm/bounds.js';
 import { PathSearch } from './path-search.js';
+import { searchRouteMatrix, type RouteMatrix } from './route-matrix.js';
 import { findRouteBetween, MAX_ROUTE_METERS, type Route } from './route.js';
 import { MAX_SNAP_METERS, snapToStreet } from './snap-to-street.js';
 import { createStreetGraphSource, type StreetGraph } from './street-graph.js';
-
-/** `matrix[from][to]` is undefined where streets are missing or do not connect. */
-type RouteMatrix = (Route | undefined)[][];
 
 /** Bounds the memory of search states and the time slices that other requests wait behind. */
 const MAX_CONCURRENT_SEARCHES = 4;
@@ -29,39 +26,6 @@ async function searchRoute(graph: StreetGraph, from: LngLat, to: LngLat): Promis
   const route = await findRouteBetween(new PathSearch(graph, origin), origin, destination);
   if (route) return route;
   throw new HttpError(404, 'no_route', 'from and to are not connected by walkable streets');
-}
-
-/** Lists the indexes of `positions`, those farthest from all the others first. */
-function sortOutermostFirst(positions: LngLat[]): number[] {
-  const totals = positions.map((position) =>
-    positions.reduce((sum, other) => sum + getDistanceMeters(position, other), 0),
-  );
-  return [...positions.keys()].sort((first, second) => totals[second]! - totals[first]!);
-}
-
-async function searchRouteMatrix(graph: StreetGraph, positions: LngLat[]): Promise<RouteMatrix> {
-  // Each search only has to reach the points after its own, so this order shrinks its area fastest.
-  const points = [];
-  for (const index of sortOutermostFirst(positions)) {
-    const point = await snapToStreet(graph, positions[index]!);
-    if (point) points.push({ ...point, index });
-  }
-
-  const matrix: RouteMatrix = positions.map(() => []);
-  for (const [order, origin] of points.entries()) {
-    const search = new PathSearch(graph, origin);
-    for (const destination of points.slice(order + 1)) {
-      if (getDistanceMeters(origin.position, destination.position) > MAX_ROUTE_METERS) continue;
-      await yieldToEventLoop();
-      const route = await findRouteBetween(search, origin, destination);
-      matrix[origin.index]![destination.index] = route;
-      matrix[destination.index]![origin.index] = route && {
-        ...route,
-        coordinates: route.coordinates.toReversed(),
-      };
-    }
-  }
-  return matrix;
 }
 
 function createRoutingService(dependencies: Dependencies) {

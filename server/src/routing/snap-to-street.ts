@@ -12,8 +12,8 @@ interface SnapPass {
 }
 
 /** A door opens onto the street beside it, even when a tunnel or an elevated path is nearer. */
-const FIRST_PASS: SnapPass = { radiusMeters: 40, isGroundLevelOnly: true };
-const SECOND_PASS: SnapPass = { radiusMeters: MAX_SNAP_METERS, isGroundLevelOnly: false };
+const GROUND_LEVEL_PASS: SnapPass = { radiusMeters: 40, isGroundLevelOnly: true };
+const ANY_LEVEL_PASS: SnapPass = { radiusMeters: MAX_SNAP_METERS, isGroundLevelOnly: false };
 
 /** An end of the segment that a position snapped to, in the cell that contains that end. */
 interface SegmentEnd {
@@ -92,8 +92,8 @@ export async function snapToStreet(
   position: LngLat,
 ): Promise<SnappedPoint | undefined> {
   const projection =
-    (await findNearestProjection(graph, position, FIRST_PASS)) ??
-    (await findNearestProjection(graph, position, SECOND_PASS));
+    (await findNearestProjection(graph, position, GROUND_LEVEL_PASS)) ??
+    (await findNearestProjection(graph, position, ANY_LEVEL_PASS));
   if (!projection) return undefined;
 
   const { cell, nodes, streetPosition } = projection;

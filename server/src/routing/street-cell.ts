@@ -32,6 +32,8 @@ export interface StreetCell {
 const BYTES_PER_VALUE = 4;
 const VALUES_PER_SEGMENT = 5;
 const KEY_MODULUS = 2 ** 24;
+const CELL_OVERHEAD_BYTES = 2000;
+const MAP_ENTRY_BYTES = 48;
 
 /** Unique among positions within 1.6° of each other, which those of one cell always are. */
 function getPositionKey(lngUnits: number, latUnits: number): number {
@@ -129,8 +131,15 @@ export function decodeStreetCell(id: number, data: Buffer): StreetCell {
 
 /** Estimates the cell's memory in bytes, for the cache's size limit. */
 export function estimateCellBytes(cell: StreetCell): number {
-  const overheadBytes = 2000;
-  return (
-    overheadBytes + cell.lngs.length * 24 + cell.edgeTargets.length * 9 + cell.borderNodes.size * 48
-  );
+  const arrays = [
+    cell.lngs,
+    cell.lats,
+    cell.ownerCellIds,
+    cell.firstEdges,
+    cell.edgeTargets,
+    cell.edgeMeters,
+    cell.isEdgeAtGroundLevel,
+  ];
+  const arrayBytes = arrays.reduce((sum, { byteLength }) => sum + byteLength, 0);
+  return CELL_OVERHEAD_BYTES + arrayBytes + cell.borderNodes.size * MAP_ENTRY_BYTES;
 }

@@ -1,4 +1,4 @@
-import haversineDistance from 'haversine-distance';
+import getDistanceMeters from 'haversine-distance';
 import { DAY_MS, MINUTE_MS } from '../durations.js';
 import { HttpError } from '../http/problem.js';
 import { getLocalDate } from '../venues/local-time.js';
@@ -28,13 +28,15 @@ function checkAccuracy({ accuracyM }: Arrival): void {
 function checkDistance(arrival: Arrival, { lat, lng, fairLat, fairLng }: VisitTarget): void {
   const entrances = [{ lat, lng }];
   if (fairLat !== null && fairLng !== null) entrances.push({ lat: fairLat, lng: fairLng });
-  const distance = Math.min(...entrances.map((entrance) => haversineDistance(arrival, entrance)));
+  const distanceMeters = Math.min(
+    ...entrances.map((entrance) => getDistanceMeters(arrival, entrance)),
+  );
   const limit = visitLimits.visitMaxDistanceMeters;
-  if (distance > limit) {
+  if (distanceMeters > limit) {
     throw new HttpError(
       403,
       'too_far',
-      `lat and lng are ${distance.toFixed(1)} m from the venue, which exceeds ${limit} m`,
+      `lat and lng are ${distanceMeters.toFixed(1)} m from the venue, which exceeds ${limit} m`,
     );
   }
 }

@@ -183,6 +183,19 @@ describe('skipped exhibitions', () => {
     expect((await planItinerary([id])).skipped).toMatchObject([{ reason }]);
   });
 
+  it('gives too_far without a start for a venue far from every waypoint', async () => {
+    const ids = [await createExhibition([0, 0]), await createExhibition([400, 0])];
+    const exhibitionId = await createExhibition([17_000, 0]);
+    const { skipped } = await planItinerary([...ids, exhibitionId], { start: null });
+    expect(skipped).toMatchObject([{ exhibitionId, reason: 'too_far' }]);
+  });
+
+  it('gives not_enough_time without a start when nothing fits', async () => {
+    const id = await createExhibition([0, 0], 'Mo-Su 10:00-12:15');
+    const { skipped } = await planItinerary([id], { start: null });
+    expect(skipped).toMatchObject([{ reason: 'not_enough_time' }]);
+  });
+
   it('reveals nothing about draft, deleted and unknown exhibitions', async () => {
     const draft = await app.factories.createExhibition({ status: 'draft' });
     const deleted = await app.factories.createExhibition({ deletedAt: app.getNow() });

@@ -100,6 +100,17 @@ describe('network geometry', () => {
     expect(await getRouteMeters([150, 2], [150, 18])).toBe(16);
   });
 
+  it('uses the nearest crossing between facing doors more than 30 m apart', async () => {
+    const sidewalks = createWay('0,0 200,0 200,20 0,20', { highway: 'footway' });
+    await importTestWays(app.database, [sidewalks]);
+    expect(await getRouteMeters([150, -8], [150, 28])).toBe(136);
+  });
+
+  it('goes straight when the walks to and from the street would be longer', async () => {
+    await importTestWays(app.database, [createWay('0,0 400,0')]);
+    expect(await getRouteMeters([100, 100], [250, 100])).toBe(150);
+  });
+
   it('crosses a square between its entrances', async () => {
     const square = createWay('0,0 80,0 80,60 0,60 0,0', SQUARE_TAGS);
     await importTestWays(app.database, [square, createWay('-50,0 0,0'), createWay('80,60 130,60')]);

@@ -1,15 +1,15 @@
 import getDistanceMeters from 'haversine-distance';
 import type { LngLat } from '../../osm/bounds.js';
-import type { OsmTags, OsmWay } from '../../osm/osm-elements.js';
+import type { OsmElementType, OsmTags, OsmWay } from '../../osm/osm-elements.js';
 import { getMemberWays, getWayLines, isClosedWay, type OsmExtract } from '../../osm/osm-extract.js';
 import { listSegments, type Segment } from '../../osm/rings.js';
 import { MAX_SEGMENT_METERS } from '../cell-grid.js';
 import type { StreetSegment } from '../street-cell.js';
 import { listAreaCrossings } from './area-crossings.js';
-import { dropSmallComponents } from './components.js';
+import { dropSmallComponents } from './connected-components.js';
 import { isAtGroundLevel, isClosedBarrier, isWalkableArea, isWalkableWay } from './foot-access.js';
 
-export function isNetworkElement(tags: OsmTags, type: 'node' | 'way' | 'relation'): boolean {
+export function isNetworkElement(tags: OsmTags, type: OsmElementType): boolean {
   if (type === 'node') return isClosedBarrier(tags);
   return type === 'way' ? isWalkableWay(tags) : isWalkableArea(tags);
 }
