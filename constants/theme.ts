@@ -64,6 +64,11 @@ export const gutter = spacing.md;
 
 export const radii = { control: 4, card: 6, sheet: 8 } as const;
 
+/** For text in a bar of fixed height, such as a header or the tab bar. */
+export const maxBarFontScale = 1.3;
+
+export const pressedOpacity = 0.65;
+
 export const outlineWidth = 1.5;
 
 export const sizes = {
@@ -108,3 +113,16 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** How far each variant follows the system's text size. As on iOS and Android, large type grows least. */
+export const maxFontScales: Record<TextVariant, number> = {
+  figure: 1.2,
+  display: 1.2,
+  title: 1.3,
+  cardTitle: 1.6,
+  large: 1.8,
+  body: 2,
+  small: 2,
+  caption: 2,
+  label: 2,
+};

@@ -8,6 +8,7 @@ import { spacing, typography } from '@/constants/theme';
 import { useContactSupport } from '@/hooks/account/use-contact-support';
 import { useResendCode } from '@/hooks/account/use-mfa';
 import type { PendingChallenge } from '@/hooks/account/use-protected-mutation';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { getAccountErrorMessage } from '@/libs/account/account-errors';
 import { hasErrorCode } from '@/libs/api/api-error';
 import { bounds } from '@/libs/api/generated/limits';
@@ -36,6 +37,7 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
       if (hasErrorCode(error, 'wrong_code') || hasErrorCode(error, 'code_expired')) setCode('');
     },
   });
+  const fontSize = typography.title.fontSize * useFontScale('title');
   const resendCode = useResendCode(challengeToken);
   const contactSupport = useContactSupport();
 
@@ -77,7 +79,7 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        style={styles.code}
+        style={[styles.code, { fontSize }]}
       />
       <ResendButton onResend={requestNewCode} />
       {!newPhoneNumber && (
@@ -94,7 +96,7 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
 const styles = StyleSheet.create({
   code: {
     paddingVertical: spacing.sm,
-    fontSize: typography.title.fontSize,
+
     letterSpacing: spacing.xs,
     textAlign: 'center',
   },

@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 
@@ -41,9 +42,7 @@ export function ExhibitionCard({
         style={({ pressed }) => [styles.main, pressed && onPress && styles.pressed]}>
         <CoverThumbnail cover={exhibition} size={isNarrow ? SMALL_THUMBNAIL_SIZE : undefined} />
         <View style={styles.texts}>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {exhibition.title}
-          </Text>
+          <Title variant="cardTitle" numberOfLines={isNarrow ? 3 : 2} text={exhibition.title} />
           {Boolean(subtitle) && (
             <Text variant="small" color="textSecondary" numberOfLines={2}>
               {subtitle}

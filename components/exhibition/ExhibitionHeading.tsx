@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { spacing } from '@/constants/theme';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import type { Schemas } from '@/libs/api/types';
@@ -21,12 +22,12 @@ export function ExhibitionHeading({ exhibition, hasArrived }: ExhibitionHeadingP
   return (
     <View style={styles.heading}>
       <SectionLabel>{[venue.name, location].filter(Boolean).join(' · ')}</SectionLabel>
-      <Text
+      <Title
         variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
         role="heading"
-        style={styles.title}>
-        {title}
-      </Text>
+        text={title}
+        style={styles.title}
+      />
       {Boolean(artistNames) && (
         <Text color="textSecondary" numberOfLines={3}>
           {artistNames}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { pressedOpacity, spacing } from '@/constants/theme';
 import { strings } from '@/libs/i18n/strings';
 
 const COLLAPSED_LINE_COUNT = 3;
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     paddingVertical: spacing.sm,
   },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: pressedOpacity },
 });

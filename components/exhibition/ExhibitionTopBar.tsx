@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '@/components/bookmarks/BookmarkButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { gutter, sizes, spacing } from '@/constants/theme';
+import { gutter, maxBarFontScale, sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { ColorSchemeContext, createStyleHook, useTheme } from '@/hooks/ui/use-theme';
@@ -51,7 +51,13 @@ export function ExhibitionTopBar({
         <IconButton icon="arrow-back" label={strings.common.back} onPress={goBack} />
         <View style={styles.middle}>
           {showsTitle && (
-            <Text aria-hidden variant="large" bold centered numberOfLines={1}>
+            <Text
+              aria-hidden
+              variant="large"
+              bold
+              centered
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxBarFontScale}>
               {exhibition.title}
             </Text>
           )}

@@ -5,6 +5,7 @@ import { OpeningWeek } from '@/components/opening-hours/OpeningWeek';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import type { Schemas } from '@/libs/api/types';
@@ -22,7 +23,7 @@ export function VenueSection({
       <SectionLabel>{strings.exhibition.visit}</SectionLabel>
       <Card>
         <View style={styles.part}>
-          <Text variant="cardTitle">{venue.name}</Text>
+          <Title variant="cardTitle" text={venue.name} />
           <Text color="textSecondary" selectable>
             {[venue.address, venue.city].filter(Boolean).join(', ')}
           </Text>

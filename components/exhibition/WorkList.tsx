@@ -4,7 +4,7 @@ import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { WorkFace } from '@/components/wall/WorkFace';
-import { gutter, spacing } from '@/constants/theme';
+import { gutter, pressedOpacity, spacing } from '@/constants/theme';
 import { useOpenWork } from '@/hooks/exhibition/use-open-work';
 import { useUnitSystem } from '@/hooks/use-formats';
 import type { Schemas } from '@/libs/api/types';
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -gutter },
   listContent: { gap: spacing.sm, paddingHorizontal: gutter, paddingTop: spacing.xxs },
   thumbnail: { height: THUMBNAIL_BOX.height, justifyContent: 'flex-end', marginBottom: spacing.xs },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: pressedOpacity },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { Title, TitleItalic } from '@/components/ui/Title';
 import { gutter, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useInsets } from '@/hooks/ui/use-insets';
@@ -31,6 +32,7 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
   const [index, setIndex] = useState(initialIndex);
   const work = works[index];
   useAnnouncement(work && describeWork(work, unitSystem));
+  const yearSuffix = work && work.year !== null ? `, ${work.year}` : '';
   const details = [work?.medium, work && getSizeLabel(work, unitSystem)].filter(Boolean);
 
   return (
@@ -58,12 +60,10 @@ export function WorkViewer({ title, works, initialIndex }: WorkViewerProps) {
                 {work.artist}
               </Text>
             )}
-            <Text variant="cardTitle" role="heading" centered>
-              <Text variant="cardTitle" italic>
-                {work.title}
-              </Text>
-              {work.year !== null && `, ${work.year}`}
-            </Text>
+            <Title variant="cardTitle" role="heading" centered text={`${work.title}${yearSuffix}`}>
+              <TitleItalic>{work.title}</TitleItalic>
+              {yearSuffix}
+            </Title>
             <Text variant="small" color="textSecondary" centered>
               {details.join('\n')}
             </Text>

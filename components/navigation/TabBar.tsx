@@ -4,7 +4,15 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { durationsMs, gutter, outlineWidth, radii, sizes, spacing } from '@/constants/theme';
+import {
+  durationsMs,
+  gutter,
+  maxBarFontScale,
+  outlineWidth,
+  radii,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import { useAppStore } from '@/hooks/use-app-services';
@@ -55,7 +63,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
               color={isActive ? 'onAccent' : 'text'}
             />
             {isActive && (
-              <Text color="onAccent" bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text color="onAccent" bold numberOfLines={1} maxFontSizeMultiplier={maxBarFontScale}>
                 {tab.label}
               </Text>
             )}

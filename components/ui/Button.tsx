@@ -1,6 +1,13 @@
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { outlineWidth, radii, sizes, spacing, type ColorName } from '@/constants/theme';
+import {
+  outlineWidth,
+  pressedOpacity,
+  radii,
+  sizes,
+  spacing,
+  type ColorName,
+} from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
@@ -115,5 +122,5 @@ const useStyles = createStyleHook((colors) => ({
   plain: { borderColor: 'transparent' },
   disabled: { backgroundColor: colors.raised, borderColor: colors.outline },
   onShadow: { transform: shadowOffset },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: pressedOpacity },
 }));

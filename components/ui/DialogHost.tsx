@@ -12,6 +12,7 @@ import { strings } from '@/libs/i18n/strings';
 
 import { Button } from './Button';
 import { Text } from './Text';
+import { Title } from './Title';
 
 /**
  * Draws the dialog that `useConfirm` or `useShowDialog` asked for.
@@ -45,9 +46,7 @@ export function DialogHost() {
         style={styles.dialog}>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
           <View style={styles.texts}>
-            <Text variant="title" role="heading">
-              {dialog.title}
-            </Text>
+            <Title variant="title" role="heading" text={dialog.title} />
             {Boolean(dialog.message) && <Text color="textSecondary">{dialog.message}</Text>}
           </View>
           {dialog.actions.map(({ label, isDestructive }, index) => (

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputInstance, type TextInputProps } from 're
 
 import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
 
 import { Icon, type IconName } from './Icon';
@@ -36,6 +37,7 @@ export function Field({
 }: FieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const fontSize = typography.large.fontSize * useFontScale('large');
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
   useAnnouncement(error);
@@ -52,7 +54,7 @@ export function Field({
         <TextInput
           aria-label={label}
           accessibilityHint={note}
-          maxFontSizeMultiplier={2}
+          allowFontScaling={false}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           onFocus={(event) => {
@@ -63,7 +65,7 @@ export function Field({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          style={[styles.input, { fontSize }, inputProps.multiline && styles.multiline, style]}
           {...inputProps}
         />
         {trailing}
@@ -106,7 +108,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingLeft: 0,
     paddingRight: spacing.sm,
     fontFamily: typography.large.fontFamily,
-    fontSize: typography.large.fontSize,
     color: colors.text,
   },
   multiline: { minHeight: sizes.field * 3, paddingVertical: spacing.sm, textAlignVertical: 'top' },

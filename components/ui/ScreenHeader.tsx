@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gutter, sizes, spacing } from '@/constants/theme';
+import { gutter, maxBarFontScale, sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { strings } from '@/libs/i18n/strings';
@@ -28,12 +28,23 @@ export function ScreenHeader({ title, subtitle, children, trailing, onBack }: Sc
       <View style={styles.middle}>
         {children}
         {Boolean(title) && (
-          <Text variant="large" role="heading" bold centered numberOfLines={1}>
+          <Text
+            variant="large"
+            role="heading"
+            bold
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxBarFontScale}>
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" centered numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxBarFontScale}>
             {subtitle}
           </Text>
         )}

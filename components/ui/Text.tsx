@@ -1,9 +1,10 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { useTheme } from '@/hooks/ui/use-theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   bold?: boolean;
@@ -11,28 +12,33 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-/** Titles are large already, so they grow less than body text under the system's text size. */
-const MAX_SERIF_SCALE = 1.4;
-const MAX_SANS_SCALE = 2;
-
-/** Nested in another Text, it needs its own `variant` and `color`: it does not inherit them. */
+/**
+ * Follows the system's text size up to the variant's limit. It scales its own style because
+ * Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+ * Nested in another Text, it needs its own `variant` and `color`: it does not inherit them.
+ */
 export function Text({
   variant = 'body',
   color = 'text',
   bold,
   italic,
   centered,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const isSerif = typography[variant].fontFamily === fonts.serif;
+  const fontScale = useFontScale(variant);
+  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
+  const { fontFamily, fontSize, lineHeight } = typography[variant];
+  const isSerif = fontFamily === fonts.serif;
   return (
     <NativeText
-      maxFontSizeMultiplier={isSerif ? MAX_SERIF_SCALE : MAX_SANS_SCALE}
+      allowFontScaling={false}
       style={[
         typography[variant],
-        { color: colors[color] },
+        { color: colors[color], fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         bold && !isSerif && { fontFamily: fonts.sansBold },
         italic && { fontFamily: isSerif ? fonts.serifItalic : fonts.sansItalic },
         centered && { textAlign: 'center' },

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 import type { Projection } from '@/hooks/wall/use-projected-style';
 import type { Schemas } from '@/libs/api/types';
 import { doRectsOverlap, type CameraWindow } from '@/libs/wall/camera-window';
@@ -28,7 +29,7 @@ interface WallSceneProps extends Projection {
 export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: WallSceneProps) {
   const { camera } = projection;
   const { minPixelsPerCm, maxPixelsPerCm } = cameraWindow;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale('caption');
   const walls = scene.walls.filter((wall) => doRectsOverlap(wall, cameraWindow));
   const works = scene.works.filter((work) => doRectsOverlap(work, cameraWindow));
   const captions = layOutCaptions(works, minPixelsPerCm, getCaptionHeight(fontScale));

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { WallPreview } from '@/components/wall/WallPreview';
-import { gutter, outlineWidth, spacing } from '@/constants/theme';
+import { gutter, outlineWidth, pressedOpacity, spacing } from '@/constants/theme';
 import type { EditorWall } from '@/libs/editor/types';
 import { DEFAULT_WALL_SIZE, getWallName } from '@/libs/editor/wall-form';
 import type { WorkFlags } from '@/libs/editor/work-flags';
@@ -107,6 +107,6 @@ export function WallCard({ wall, flags, onEditLayout, onWorkPress }: WallCardPro
 
 const styles = StyleSheet.create({
   explanation: { padding: spacing.sm },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: pressedOpacity },
   tag: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

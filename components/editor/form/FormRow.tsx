@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/ui/use-font-scale';
 
 const DEFAULT_MIN_COLUMN_WIDTH = 120;
 
@@ -13,7 +14,7 @@ interface FormRowProps {
 
 /** Fields or buttons side by side, in equal columns. */
 export function FormRow({ children, minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH }: FormRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={styles.row}>
       {Children.toArray(children)

@@ -3,7 +3,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { gutter, outlineWidth, radii, spacing } from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
@@ -34,9 +34,7 @@ export function PickerModal({ title, onClose, children }: PickerModalProps) {
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text variant="cardTitle" role="heading" style={styles.title}>
-              {title}
-            </Text>
+            <Title variant="cardTitle" role="heading" text={title} style={styles.title} />
             <IconButton icon="close" label={strings.common.close} onPress={onClose} />
           </View>
           {children}
