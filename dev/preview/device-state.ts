@@ -19,6 +19,8 @@ export interface DeviceState {
   isConnected: boolean;
   regionCode: string;
   uses24HourClock: boolean;
+  /** The system text size, read when the app starts. */
+  fontScale: number;
   /** Whether an app handles the links that Vernimap opens. */
   canOpenUrls: boolean;
   /** The last link that the app opened; 'app-settings:' for the system settings. */
@@ -46,6 +48,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   isConnected: true,
   regionCode: 'FI',
   uses24HourClock: true,
+  fontScale: 1,
   canOpenUrls: true,
   openedUrl: null,
 };

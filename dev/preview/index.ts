@@ -1,6 +1,7 @@
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { createAppRoot } from '@/bootstrap/create-app-root';
 
@@ -14,6 +15,13 @@ import { deviceStore } from './device-store';
 import { PreviewShell } from './PreviewShell';
 
 const MAX_PHONE_WIDTH = 600;
+
+/** react-native-web reports a font scale of 1, anew after each resize. */
+function applyFontScale(): void {
+  Dimensions.get('window').fontScale = deviceStore.getState().fontScale;
+}
+applyFontScale();
+Dimensions.addEventListener('change', applyFontScale);
 
 // A wide window gets the shell, which loads this same page in a phone-sized frame.
 registerRootComponent(

@@ -5,31 +5,30 @@ import type { Page } from '@playwright/test';
 import { findExhibition, runSql } from '../support/database';
 import { createVenue } from '../support/editor';
 import { tapPin, waitForMap } from '../support/map';
-import { expect, test } from '../support/member-test';
+import { expect, test as base } from '../support/member-test';
 import { offsetNorth } from '../support/phone';
+import { createEditor, signIn } from '../support/sign-in';
 
 const LONG_TITLE =
-  'On the Impossibility of Keeping the Light of a Northern Afternoon in a Room with Only One Window, and Other Small Studies';
+  'On the Impossibility of Keeping the Light of a Northern Afternoon in a Room with One Window: Landschaftsmalereistudien';
 
-/** The browser has no system text size, so this applies the default limits of components/ui/Text. */
-async function enlargeText(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const texts = Array.from(
-      document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
-    )
-      .filter((element) => !element.dataset.isEnlarged)
-      .map((element) => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontFamily, fontSize, lineHeight };
-      });
-    for (const { element, fontFamily, fontSize, lineHeight } of texts) {
-      if (!fontFamily.includes('DM')) continue;
-      const isInTabBar = element.closest('[role=tablist]') !== null;
-      const scale = fontFamily.includes('Serif') || isInTabBar ? 1.4 : 2;
-      element.dataset.isEnlarged = 'true';
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+/** Returns the visible words that the layout has split across two lines. */
+function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      // An e-mail address is longer than any line.
+      if (node.textContent?.includes('@')) continue;
+      for (const { 0: word, index } of node.textContent?.matchAll(/\p{L}+/gu) ?? []) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+        if (lineTops.size > 1) brokenWords.push(word);
+      }
     }
+    return brokenWords;
   });
 }
 
@@ -59,7 +58,20 @@ async function createCrowdedFair(position: { lat: number; lng: number }) {
   return { hall, exhibition };
 }
 
-test('long titles and 200 exhibitors', async ({ page, phone, captureScreen }) => {
+const test = base.extend<{
+  captureText: (name: string, expectedText: string | RegExp) => Promise<void>;
+}>({
+  /** Captures the screen once it shows `expectedText`, and checks that no word is broken. */
+  async captureText({ page, captureScreen }, runTest) {
+    await runTest(async (name, expectedText) => {
+      await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+      await captureScreen(name);
+      expect.soft(await findBrokenWords(page), name).toEqual([]);
+    });
+  },
+});
+
+test('long titles and 200 exhibitors', async ({ page, phone, captureText }) => {
   // Each variant of the screenshots gets its own spot, since they share a database.
   const { hall, exhibition } = await createCrowdedFair({
     lat: 66 + test.info().workerIndex / 10,
@@ -67,51 +79,62 @@ test('long titles and 200 exhibitors', async ({ page, phone, captureScreen }) =>
   });
   await phone.openApp('/', { position: offsetNorth(hall, -150) });
   await tapPin(page, { name: 'Arctic Art Week' });
-  await expect(page.getByText(/200 exhibitors/)).toBeVisible();
-  await captureScreen('long-fair-sheet');
+  await captureText('long-fair-sheet', /200 exhibitors/);
 
   await phone.openApp(`/exhibitions/${exhibition?.id}`);
-  await expect(page.getByRole('heading', { name: LONG_TITLE })).toBeVisible();
-  await captureScreen('long-exhibition');
+  await captureText('long-exhibition', LONG_TITLE);
 
   await page.getByRole('button', { name: 'Take me there' }).click();
   await expect(page.getByText('In a straight line')).toBeVisible();
   await waitForMap(page);
-  await captureScreen('long-guidance');
+  await captureText('long-guidance', 'In a straight line');
 });
 
-test('text at 200 %', async ({ page, phone, member, captureScreen }) => {
-  const exhibition = await findExhibition('Counterweight');
-  await member.addVisit('Counterweight');
-  async function captureEnlarged(name: string, expectedText: string | RegExp) {
-    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-    await enlargeText(page);
-    await captureScreen(`large-text-${name}`);
-  }
-
-  await phone.openApp('/');
+test('a visitor’s screens with text at 200 %', async ({ page, phone, member, captureText }) => {
+  const exhibition = await member.addVisit('Counterweight');
+  await phone.openApp('/', { fontScale: 2 });
   await waitForMap(page);
-  await captureEnlarged('map', /\d+ venues/);
+  await captureText('large-text-map', /\d+ venues/);
   await phone.openApp('/', { position: offsetNorth(exhibition, 60) });
   await page.getByRole('button', { name: /venues in view/ }).click();
   await page.getByRole('button', { name: /Galleria Kajo/ }).click();
-  await captureEnlarged('venue-sheet', 'Take me there');
+  await captureText('large-text-venue-sheet', 'Take me there');
 
+  const { id, venueId } = exhibition;
   const screens = [
-    ['exhibition', `/exhibitions/${exhibition.id}`, 'Take me there'],
-    ['walls', `/exhibitions/${exhibition.id}/walls`, /Wall 1 of/],
-    ['review', `/exhibitions/${exhibition.id}/review`, 'Worth the walk'],
-    [
-      'guidance',
-      `/guidance?venueId=${exhibition.venueId}&exhibitionId=${exhibition.id}`,
-      'Still to walk',
-    ],
+    ['exhibition', `/exhibitions/${id}`, 'Take me there'],
+    ['walls', `/exhibitions/${id}/walls`, /Wall 1 of/],
+    ['review', `/exhibitions/${id}/review`, 'Worth the walk'],
+    ['guidance', `/guidance?venueId=${venueId}&exhibitionId=${id}`, 'Still to walk'],
     ['visits', '/visits', 'Counterweight'],
     ['settings', '/settings', 'Appearance'],
+    ['security', '/account/security', 'Turn on two-factor'],
     ['itinerary', '/itinerary', 'Nearby'],
   ] as const;
   for (const [name, path, expectedText] of screens) {
     await phone.openApp(path);
-    await captureEnlarged(name, expectedText);
+    await captureText(`large-text-${name}`, expectedText);
+  }
+});
+
+test('an editor’s screens with text at 200 %', async ({ page, phone, captureText }) => {
+  const { id, venueId } = await findExhibition('Counterweight');
+  const [work] = await runSql<{ id: string; wallId: string }>(
+    `select works.id, wall_id as "wallId" from works join walls on walls.id = wall_id
+     where exhibition_id = $1 order by title`,
+    [id],
+  );
+  await signIn(page, phone, await createEditor(venueId));
+  const screens = [
+    ['editor-home', '/editor', 'Drafts'],
+    ['venue-form', `/editor/venues/${venueId}`, 'Entrance'],
+    ['editor-exhibition', `/editor/exhibitions/${id}`, 'Add work'],
+    ['editor-layout', `/editor/exhibitions/${id}/wall-layout?wallId=${work?.wallId}`, 'Edit work'],
+    ['editor-work', `/editor/works/${work?.id}`, 'Save work'],
+    ['work', `/exhibitions/${id}/works/${work?.id}`, /\d of \d/],
+  ] as const;
+  for (const [name, path, expectedText] of screens) {
+    await phone.openApp(path, { fontScale: 2 });
+    await captureText(`large-text-${name}`, expectedText);
   }
 });
