@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -25,7 +26,11 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ upload: mockUpload })),
+  File: Object.assign(
+    jest.fn(() => ({ upload: mockUpload })),
+    { downloadFileAsync: jest.fn(async () => ({ uri: 'file:///cache/work.png' })) },
+  ),
+  Paths: { cache: 'file:///cache' },
   UploadType: { MULTIPART: 1 },
 }));
 jest.mock('@react-native-community/datetimepicker', () => {
@@ -100,6 +105,22 @@ describe('images', () => {
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await adapters.pickImage(null)).toBeNull();
+  });
+
+  it('decodes a stored image from a local copy, which replaces an earlier one', async () => {
+    const url = 'http://localhost/media/work.png';
+    const transfer = { signal: new AbortController().signal, onProgress: jest.fn() };
+
+    await adapters.downloadImage({ url, mimeType: 'image/png', ...transfer });
+
+    expect(File.downloadFileAsync).toHaveBeenCalledWith(url, 'file:///cache', {
+      idempotent: true,
+      ...transfer,
+    });
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(
+      'file:///cache/work.png',
+      expect.anything(),
+    );
   });
 
   it('scales a large crop down by its long side only, which keeps the ratio', async () => {

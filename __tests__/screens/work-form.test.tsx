@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { REQUEST_TIMEOUT_MS } from '@/libs/api/api-client';
+
 import {
   buildEditorExhibition,
   buildEditorWall,
@@ -10,7 +12,7 @@ import {
 } from '../support/editor-exhibition';
 import { createProblem } from '../support/fake-api';
 import { EXHIBITION_ID } from '../support/fixtures';
-import { enterText, pressButton } from '../support/interactions';
+import { advanceTime, enterText, pressButton } from '../support/interactions';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -185,6 +187,48 @@ describe('image', () => {
     await enterText('Width (cm)', '140');
 
     expect(await screen.findByText(MISMATCH_TITLE)).toBeOnTheScreen();
+  });
+
+  it('crops the saved image to a corrected size without the picker', async () => {
+    const app = await openSavedWork();
+    await enterText('Width (cm)', '125');
+
+    await pressButton('Crop to the work');
+    await pressButton('Use this crop');
+
+    await screen.findByText('Uploaded');
+    expect(app.editor.downloadImage).toHaveBeenCalledWith(
+      expect.objectContaining({ url: 'http://localhost/media/square.jpg' }),
+    );
+    expect(app.editor.uploadFile).toHaveBeenCalledWith(
+      expect.objectContaining({ file: buildLocalImage(1000, 800) }),
+    );
+    expect(await saveAndGetBodies(app, PATCH_ROUTE)).toMatchObject([
+      { imageUrl: UPLOADED_IMAGE_URL },
+    ]);
+  });
+
+  it('says when the download of the saved image stalls', async () => {
+    const { editor } = await openSavedWork();
+    editor.downloadImage.mockImplementationOnce(
+      ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+
+    await pressButton('Crop');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(/didn’t load for cropping/)).toBeOnTheScreen();
+  });
+
+  it('locks the image while the work is being saved', async () => {
+    const { editor } = await openNewWork('100', '200');
+    editor.uploadFile.mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Choose a photo');
+    await screen.findByText(/^Uploading/);
+
+    await pressButton('Save work');
+
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
   });
 
   it('offers to swap a height and width that were typed in the wrong order', async () => {

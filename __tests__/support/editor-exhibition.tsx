@@ -1,5 +1,10 @@
 import { Button } from '@/components/ui/Button';
-import type { CropRect, DatePickerProps, LocalImage } from '@/libs/adapters/editor';
+import type {
+  CropRect,
+  DatePickerProps,
+  DownloadRequest,
+  LocalImage,
+} from '@/libs/adapters/editor';
 import type { EditorExhibition, EditorWall, EditorWork } from '@/libs/editor/types';
 
 import type { ApiHandlers } from './fake-api';
@@ -58,6 +63,7 @@ function createFakeEditorAdapters() {
   return {
     canCropInPicker: (aspectRatio: number) => aspectRatio === 1,
     pickImage: jest.fn(async () => buildLocalImage(2000, 1000)),
+    downloadImage: jest.fn(async (_request: DownloadRequest) => buildLocalImage(1000, 1000)),
     exportImage: jest.fn(async (_image: LocalImage, crop: CropRect) =>
       buildLocalImage(crop.width, crop.height),
     ),

@@ -24,6 +24,15 @@ async function saveImage(context: ImageManipulatorContext, sourceMimeType?: stri
   }
 }
 
+/** Decoding applies the EXIF orientation, so the result has the size that the editor sees. */
+export function decodeImage(uri: string, mimeType?: string): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: MAX_PICKED_SIDE,
+    maxHeight: MAX_PICKED_SIDE,
+  });
+  return saveImage(context, mimeType);
+}
+
 export async function pickImage(cropAspectRatio: number | null): Promise<LocalImage | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
@@ -33,14 +42,7 @@ export async function pickImage(cropAspectRatio: number | null): Promise<LocalIm
     }),
   });
   const asset = assets?.[0];
-  if (!asset) return null;
-
-  // Decoding applies the EXIF orientation, so the saved size is the size that the editor sees.
-  const context = ImageManipulator.manipulate(asset.uri, {
-    maxWidth: MAX_PICKED_SIDE,
-    maxHeight: MAX_PICKED_SIDE,
-  });
-  return saveImage(context, asset.mimeType);
+  return asset ? decodeImage(asset.uri, asset.mimeType) : null;
 }
 
 export function exportImage(image: LocalImage, cropRect: CropRect): Promise<LocalImage> {

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing, typography } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
 import type { Schemas } from '@/libs/api/types';
+import { getImageMimeType } from '@/libs/images/image-uri';
 
 const MIN_LABEL_WIDTH = 48;
 
@@ -19,14 +20,13 @@ interface WorkFaceProps {
 export function WorkFace({ work, size, displayWidth }: WorkFaceProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  // The server keeps an image as PNG only if it has transparent pixels.
-  const isCutOut = work.imageUrl?.endsWith('.png');
+  const hasTransparency = work.imageUrl !== null && getImageMimeType(work.imageUrl) === 'image/png';
   const depth = Math.sqrt(Math.min(size.width, size.height)) / 4;
   const boxShadow = `0px ${depth}px ${depth * 2}px ${colors.artworkShadow}`;
   const labelLineCount = Math.min(Math.floor(size.height / typography.small.lineHeight) - 1, 4);
 
   return (
-    <View aria-hidden style={[size, !isCutOut && { boxShadow }]}>
+    <View aria-hidden style={[size, !hasTransparency && { boxShadow }]}>
       {work.imageUrl ? (
         <ArtworkImage
           imageUrl={work.imageUrl}

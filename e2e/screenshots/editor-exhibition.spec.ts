@@ -135,6 +135,13 @@ test('walls and layout', async ({ page, phone, captureScreen }) => {
     .click();
   await expect(getButton(page, 'Delete work')).toBeVisible();
   await captureScreen('editor-work');
+
+  await getField(page, 'Width (cm)').fill('30');
+  await getButton(page, 'Crop to the work').click();
+  await expect(page.getByLabel('Crop frame')).toBeVisible();
+  await captureScreen('editor-crop-saved-image');
+  await getButton(page, 'Use this crop').click();
+  await expect(page.getByText('Uploaded')).toBeVisible();
 });
 
 test('cover and preview', async ({ page, phone, captureScreen }) => {

@@ -82,6 +82,7 @@ export function useExhibitionForm(options: ExhibitionFormOptions) {
     today,
     save,
     hasChanges: isDirty || cover.hasChanged,
+    isSubmitting,
     isBusy: isSubmitting || cover.isPreparing,
     /** Walls, works and imports need a record, so a new exhibition is first saved as a draft. */
     runWhenCreated: (action: () => void) => (exhibition ? action() : void save(action)),

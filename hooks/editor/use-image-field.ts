@@ -4,13 +4,18 @@ import { Keyboard } from 'react-native';
 import { useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices } from '@/hooks/use-app-services';
 import type { CropRect, LocalImage } from '@/libs/adapters/editor';
+import { ApiError } from '@/libs/api/api-error';
 import { doAspectRatiosMatch, roundCrop } from '@/libs/editor/crop';
+import { runWithIdleTimeout } from '@/libs/editor/idle-timeout';
 import { strings } from '@/libs/i18n/strings';
+import { getImageMimeType } from '@/libs/images/image-uri';
 
 import { useImageUpload } from './use-image-upload';
 
+const texts = strings.editorExhibition.image;
+
 interface Selection {
-  /** As picked, so that it can be cropped again. */
+  /** As picked or downloaded, so that it can be cropped again. */
   original: LocalImage;
   exported: LocalImage;
 }
@@ -19,7 +24,7 @@ export type ImageFieldState = ReturnType<typeof useImageField>;
 
 /** An image in a form: picked, cropped to the work's aspect ratio if it has one, and uploaded. */
 export function useImageField(savedImageUrl: string | null) {
-  const { editor } = useAppServices().adapters;
+  const { editor, apiUrl } = useAppServices().adapters;
   const showToast = useShowToast();
   const upload = useImageUpload();
   const [change, setChange] = useState<Selection | 'removed' | null>(null);
@@ -33,7 +38,9 @@ export function useImageField(savedImageUrl: string | null) {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsPreparing(true);
-    await runSteps().catch(() => showToast(strings.editorExhibition.image.unreadable));
+    await runSteps().catch((error: unknown) =>
+      showToast(error instanceof ApiError ? texts.downloadFailed : texts.unreadable),
+    );
     isLocked.current = false;
     setIsPreparing(false);
   }
@@ -54,6 +61,18 @@ export function useImageField(savedImageUrl: string | null) {
     else await selectImage(image, { originX: 0, originY: 0, width, height });
   }
 
+  async function loadImageToCrop(): Promise<void> {
+    Keyboard.dismiss();
+    if (selection) return setImageToCrop(selection.original);
+    if (!savedImageUrl) return;
+    const file = { url: apiUrl + savedImageUrl, mimeType: getImageMimeType(savedImageUrl) };
+    setImageToCrop(
+      await runWithIdleTimeout((signal, onProgress) =>
+        editor.downloadImage({ ...file, signal, onProgress }),
+      ),
+    );
+  }
+
   function replaceChange(next: 'removed' | null): void {
     upload.cancelUpload();
     setChange(next);
@@ -67,7 +86,7 @@ export function useImageField(savedImageUrl: string | null) {
     imageToCrop,
     uploadStatus: upload.status,
     pickImage: (aspectRatio: number | null) => void prepareImage(() => pickAndCrop(aspectRatio)),
-    openCrop: () => setImageToCrop(selection?.original ?? null),
+    openCrop: () => void prepareImage(loadImageToCrop),
     closeCrop: () => setImageToCrop(null),
     applyCrop(image: LocalImage, crop: CropRect) {
       setImageToCrop(null);

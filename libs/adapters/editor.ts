@@ -33,6 +33,13 @@ export interface UploadRequest {
   onProgress: (fraction: number) => void;
 }
 
+export interface DownloadRequest {
+  url: string;
+  mimeType: string;
+  signal: AbortSignal;
+  onProgress: () => void;
+}
+
 /** Dates are YYYY-MM-DD. The picker is open for as long as it is mounted. */
 export interface DatePickerProps {
   label: string;
@@ -47,6 +54,8 @@ export interface EditorAdapters {
   canCropInPicker(aspectRatio: number): boolean;
   /** With `cropAspectRatio`, the picker crops the image. Resolves to null when cancelled. */
   pickImage(cropAspectRatio: number | null): Promise<LocalImage | null>;
+  /** Copies a stored image to the device. */
+  downloadImage(request: DownloadRequest): Promise<LocalImage>;
   /** Crops `image` and scales it down for upload. */
   exportImage(image: LocalImage, cropRect: CropRect): Promise<LocalImage>;
   /** Resolves to null when cancelled. */

@@ -9,6 +9,11 @@ export function selectImageWidth(pixelWidth: number): number {
   return IMAGE_WIDTHS.find((width) => width >= pixelWidth) ?? MAX_IMAGE_WIDTH;
 }
 
+/** The server stores an image as PNG only if it has transparent pixels, and otherwise as JPEG. */
+export function getImageMimeType(imageUrl: string): 'image/png' | 'image/jpeg' {
+  return imageUrl.endsWith('.png') ? 'image/png' : 'image/jpeg';
+}
+
 export function getImageUri(apiUrl: string, imageUrl: string, width: number): string {
   return `${apiUrl}${imageUrl}?width=${width}`;
 }

@@ -90,7 +90,13 @@ export function ExhibitionForm(options: ExhibitionFormOptions) {
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <ImageField field={cover} label={texts.cover} hint={texts.coverHint} aspectRatio={null} />
+        <ImageField
+          field={cover}
+          label={texts.cover}
+          hint={texts.coverHint}
+          aspectRatio={null}
+          isSaving={state.isSubmitting}
+        />
 
         {exhibition && (
           <FormRow minColumnWidth={160}>

@@ -26,18 +26,25 @@ interface ImageFieldProps {
   hint?: string;
   /** The ratio to crop to. With null the image is used whole. */
   aspectRatio: number | null;
+  /** A save sends the image as it was when the save began, so it cannot change meanwhile. */
+  isSaving: boolean;
 }
 
-export function ImageField({ field, label, hint, aspectRatio }: ImageFieldProps) {
+export function ImageField({ field, label, hint, aspectRatio, isSaving }: ImageFieldProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { localImage, savedImageUrl, uploadStatus, isPreparing } = field;
+  const isDisabled = isPreparing || isSaving;
   const pickImage = () => field.pickImage(aspectRatio);
 
   if (!localImage && !savedImageUrl) {
     return (
       <FieldFrame label={label} hint={hint}>
-        <Card raised accessibilityLabel={texts.choose} onPress={pickImage} style={styles.empty}>
+        <Card
+          raised
+          accessibilityLabel={texts.choose}
+          onPress={isSaving ? undefined : pickImage}
+          style={styles.empty}>
           {isPreparing ? (
             <ActivityIndicator aria-hidden color={colors.accentText} />
           ) : (
@@ -58,6 +65,14 @@ export function ImageField({ field, label, hint, aspectRatio }: ImageFieldProps)
         {savedImageUrl && (
           <ArtworkImage imageUrl={savedImageUrl} displayWidth={width} style={styles.image} />
         )}
+        {isPreparing && (
+          <ActivityIndicator
+            aria-label={texts.preparing}
+            color={colors.accent}
+            size="large"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Card>
       {uploadStatus && <UploadStatusView status={uploadStatus} onRetry={field.retryUpload} />}
       <ButtonRow>
@@ -65,13 +80,24 @@ export function ImageField({ field, label, hint, aspectRatio }: ImageFieldProps)
           size="small"
           icon="image-outline"
           label={texts.replace}
-          loading={isPreparing}
+          disabled={isDisabled}
           onPress={pickImage}
         />
-        {localImage && aspectRatio !== null && (
-          <Button size="small" icon="crop" label={texts.crop.action} onPress={field.openCrop} />
+        {aspectRatio !== null && (
+          <Button
+            size="small"
+            icon="crop"
+            label={texts.crop.action}
+            disabled={isDisabled}
+            onPress={field.openCrop}
+          />
         )}
-        <Button size="small" label={texts.remove} onPress={field.removeImage} />
+        <Button
+          size="small"
+          label={texts.remove}
+          disabled={isDisabled}
+          onPress={field.removeImage}
+        />
       </ButtonRow>
     </FieldFrame>
   );

@@ -25,15 +25,15 @@ export function AspectRatioWarning({
   if (imageRatio === null || doAspectRatiosMatch(imageRatio, workAspectRatio)) return null;
 
   const areSidesSwapped = doAspectRatiosMatch(imageRatio, 1 / workAspectRatio);
-  const cropAction = localImage
-    ? { label: crop.heading, onPress: field.openCrop }
-    : { label: mismatch.chooseAgain, onPress: () => field.pickImage(workAspectRatio) };
+  const action = areSidesSwapped
+    ? { label: mismatch.swap, onPress: onSwapSides }
+    : { label: crop.heading, onPress: field.openCrop };
   return (
     <Notice
       tone="warning"
       title={mismatch.title}
       message={areSidesSwapped ? mismatch.swappedMessage : mismatch.message}
-      actions={[areSidesSwapped ? { label: mismatch.swap, onPress: onSwapSides } : cropAction]}
+      actions={[action]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { ImageFieldState } from '@/hooks/editor/use-image-field';
 import type { WorkFormOptions } from '@/hooks/editor/use-work-form';
@@ -29,6 +29,7 @@ interface WorkFieldsProps extends WorkFormOptions {
 export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsProps) {
   const { work } = options;
   const { control } = form;
+  const { isSubmitting } = useFormState({ control });
   const displayType = useWatch({ control, name: 'displayType' });
 
   function continueTo(name: keyof WorkFormValues) {
@@ -77,6 +78,7 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
         label={texts.image}
         hint={aspectRatio === null && displayType !== 'unscaled' ? texts.imageHint : undefined}
         aspectRatio={aspectRatio}
+        isSaving={isSubmitting}
       />
       {aspectRatio !== null && (
         <AspectRatioWarning

@@ -1,5 +1,5 @@
 // The picker and manipulator packages have browser implementations, so the phone's code runs here.
-import { exportImage, pickDocument, pickImage } from '@/adapters/native/pickers';
+import { decodeImage, exportImage, pickDocument, pickImage } from '@/adapters/native/pickers';
 import type { EditorAdapters, UploadRequest } from '@/libs/adapters/editor';
 
 import { deviceStore } from '../device-store';
@@ -26,6 +26,7 @@ async function uploadFile({ url, file, headers, signal, onProgress }: UploadRequ
 export const previewEditorAdapters: EditorAdapters = {
   canCropInPicker: () => false,
   pickImage,
+  downloadImage: ({ url, mimeType }) => decodeImage(url, mimeType),
   exportImage,
   pickDocument,
   uploadFile,

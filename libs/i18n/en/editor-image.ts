@@ -11,6 +11,7 @@ export const editorImage = {
   uploadProgress: 'Upload',
   uploaded: 'Uploaded',
   uploadFailed: 'The photo didn’t upload',
+  downloadFailed: 'The photo didn’t load for cropping. Check your connection and try again.',
   unreadable: 'That photo can’t be opened. Choose a JPEG, PNG or HEIC picture.',
   errors: {
     file_too_large: `The photo is larger than ${MAX_MEGABYTES} MB. Choose a smaller one.`,
@@ -23,7 +24,6 @@ export const editorImage = {
     message: 'On the wall it would leave blank edges. Crop it to the work, or check the size.',
     swappedMessage: 'It would match with height and width the other way round.',
     swap: 'Swap height and width',
-    chooseAgain: 'Choose and crop again',
   },
   crop: {
     action: 'Crop',
