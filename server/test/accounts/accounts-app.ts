@@ -36,10 +36,13 @@ export async function createAccountsApp(options: Parameters<typeof createTestApp
     return { challengeToken: String(response.body.challengeToken), code: getLastCode() };
   }
 
+  const enroll = (headers: Headers, phoneNumber = createPhoneNumber()) =>
+    startChallenge('/auth/mfa/enroll', { phoneNumber }, headers);
+
   async function createMfaUser() {
     const user = await app.factories.createUser();
     const phoneNumber = createPhoneNumber();
-    const submission = await startChallenge('/auth/mfa/enroll', { phoneNumber }, user.headers);
+    const submission = await enroll(user.headers, phoneNumber);
     await post('/auth/mfa/confirm', submission, user.headers).expect(200);
     return { ...user, phoneNumber };
   }
@@ -61,6 +64,7 @@ export async function createAccountsApp(options: Parameters<typeof createTestApp
     getLastCode,
     requestLinkToken,
     startChallenge,
+    enroll,
     createMfaUser,
     startSignInChallenge,
     reauthenticate,

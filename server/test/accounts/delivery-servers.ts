@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import type { Server } from 'node:net';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Server } from 'node:net';
 import express from 'express';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -33,7 +32,7 @@ export async function startSmtpServer() {
   });
 }
 
-/** Captures SMS, newest first, and answers 503 while `isFailing` is set. */
+/** Captures SMS, newest first, and answers 503 while `isFailing` is set. `/moved` redirects. */
 export async function startSmsGateway() {
   const state = {
     isFailing: false,
@@ -45,6 +44,7 @@ export async function startSmsGateway() {
       if (!state.isFailing) state.messages.unshift({ ...request.body, authorization });
       response.sendStatus(state.isFailing ? 503 : 202);
     })
+    .post('/moved', (_request, response) => response.redirect(307, '/'))
     .listen(0, '127.0.0.1');
   addCleanup(() => server.close().closeAllConnections());
   return Object.assign(state, { url: `http://${await waitForHost(server)}/` });

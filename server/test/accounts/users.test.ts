@@ -41,6 +41,12 @@ describe('PATCH /me', () => {
     });
   });
 
+  it("keeps other users' units", async () => {
+    const [user, otherUser] = [await factories.createUser(), await factories.createUser()];
+    await request.patch('/me').set(user.headers).send({ unitsPref: 'imperial' }).expect(200);
+    expect((await request.get('/me').set(otherUser.headers)).body.unitsPref).toBe('auto');
+  });
+
   it('rejects unknown units', async () => {
     const { headers } = await factories.createUser();
     const { body } = await request.patch('/me').set(headers).send({ unitsPref: 'furlongs' });

@@ -15,6 +15,7 @@ async function createExhibitionFixture() {
   const url = `/exhibitions/${id}/checklist`;
   return {
     id,
+    client,
     preview: (file: Buffer) => client.post(`${url}/preview`).attach('file', file, 'list.csv'),
     importWorks: (body: object) => client.post(url, { ...wallSize, ...body }),
     getWalls: async () => (await client.get(`/editor/exhibitions/${id}`)).body.walls,
@@ -49,6 +50,16 @@ test('imports once for concurrent requests with one id', async () => {
   await Promise.all([importWorks(body).expect(201), importWorks(body).expect(201)]);
 
   expect(await getWalls()).toHaveLength(1);
+});
+
+test("refuses the id of another exhibition's import", async () => {
+  const { client, importWorks } = await createExhibitionFixture();
+  const other = await app.factories.createExhibition({ venueId: client.venue.id });
+  const { id } = await app.factories.createWall({ exhibitionId: other.id });
+
+  const { body } = await importWorks({ id, works: [work] });
+
+  expect(body).toMatchObject({ status: 403, code: 'parent_immutable' });
 });
 
 test('imports nothing when the works need more than 100 walls', async () => {

@@ -28,6 +28,15 @@ test('revoke-editor ends the rights of an open session', async () => {
   expect((await request.get('/editor/listings').set(editor.headers)).status).toBe(403);
 });
 
+test("revoke-editor keeps the rights of the venue's other editors", async () => {
+  const { id } = await factories.createVenue();
+  const [editor, colleague] = [await factories.createEditor(id), await factories.createEditor(id)];
+
+  await runCommand('revoke-editor', editor.email);
+
+  expect((await request.get('/me').set(colleague.headers)).body.editorVenueIds).toEqual([id]);
+});
+
 test('revoke-editor fails for an unknown address', async () => {
   await expect(runCommand('revoke-editor', 'nobody@vernimap.test')).rejects.toThrow(
     'EMAIL "nobody@vernimap.test" is not the address of a user',

@@ -196,6 +196,16 @@ describe('skipped exhibitions', () => {
     expect(skipped).toMatchObject([{ reason: 'not_enough_time' }]);
   });
 
+  it('gives not_enough_time for a viewing that would outlast the last day', async () => {
+    const venue = await createVenue([0, 0], 'Mo-Su 18:00-02:00');
+    const { id } = await app.factories.createExhibition({
+      venueId: venue.id,
+      endDate: '2027-02-10',
+    });
+    const { skipped } = await planItinerary([id], { startAt: toInstant('23:45') });
+    expect(skipped).toMatchObject([{ reason: 'not_enough_time' }]);
+  });
+
   it('reveals nothing about draft, deleted and unknown exhibitions', async () => {
     const draft = await app.factories.createExhibition({ status: 'draft' });
     const deleted = await app.factories.createExhibition({ deletedAt: app.getNow() });

@@ -68,6 +68,12 @@ describe('POST /media', () => {
     expect(await fetchMetadata(body.imageUrl)).toMatchObject({ format: 'jpeg', space: 'srgb' });
   });
 
+  test('stores an image with its longer side at most 4,096 pixels', async () => {
+    const { body } = await upload(await createCanvas(8192, 100).jpeg().toBuffer());
+
+    expect(await fetchMetadata(body.imageUrl)).toMatchObject({ width: 4096, height: 50 });
+  });
+
   test('accepts a file of exactly 15 MB', async () => {
     const response = await upload(Buffer.concat([jpeg], 15 * MEGABYTE));
 
@@ -133,7 +139,7 @@ describe('GET /media/:name', () => {
     expect(await fetchMetadata(`${body.imageUrl}?width=2560`)).toMatchObject({ width: 400 });
   });
 
-  test('lets clients cache an image for good', async () => {
+  test('lets clients cache an image as immutable', async () => {
     const { headers } = await request.get((await upload(jpeg)).body.imageUrl);
 
     expect(headers['content-type']).toBe('image/jpeg');

@@ -55,6 +55,16 @@ test('counts a repeated delete once', async () => {
   expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });
 });
 
+test("deletes the caller's review and no other", async () => {
+  const { visit, putReview, deleteReview, getExhibition } = await createVisitFixture();
+  await factories.createReview({ exhibitionId: visit.exhibitionId, thumb: 'down' });
+  await putReview({ thumb: 'up' });
+
+  await deleteReview().expect(204);
+
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 1 });
+});
+
 test('refuses a member without a visit', async () => {
   const { path } = await createVisitFixture();
   const otherUser = await factories.createUser();

@@ -1,12 +1,16 @@
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { BUNDLED_EXTRACT_FILE } from '../../src/osm/bundled-data.js';
+import { readOsmExtract } from '../../src/osm/osm-extract.js';
 import { buildTiles } from '../../src/tiles/build/build-tiles.js';
 import { decompress } from '../../src/tiles/gzip.js';
 import { openTileArchive } from '../../src/tiles/tile-archive.js';
+import { createExtractFixture } from '../osm/extract-fixture.js';
 import { invalidExtracts, writeDamagedExtract } from '../support/osm-files.js';
 import { createTemporaryDirectory } from '../support/test-app.js';
+
+vi.mock('../../src/osm/osm-extract.js', { spy: true });
 
 describe('buildTiles', () => {
   it('writes an archive with the layers of the style', async () => {
@@ -18,6 +22,18 @@ describe('buildTiles', () => {
     for (const layerName of ['earth', 'water', 'landuse', 'buildings', 'roads', 'places']) {
       expect(tile).toContain(layerName);
     }
+  });
+
+  it('rejects an extract larger than a city and names the limit', async () => {
+    const { extract, createSquare } = createExtractFixture();
+    vi.mocked(readOsmExtract).mockResolvedValueOnce({
+      ...extract,
+      bounds: { west: 0, south: 0, east: 0.7, north: 0.7 },
+      ways: [createSquare(100, { building: 'yes' })],
+    });
+    await expect(buildTiles('region.osm.pbf', await createTemporaryDirectory())).rejects.toThrow(
+      'limit of 4000 tiles',
+    );
   });
 
   it.each(invalidExtracts)(

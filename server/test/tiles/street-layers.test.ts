@@ -1,34 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { getBoundsOf, METERS_PER_DEGREE, type LngLat } from '../../src/osm/bounds.js';
-import type { OsmTags, OsmWay } from '../../src/osm/osm-elements.js';
-import type { OsmExtract } from '../../src/osm/osm-extract.js';
+import { getBoundsOf, type LngLat } from '../../src/osm/bounds.js';
+import type { OsmTags } from '../../src/osm/osm-elements.js';
 import { classifyArea, classifyLine, classifyPoint } from '../../src/tiles/build/classify-tags.js';
 import { createStreetLayers } from '../../src/tiles/build/street-layers.js';
-
-const BOUNDS = { west: -0.01, south: -0.01, east: 0.01, north: 0.01 };
-
-/** Returns an empty extract, and a function that makes a square way in it around 0° N, 0° E. */
-function createExtractFixture() {
-  const extract: OsmExtract = {
-    bounds: BOUNDS,
-    nodes: [],
-    ways: [],
-    relations: [],
-    memberWays: new Map(),
-    positions: new Map(),
-  };
-  function createSquare(sideMeters: number, tags?: OsmTags): OsmWay {
-    const radius = sideMeters / 2 / METERS_PER_DEGREE;
-    const id = extract.positions.size + 1;
-    extract.positions
-      .set(id, [-radius, -radius])
-      .set(id + 1, [radius, -radius])
-      .set(id + 2, [radius, radius])
-      .set(id + 3, [-radius, radius]);
-    return { type: 'way', id, refs: [id, id + 1, id + 2, id + 3, id], tags };
-  }
-  return { extract, createSquare };
-}
+import { createExtractFixture } from '../osm/extract-fixture.js';
 
 describe('createStreetLayers', () => {
   it('clips an area to the bounds of the extract', () => {
@@ -39,22 +14,12 @@ describe('createStreetLayers', () => {
       geometry.type === 'Polygon' ? geometry.coordinates : [],
     );
 
-    expect(getBoundsOf(rings.flat() as LngLat[])).toEqual(BOUNDS);
+    expect(getBoundsOf(rings.flat() as LngLat[])).toEqual(extract.bounds);
   });
 
   it('keeps the courtyard of a building as a hole', () => {
-    const { extract, createSquare } = createExtractFixture();
-    const [outer, inner] = [createSquare(100), createSquare(40)];
-    extract.memberWays.set(outer.id, outer).set(inner.id, inner);
-    extract.relations.push({
-      type: 'relation',
-      id: 1,
-      members: [
-        { type: 'way', ref: outer.id, role: 'outer' },
-        { type: 'way', ref: inner.id, role: 'inner' },
-      ],
-      tags: { type: 'multipolygon', building: 'yes' },
-    });
+    const { extract, createSquare, addMultipolygon } = createExtractFixture();
+    addMultipolygon({ building: 'yes' }, createSquare(100), createSquare(40));
 
     expect(createStreetLayers(extract).buildings).toMatchObject([
       { geometry: { type: 'Polygon', coordinates: [expect.any(Array), expect.any(Array)] } },

@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { createAccountsApp, createPhoneNumber } from './accounts-app.js';
+import { startSmsGateway } from './delivery-servers.js';
+
+const app = await createAccountsApp();
+const { post, factories, enroll } = app;
+
+async function enrollThrough(smsGatewayUrl: string) {
+  const otherApp = await createAccountsApp({ config: { smsGatewayUrl } });
+  const { headers } = await otherApp.factories.createUser();
+  return otherApp.post('/auth/mfa/enroll', { phoneNumber: createPhoneNumber() }, headers);
+}
+
+describe('SMS gateway', () => {
+  it('sends the credentials in the gateway URL as Basic authentication', async () => {
+    const gateway = await startSmsGateway();
+    await enrollThrough(gateway.url.replace('//', '//vernimap:p%40ss@'));
+    expect(gateway.messages[0]?.authorization).toBe(`Basic ${btoa('vernimap:p@ss')}`);
+  });
+
+  it('treats a redirect as a failure and does not follow it', async () => {
+    const gateway = await startSmsGateway();
+    const { body } = await enrollThrough(`${gateway.url}moved`);
+    expect(body.code).toBe('sms_failed');
+    expect(gateway.messages).toEqual([]);
+  });
+});
+
+describe('SMS limits', () => {
+  it('limits a number to 5 codes an hour across users and server processes', async () => {
+    const secondApp = await createAccountsApp({ config: { databaseUrl: app.config.databaseUrl } });
+    const phoneNumber = createPhoneNumber();
+    for (let count = 0; count < 5; count++) {
+      await enroll((await factories.createUser()).headers, phoneNumber);
+    }
+    const { headers } = await factories.createUser();
+    const { body } = await secondApp.post('/auth/mfa/enroll', { phoneNumber }, headers).expect(429);
+    expect(body.detail).toContain('smsPerNumber');
+  });
+
+  it('limits a user to 5 codes an hour', async () => {
+    const { headers } = await factories.createUser();
+    for (let count = 0; count < 5; count++) await enroll(headers);
+    const { body } = await post('/auth/mfa/enroll', { phoneNumber: createPhoneNumber() }, headers);
+    expect(body.detail).toContain('smsPerUser');
+  });
+
+  it.each([
+    ['smsPerDay', { config: { smsDailyLimit: 1 } }],
+    ['smsPerIp', { rateLimits: { smsPerIp: { points: 1, duration: 3600 } } }],
+  ])('sends nothing past %s', async (limitName, options) => {
+    const limitedApp = await createAccountsApp(options);
+    const { headers } = await limitedApp.createMfaUser();
+    const { body } = await limitedApp.post('/auth/mfa/challenge', undefined, headers).expect(429);
+    expect(body.detail).toContain(limitName);
+    expect(limitedApp.sms.messages).toHaveLength(1);
+  });
+});
