@@ -12,6 +12,7 @@ import {
   createExhibitionFormSchema,
   getNewExhibitionFormValues,
   toExhibitionFormValues,
+  type ExhibitionFormValues,
 } from '@/libs/editor/exhibition-form';
 import type { EditorExhibition, EditorVenue } from '@/libs/editor/types';
 import { strings } from '@/libs/i18n/strings';
@@ -57,6 +58,16 @@ export function useExhibitionForm(options: ExhibitionFormOptions) {
     );
   }
 
+  /** Shows the saved values, except in the fields that were edited while the save was pending. */
+  function resetFields(saved: EditorExhibition, submittedValues: ExhibitionFormValues): void {
+    const currentValues = form.getValues();
+    form.reset(toExhibitionFormValues(saved), { keepDirtyValues: false, keepFieldsRef: true });
+    for (const name of Object.keys(currentValues) as (keyof ExhibitionFormValues)[]) {
+      const value = currentValues[name];
+      if (value !== submittedValues[name]) form.setValue(name, value, { shouldDirty: true });
+    }
+  }
+
   /** Saves the fields, with a new `status` if given. `onSaved` runs only on success. */
   function save(
     onSaved: (saved: EditorExhibition) => void,
@@ -64,11 +75,12 @@ export function useExhibitionForm(options: ExhibitionFormOptions) {
   ): Promise<void> {
     return submit(async (values) => {
       Keyboard.dismiss();
+      const submittedValues = form.getValues();
       const coverImageUrl = await cover.resolveImageUrl();
       const saved = await sendExhibition({ ...values, coverImageUrl, status });
       queryClient.setQueryData(getEditorExhibitionKey(id), saved);
       invalidateListings();
-      form.reset(toExhibitionFormValues(saved), { keepDirtyValues: false, keepFieldsRef: true });
+      resetFields(saved, submittedValues);
       cover.clearChange();
       if (!exhibition) onCreated();
       onSaved(saved);
