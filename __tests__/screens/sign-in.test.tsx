@@ -123,12 +123,12 @@ describe('opening a link', () => {
 describe('the code step', () => {
   const challengeApi = { 'POST /auth/verify': { challengeToken: 'challenge' } };
 
-  it('submits a pasted code at once', async () => {
+  it.each(['123 456', '١٢٣٤٥٦'])('submits the code %s at once', async (text) => {
     const app = await renderApp(LINK, {
       api: { ...challengeApi, 'POST /auth/mfa/verify': session },
     });
 
-    await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123 456');
+    await fireEvent.changeText(await screen.findByLabelText('6-digit code'), text);
 
     await waitFor(() => expect(app.getPathname()).toBe('/'));
     expect(app.getBodies('POST /auth/mfa/verify')).toEqual([

@@ -13,6 +13,7 @@ import { getAccountErrorMessage } from '@/libs/account/account-errors';
 import { hasErrorCode } from '@/libs/api/api-error';
 import { bounds } from '@/libs/api/generated/limits';
 import { strings } from '@/libs/i18n/strings';
+import { normalizeDigits } from '@/libs/text/digits';
 
 import { ResendButton } from './ResendButton';
 import { StepLayout } from './StepLayout';
@@ -43,7 +44,7 @@ export function CodeStep({ title, challenge, newPhoneNumber }: CodeStepProps) {
 
   // The field has no maxLength, which would cut a pasted "123 456" before its space is removed.
   function changeCode(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
     if (digits === code || submission.isPending) return;
     setCode(digits);
     if (digits.length === CODE_LENGTH) submission.mutate({ challengeToken, code: digits });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bounds } from '@/libs/api/generated/limits';
 import { strings } from '@/libs/i18n/strings';
+import { normalizeDigits } from '@/libs/text/digits';
 
 import { formatDecimal } from './decimals';
 import { createLengthSchema } from './field-schemas';
@@ -22,6 +23,7 @@ export function createWallFormSchema(wallCount: number) {
       heightCm: createLengthSchema(bounds.WallInput.heightCm),
       position: z
         .string()
+        .overwrite(normalizeDigits)
         .transform(Number)
         .pipe(z.int(positionError).min(1, positionError).max(wallCount, positionError)),
     })

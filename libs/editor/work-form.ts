@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bounds } from '@/libs/api/generated/limits';
 import { strings } from '@/libs/i18n/strings';
+import { normalizeDigits } from '@/libs/text/digits';
 
 import { formatDecimal } from './decimals';
 import { createOptionalLengthSchema, createTextSchema } from './field-schemas';
@@ -15,6 +16,7 @@ export const DISPLAY_TYPES = ['wall', 'floor', 'unscaled'] as const;
 
 const yearSchema = z
   .string()
+  .overwrite(normalizeDigits)
   .trim()
   .regex(/^(-?\d+)?$/, texts.yearInvalid)
   .transform((text) => (text === '' ? null : Number(text)))

@@ -9,6 +9,8 @@ it.each([
   ['80.', 80],
   ['0,125', 0.125],
   ['１２０', 120],
+  ['٥٤٫٥', 54.5],
+  ['۱۲۰', 120],
 ])('reads "%s" as %d', (text, expected) => {
   expect(parseCentimeters(text)).toBe(expected);
 });
