@@ -52,7 +52,7 @@ async function chooseFile(
   return { ...app, uploadFile };
 }
 
-test('imports the previewed works on walls of the entered size', async () => {
+it('imports the previewed works on walls of the entered size', async () => {
   const app = await chooseFile(() => [200, buildPreview(true)]);
   await screen.findByText('50 × 70 cm');
 
@@ -65,7 +65,7 @@ test('imports the previewed works on walls of the entered size', async () => {
   ]);
 });
 
-test('asks for a missing unit and reads the file again with it', async () => {
+it('asks for a missing unit and reads the file again with it', async () => {
   await chooseFile((url) => [200, buildPreview(url.endsWith('?unit=cm'))]);
   await screen.findByText('“50 x 70” has no unit');
 
@@ -74,7 +74,7 @@ test('asks for a missing unit and reads the file again with it', async () => {
   expect(await screen.findByText('50 × 70 cm')).toBeOnTheScreen();
 });
 
-test('names the row that the server could not read', async () => {
+it('names the row that the server could not read', async () => {
   await chooseFile(() => [
     422,
     { code: 'checklist_row_too_wide', errors: [{ parameter: 'rows.17' }] },
@@ -83,14 +83,14 @@ test('names the row that the server could not read', async () => {
   expect(await screen.findByText(/Row 17 has more cells/)).toBeOnTheScreen();
 });
 
-test('refuses a file above the limit without uploading it', async () => {
+it('refuses a file above the limit without uploading it', async () => {
   const { uploadFile } = await chooseFile(() => [200, buildPreview(true)], 3_000_000);
 
   expect(await screen.findByText(/larger than 2 MB/)).toBeOnTheScreen();
   expect(uploadFile).not.toHaveBeenCalled();
 });
 
-test('asks for wider walls when the works need too many, and keeps the preview', async () => {
+it('asks for wider walls when the works need too many, and keeps the preview', async () => {
   const { api } = await chooseFile(() => [200, buildPreview(true)]);
   api.handlers[IMPORT_ROUTE] = createProblem(422, 'too_many_walls');
 

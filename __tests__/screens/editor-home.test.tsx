@@ -15,7 +15,7 @@ const fair = {
   endDate: '2027-03-05',
 };
 
-test('lists exhibitions by phase, drafts first, with their flagged works', async () => {
+it('lists exhibitions by phase, drafts first, with their flagged works', async () => {
   const exhibitions = [
     buildListing({ id: '1', phase: 'archived' }),
     buildListing({ id: '2', phase: 'draft', workCount: 5, missingDimensionsCount: 2 }),
@@ -29,7 +29,7 @@ test('lists exhibitions by phase, drafts first, with their flagged works', async
   expect(firstHeading).toHaveTextContent('Drafts');
 });
 
-test('opens a new exhibition at the only venue without asking', async () => {
+it('opens a new exhibition at the only venue without asking', async () => {
   await renderListings('/editor');
 
   await pressButton('New exhibition');
@@ -37,7 +37,7 @@ test('opens a new exhibition at the only venue without asking', async () => {
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
 
-test('asks an editor of two venues where a new exhibition is', async () => {
+it('asks an editor of two venues where a new exhibition is', async () => {
   const venues = [buildEditorVenue(), buildEditorVenue({ id: 'venue-2', name: 'Annex' })];
   await renderListings('/editor', { api: { 'GET /editor/listings': { venues, exhibitions: [] } } });
 
@@ -46,13 +46,13 @@ test('asks an editor of two venues where a new exhibition is', async () => {
   expect(screen.getByText('At which venue?')).toBeOnTheScreen();
 });
 
-test('offers a member no listings', async () => {
+it('offers a member no listings', async () => {
   await renderListings('/editor', { adapters: createSignedInStorages() });
 
   expect(await screen.findByText('You can’t edit this')).toBeOnTheScreen();
 });
 
-test("adds a booth in the gallery's name from a fair and a booth number", async () => {
+it("adds a booth in the gallery's name from a fair and a booth number", async () => {
   const app = await renderListings('/editor/booths/new', {
     api: { 'GET /fairs': { fairs: [fair] }, 'POST /venues': buildEditorVenue() },
   });
@@ -68,13 +68,13 @@ test("adds a booth in the gallery's name from a fair and a booth number", async 
   ]);
 });
 
-test('explains why no booth can be added when no fair is listed', async () => {
+it('explains why no booth can be added when no fair is listed', async () => {
   await renderListings('/editor/booths/new', { api: { 'GET /fairs': { fairs: [] } } });
 
   expect(await screen.findByText(/No fair is on or coming up/)).toBeOnTheScreen();
 });
 
-test("says why an edition with other galleries' booths cannot be deleted", async () => {
+it("says why an edition with other galleries' booths cannot be deleted", async () => {
   await renderListings(`/editor/fairs/${fair.id}`, {
     api: {
       'GET /editor/listings': {

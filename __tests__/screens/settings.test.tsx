@@ -82,10 +82,8 @@ describe('the session', () => {
     expect(app.adapters.secureStorage.getItem('session-token')).toBeNull();
   });
 
-  it('ends on the server and forgets recent searches at sign-out', async () => {
+  it('ends on the server at sign-out', async () => {
     const app = await renderAsMember('/settings');
-    const city = { geoId: 1, name: 'Basel', region: null, country: 'Switzerland' };
-    app.stores.recentSearches.getState().addCity(city);
 
     await pressButton(/Sign out/);
 
@@ -93,6 +91,15 @@ describe('the session', () => {
     await waitFor(() =>
       expect(findSignOut()?.headers.get('Authorization')).toBe('Bearer token-user-1'),
     );
+  });
+
+  it('forgets recent searches at sign-out', async () => {
+    const app = await renderAsMember('/settings');
+    const city = { geoId: 1, name: 'Basel', region: null, country: 'Switzerland' };
+    app.stores.recentSearches.getState().addCity(city);
+
+    await pressButton(/Sign out/);
+
     expect(app.stores.recentSearches.getState().cities).toEqual([]);
   });
 
@@ -144,8 +151,18 @@ describe('account deletion', () => {
   });
 });
 
-describe('changing the two-factor number', () => {
-  it('asks for a code from the old phone and then for one from the new phone', async () => {
+describe('two-factor', () => {
+  it('turns off after a confirmation', async () => {
+    const api = { 'POST /auth/mfa/disable': buildUser({ mfaEnabled: false }) };
+    await renderAsMember('/account/security', api, buildUser({ mfaEnabled: true }));
+
+    await pressButton('Turn off two-factor');
+    await pressButton('Turn off');
+
+    expect(await screen.findByText('Two-factor is off')).toBeOnTheScreen();
+  });
+
+  it('changes the number after a code from the old phone, by asking for one from the new', async () => {
     const app = await renderAsMember('/account/phone', {
       'POST /auth/mfa/enroll': createProblem(403, 'code_required'),
       'POST /auth/mfa/challenge': { challengeToken: 'old-phone' },

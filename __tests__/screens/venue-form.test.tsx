@@ -14,7 +14,7 @@ const api = {
   'POST /venues': buildEditorVenue(),
 };
 
-test('creates a venue at the current position, in the suggested city', async () => {
+it('creates a venue at the current position, in the suggested city', async () => {
   const app = await renderListings(NEW_URL, { api, position: { lat: 60.2, lng: 24.65 } });
 
   await enterText('Name', ' Kulma ');
@@ -28,7 +28,7 @@ test('creates a venue at the current position, in the suggested city', async () 
   ]);
 });
 
-test('does not take the entrance from a coarse position', async () => {
+it('does not take the entrance from a coarse position', async () => {
   await renderListings(NEW_URL, { position: { lat: 60.2, lng: 24.65, accuracyM: 800 } });
 
   await pressButton('Use my position');
@@ -38,7 +38,7 @@ test('does not take the entrance from a coarse position', async () => {
   expect(screen.getByLabelText('Latitude, longitude')).toHaveDisplayValue('');
 });
 
-test('takes the position once the permission is given', async () => {
+it('takes the position once the permission is given', async () => {
   await renderListings(NEW_URL, { permission: { status: 'undetermined' } });
 
   await pressButton('Use my position');
@@ -47,7 +47,7 @@ test('takes the position once the permission is given', async () => {
   expect(await screen.findByDisplayValue('60.168500, 24.944000')).toBeOnTheScreen();
 });
 
-test('sets the entrance under the pin, but only when the map is zoomed in', async () => {
+it('sets the entrance under the pin, but only when the map is zoomed in', async () => {
   const { adapters } = await renderListings(NEW_URL);
   await pressButton('Set on map');
   await adapters.map.layOut();
@@ -60,7 +60,7 @@ test('sets the entrance under the pin, but only when the map is zoomed in', asyn
   expect(screen.getByDisplayValue('60.170000, 24.950000')).toBeOnTheScreen();
 });
 
-test('offers a suggested city instead of replacing the saved one', async () => {
+it('offers a suggested city instead of replacing the saved one', async () => {
   await renderListings(EDIT_URL, { api });
 
   await enterText('Latitude, longitude', '60.2, 24.65');
@@ -71,7 +71,7 @@ test('offers a suggested city instead of replacing the saved one', async () => {
   expect(screen.getByLabelText('City')).toHaveDisplayValue('Espoo');
 });
 
-test('shows errors by their fields and sends nothing', async () => {
+it('shows errors by their fields and sends nothing', async () => {
   const app = await renderListings(NEW_URL);
 
   await pressButton('Save');
@@ -81,7 +81,7 @@ test('shows errors by their fields and sends nothing', async () => {
   expect(app.getBodies('POST /venues')).toEqual([]);
 });
 
-test('keeps the input after a failed save and retries with the same id', async () => {
+it('keeps the input after a failed save and retries with the same id', async () => {
   const app = await renderListings(NEW_URL, {
     api: { ...api, 'POST /venues': createProblem(500, 'internal_error') },
   });
@@ -100,7 +100,7 @@ test('keeps the input after a failed save and retries with the same id', async (
   expect(secondBody).toEqual(firstBody);
 });
 
-test('asks which half of the day ambiguous hours mean', async () => {
+it('asks which half of the day ambiguous hours mean', async () => {
   const preview = { openingSchedule: null, utcOffsetMinutes: 120, problem: 'ambiguous_time' };
   await renderListings(EDIT_URL, { api: { 'GET /opening-hours/preview': preview } });
 
@@ -109,7 +109,7 @@ test('asks which half of the day ambiguous hours mean', async () => {
   expect(await screen.findByText(/Morning or evening/)).toBeOnTheScreen();
 });
 
-test('shows saved closed dates apart from the usual hours, and saves their removal', async () => {
+it('shows saved closed dates apart from the usual hours, and saves their removal', async () => {
   const venue = buildEditorVenue({ openingHours: 'Tue-Sat 11-18; 2999 Dec 24 off' });
   const app = await renderListings(EDIT_URL, {
     api: {
@@ -128,7 +128,7 @@ test('shows saved closed dates apart from the usual hours, and saves their remov
   ]);
 });
 
-test('asks before leaving with unsaved changes', async () => {
+it('asks before leaving with unsaved changes', async () => {
   await renderListings('/editor');
   await pressButton(/Galleria Kajo/);
   await enterText('Name', 'Renamed');
@@ -138,7 +138,7 @@ test('asks before leaving with unsaved changes', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('says what is deleted with the only venue', async () => {
+it('says what is deleted with the only venue', async () => {
   const listings = { venues: [buildEditorVenue()], exhibitions: [buildListing()] };
   await renderListings(EDIT_URL, { api: { 'GET /editor/listings': listings } });
 
@@ -147,7 +147,7 @@ test('says what is deleted with the only venue', async () => {
   expect(await screen.findByText(/Its 1 exhibition.*no longer be an editor/)).toBeOnTheScreen();
 });
 
-test("does not open another editor's venue", async () => {
+it("does not open another editor's venue", async () => {
   await renderListings('/editor/venues/another-venue');
 
   expect(await screen.findByText('You can’t edit this')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ function buildSchedule(...ranges: [string, string][]) {
   };
 }
 
-function describeAt(schedule, dayAndTime: string, uses24HourClock = true) {
+function getStatusText(schedule, dayAndTime: string, uses24HourClock = true) {
   const status = describeOpeningStatus(
     schedule,
     Date.parse(toNewYorkInstant(dayAndTime)),
@@ -50,11 +50,11 @@ describe('opening status', () => {
     ['12T20:00', 'Closed · opens Wed 11:00'],
     ['13T19:00', 'Closed'],
   ])("at %s in the venue's time is %s", (dayAndTime, expected) => {
-    expect(describeAt(splitDay, dayAndTime)).toBe(expected);
+    expect(getStatusText(splitDay, dayAndTime)).toBe(expected);
   });
 
   it('follows a 12-hour clock', () => {
-    expect(describeAt(splitDay, '13T12:00', false)).toBe('Open until 6:00\u00a0pm');
+    expect(getStatusText(splitDay, '13T12:00', false)).toBe('Open until 6:00\u00a0pm');
   });
 
   it('is open at 20:00 UTC for a New York venue, wherever the device is', () => {
@@ -62,11 +62,11 @@ describe('opening status', () => {
   });
 
   it('names no closing time for a venue that never closes', () => {
-    expect(describeAt(buildSchedule(['12T00:00', '20T00:00']), '19T23:30')).toBe('Open');
+    expect(getStatusText(buildSchedule(['12T00:00', '20T00:00']), '19T23:30')).toBe('Open');
   });
 
   it('is unknown once a cached schedule has run out', () => {
-    expect(describeAt(splitDay, '20T12:00')).toBeNull();
+    expect(getStatusText(splitDay, '20T12:00')).toBeNull();
   });
 });
 

@@ -1,14 +1,7 @@
 import * as fc from 'fast-check';
 
-import {
-  clampScroll,
-  getFocusCamera,
-  getInitialCamera,
-  getWorksCamera,
-  projectRect,
-  unprojectPoint,
-  zoomCamera,
-} from '@/libs/wall/camera';
+import { clampScroll, projectRect, unprojectPoint, zoomCamera } from '@/libs/wall/camera';
+import { getFocusCamera, getInitialCamera, getWorksCamera } from '@/libs/wall/camera-framing';
 import { getCameraWindow, isSameWindow } from '@/libs/wall/camera-window';
 import { createScene, getRightCm, getTopCm } from '@/libs/wall/scene';
 import { positionSilhouette } from '@/libs/wall/silhouette-position';

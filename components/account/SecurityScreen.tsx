@@ -18,7 +18,7 @@ export function SecurityScreen() {
   const deactivation = useMfaDeactivation();
   const openEnrollment = () => router.push('/account/phone');
 
-  async function turnOff() {
+  async function disableMfa() {
     const isConfirmed = await confirm({
       title: texts.turnOffTitle,
       message: texts.turnOffMessage,
@@ -48,7 +48,7 @@ export function SecurityScreen() {
               variant="destructive"
               label={texts.turnOff}
               loading={deactivation.isPending}
-              onPress={() => void turnOff()}
+              onPress={() => void disableMfa()}
             />
           </>
         ) : (

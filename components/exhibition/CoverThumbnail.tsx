@@ -14,7 +14,7 @@ export type ExhibitionCover = Pick<
 const DEFAULT_SIZE = 76;
 const IMAGE_FRACTION = 0.82;
 
-/** An exhibition's cover, whole, on a square mat. */
+/** An exhibition's cover, whole, on a square background. */
 export function CoverThumbnail({
   cover,
   size = DEFAULT_SIZE,
@@ -26,7 +26,7 @@ export function CoverThumbnail({
   const aspectRatio = cover.coverImageAspectRatio ?? 1;
   const width = size * IMAGE_FRACTION * Math.min(1, aspectRatio);
   return (
-    <View style={[styles.mat, { width: size, height: size }]}>
+    <View style={[styles.background, { width: size, height: size }]}>
       {cover.coverImageUrl ? (
         <ArtworkImage
           imageUrl={cover.coverImageUrl}
@@ -42,7 +42,7 @@ export function CoverThumbnail({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  mat: {
+  background: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useExhibitionQuery } from '@/hooks/exhibition/use-exhibition-query';
 import { isNotFoundError } from '@/libs/api/api-error';
 import type { Schemas } from '@/libs/api/types';
@@ -27,21 +26,18 @@ export function ExhibitionLoader({ exhibitionId, placeholder, children }: Exhibi
 
   const { action, ...notFoundTexts } = strings.exhibition.notFound;
   return (
-    <Screen>
-      <ScreenHeader />
-      <ScrollBody>
-        {isNotFound ? (
-          <EmptyState
-            icon="eye-off-outline"
-            {...notFoundTexts}
-            action={{ label: action, onPress: () => router.dismissTo('/') }}
-          />
-        ) : error && !isFetching ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          placeholder
-        )}
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen>
+      {isNotFound ? (
+        <EmptyState
+          icon="eye-off-outline"
+          {...notFoundTexts}
+          action={{ label: action, onPress: () => router.dismissTo('/') }}
+        />
+      ) : error && !isFetching ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        placeholder
+      )}
+    </ScrollScreen>
   );
 }

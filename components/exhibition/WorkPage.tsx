@@ -8,8 +8,8 @@ import {
   IDENTITY_TRANSFORM,
   MAX_IMAGE_ZOOM,
   type ImageTransform,
-  type Size,
 } from '@/libs/exhibition/image-transform';
+import type { Size } from '@/libs/images/size';
 import { fitWork } from '@/libs/wall/works';
 
 export function getImageSize(work: Schemas['Work'], { width, height }: Size): Size {

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
@@ -21,41 +19,38 @@ export function AboutScreen() {
   const version = Constants.expoConfig?.version;
 
   return (
-    <Screen>
-      <ScreenHeader title={texts.title} />
-      <ScrollBody>
-        <View>
-          <Text variant="display" role="heading">
-            {strings.common.appName}
-          </Text>
-          <Text color="textSecondary">{texts.tagline}</Text>
-        </View>
-        <Section label={texts.storedLabel}>
-          <ListGroup>
-            {texts.stored.map(({ title, text }) => (
-              <ListRow key={title} title={title} subtitle={text} />
-            ))}
-          </ListGroup>
-        </Section>
-        <Section label={texts.creditsLabel}>
-          <ListGroup>
-            {texts.credits.map(({ title, text, url }) => (
-              <ListRow
-                key={title}
-                title={title}
-                subtitle={text}
-                trailing={<Icon name="open-outline" size={sizes.iconSmall} color="textSecondary" />}
-                onPress={() => system.openUrl(url).catch(() => showToast(texts.linkFailed(url)))}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-        {version ? (
-          <Text variant="caption" color="textSecondary" centered>
-            {texts.version(version)}
-          </Text>
-        ) : null}
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={texts.title}>
+      <View>
+        <Text variant="display" role="heading">
+          {strings.common.appName}
+        </Text>
+        <Text color="textSecondary">{texts.tagline}</Text>
+      </View>
+      <Section label={texts.storedLabel}>
+        <ListGroup>
+          {texts.stored.map(({ title, text }) => (
+            <ListRow key={title} title={title} subtitle={text} />
+          ))}
+        </ListGroup>
+      </Section>
+      <Section label={texts.creditsLabel}>
+        <ListGroup>
+          {texts.credits.map(({ title, text, url }) => (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={text}
+              trailing={<Icon name="open-outline" size={sizes.iconSmall} color="textSecondary" />}
+              onPress={() => system.openUrl(url).catch(() => showToast(texts.linkFailed(url)))}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      {version ? (
+        <Text variant="caption" color="textSecondary" centered>
+          {texts.version(version)}
+        </Text>
+      ) : null}
+    </ScrollScreen>
   );
 }

@@ -2,21 +2,13 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { outlineWidth, radii, sizes, spacing, typography } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useFontScale } from '@/hooks/ui/use-font-scale';
 import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
 
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
-export interface FieldProps extends TextInputProps {
-  label: string;
-  /** Keeps the label for screen readers only, as in a search field. */
-  hideLabel?: boolean;
-  hint?: string;
-  error?: string;
-  /** Shown under the right end of the field: "74 / 500". */
-  counter?: string;
+export interface FieldProps extends TextInputProps, FieldFrameProps {
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
@@ -39,21 +31,14 @@ export function Field({
   const { colors } = useTheme();
   const fontSize = typography.large.fontSize * useFontScale('large');
   const [isFocused, setIsFocused] = useState(false);
-  const note = error ?? hint;
-  useAnnouncement(error);
 
   return (
-    <View style={styles.container}>
-      {!hideLabel && (
-        <Text variant="small" bold aria-hidden>
-          {label}
-        </Text>
-      )}
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} counter={counter}>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
-          accessibilityHint={note}
+          accessibilityHint={error ?? hint}
           allowFontScaling={false}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
@@ -70,22 +55,11 @@ export function Field({
         />
         {trailing}
       </View>
-      {Boolean(note || counter) && (
-        <View style={styles.footer}>
-          <Text variant="caption" color={error ? 'error' : 'textSecondary'} style={styles.note}>
-            {note}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {counter}
-          </Text>
-        </View>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { gap: spacing.xs },
   box: {
     minHeight: sizes.field,
     flexDirection: 'row',
@@ -111,6 +85,4 @@ const useStyles = createStyleHook((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: sizes.field * 3, paddingVertical: spacing.sm, textAlignVertical: 'top' },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  note: { flex: 1 },
 }));

@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -47,11 +48,11 @@ export function Notice({
           <Text variant={title ? 'small' : 'body'}>{message}</Text>
         </View>
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <ButtonRow>
             {actions.map((action) => (
               <Button key={action.label} size="small" {...action} />
             ))}
-          </View>
+          </ButtonRow>
         )}
       </View>
       {trailing}
@@ -69,5 +70,4 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.raised,
   },
   content: { flex: 1, gap: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 }));

@@ -5,9 +5,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
 
-import { durationsMs, outlineWidth, radii, spacing } from '@/constants/theme';
+import { transitionTiming } from '@/constants/motion';
+import { outlineWidth, radii, spacing } from '@/constants/theme';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 
@@ -49,10 +49,7 @@ export function Sheet({ isOpen, height, isExpandable, onClose, children }: Sheet
     () => (isExpandable ? [height, '100%'] : [height]),
     [height, isExpandable],
   );
-  const animationConfigs = useBottomSheetTimingConfigs({
-    duration: durationsMs.transition,
-    easing: Easing.out(Easing.cubic),
-  });
+  const animationConfigs = useBottomSheetTimingConfigs(transitionTiming);
 
   // Both calls do nothing before the first layout. `collapse` reopens a sheet that is sliding out.
   useEffect(() => {

@@ -84,7 +84,7 @@ export function StandingSilhouette({
         accessible
         role="img"
         aria-label={strings.wall.silhouette(heightLabel)}
-        style={[frameStyle, styles.untouchable]}>
+        style={[frameStyle, styles.noPointerEvents]}>
         <Animated.View style={[StyleSheet.absoluteFill, solidStyle]}>
           <Silhouette />
         </Animated.View>
@@ -92,7 +92,7 @@ export function StandingSilhouette({
           <Silhouette isOutlined />
         </Animated.View>
       </Animated.View>
-      <Animated.View aria-hidden style={[styles.label, styles.untouchable, labelStyle]}>
+      <Animated.View aria-hidden style={[styles.label, styles.noPointerEvents, labelStyle]}>
         <Text variant="caption" color="onWallSecondary" centered allowFontScaling={false}>
           {heightLabel}
         </Text>
@@ -102,6 +102,6 @@ export function StandingSilhouette({
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
+  noPointerEvents: { pointerEvents: 'none' },
   label: { position: 'absolute', left: 0, top: -spacing.lg, width: LABEL_WIDTH },
 });

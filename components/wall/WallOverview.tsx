@@ -16,7 +16,8 @@ import type { WallCamera } from '@/hooks/wall/use-wall-camera';
 import type { Schemas } from '@/libs/api/types';
 import { playSelectionHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
-import { centerCamera, clampScroll, getStripCamera } from '@/libs/wall/camera';
+import { clampScroll } from '@/libs/wall/camera';
+import { centerCamera, getStripCamera } from '@/libs/wall/camera-framing';
 import type { Scene } from '@/libs/wall/scene';
 import { describeWork } from '@/libs/wall/works';
 

@@ -4,12 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { palettes, spacing } from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import type { Schemas } from '@/libs/api/types';
-import {
-  getFirstViewStartCm,
-  getOverviewCamera,
-  getWorksCamera,
-  projectRect,
-} from '@/libs/wall/camera';
+import { projectRect } from '@/libs/wall/camera';
+import { getFirstViewStartCm, getOverviewCamera, getWorksCamera } from '@/libs/wall/camera-framing';
 import { createScene, getRightCm, type WallGeometry } from '@/libs/wall/scene';
 import { findFreeSpans, positionSilhouette } from '@/libs/wall/silhouette-position';
 

@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-
 import { useFontScale } from '@/hooks/ui/use-font-scale';
 import type { Projection } from '@/hooks/wall/use-projected-style';
 import type { Schemas } from '@/libs/api/types';
@@ -9,7 +6,7 @@ import { layOutCaptions } from '@/libs/wall/captions';
 import { getRightCm, type Scene } from '@/libs/wall/scene';
 import { findFreeSpans } from '@/libs/wall/silhouette-position';
 
-import { Floor } from './Floor';
+import { ProjectedFloor } from './ProjectedFloor';
 import { ScaleBar } from './ScaleBar';
 import { StandingSilhouette } from './StandingSilhouette';
 import { getCaptionHeight, WallCaption } from './WallCaption';
@@ -34,9 +31,6 @@ export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: W
   const works = scene.works.filter((work) => doRectsOverlap(work, cameraWindow));
   const captions = layOutCaptions(works, minPixelsPerCm, getCaptionHeight(fontScale));
   const windowSpan = { startCm: cameraWindow.xCm, endCm: getRightCm(cameraWindow) };
-  const floorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: camera.get().scrollY }],
-  }));
 
   return (
     <>
@@ -44,9 +38,7 @@ export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: W
         <WallSurface key={wall.xCm} wall={wall} {...projection} />
       ))}
       <WallLighting />
-      <Animated.View style={[styles.floor, floorStyle]}>
-        <Floor height={FLOOR_HEIGHT} />
-      </Animated.View>
+      <ProjectedFloor camera={camera} height={FLOOR_HEIGHT} />
       {captions.map((caption) => (
         <WallCaption key={caption.sceneWork.work.id} caption={caption} {...projection} />
       ))}
@@ -67,5 +59,3 @@ export function WallScene({ scene, cameraWindow, onWorkPress, ...projection }: W
     </>
   );
 }
-
-const styles = StyleSheet.create({ floor: { position: 'absolute', left: 0, right: 0, bottom: 0 } });

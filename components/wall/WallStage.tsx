@@ -34,7 +34,7 @@ export function WallStage({ scene, wallCamera, onWorkPress }: WallStageProps) {
   return (
     <ColorSchemeContext value="light">
       <View style={styles.stage}>
-        <View style={styles.shade} />
+        <View style={styles.backdrop} />
         <GestureDetector gesture={gesture}>
           <View
             testID="wall-stage"
@@ -74,7 +74,7 @@ export function WallStage({ scene, wallCamera, onWorkPress }: WallStageProps) {
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: palettes.light.wall },
   // Shows above and between the walls.
-  shade: { position: 'absolute', inset: 0, opacity: 0.7, backgroundColor: palettes.light.floor },
+  backdrop: { position: 'absolute', inset: 0, opacity: 0.7, backgroundColor: palettes.light.floor },
   zoomButtons: {
     position: 'absolute',
     top: spacing.sm,

@@ -11,7 +11,7 @@ import { useUnitSystem } from '@/hooks/use-formats';
 import { useWallCamera } from '@/hooks/wall/use-wall-camera';
 import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
-import { getInitialCamera } from '@/libs/wall/camera';
+import { getInitialCamera } from '@/libs/wall/camera-framing';
 import { formatWallSize } from '@/libs/wall/lengths';
 import { createScene } from '@/libs/wall/scene';
 

@@ -6,12 +6,13 @@ import { spacing, typography } from '@/constants/theme';
 import { createStyleHook, useTheme } from '@/hooks/ui/use-theme';
 import type { Schemas } from '@/libs/api/types';
 import { getImageMimeType } from '@/libs/images/image-uri';
+import type { Size } from '@/libs/images/size';
 
 const MIN_LABEL_WIDTH = 48;
 
 interface WorkFaceProps {
   work: Pick<Schemas['Work'], 'title' | 'imageUrl' | 'imageColor'>;
-  size: { width: number; height: number };
+  size: Size;
   /** The width on screen, if a transform makes it differ from `size.width`. */
   displayWidth?: number;
 }

@@ -54,10 +54,16 @@ async function openDraft(page: Page, phone: Phone, wallCount: number, worksPerWa
   await expect(getButton(page, 'Arrange Wall 1')).toBeVisible();
 }
 
-async function drag(page: Page, target: Locator, grip: number, deltaX: number, deltaY: number) {
+async function dragElement(
+  page: Page,
+  target: Locator,
+  anchorFraction: number,
+  deltaX: number,
+  deltaY: number,
+) {
   const box = await target.boundingBox();
   if (!box) throw new Error('The drag target is not visible');
-  const [x, y] = [box.x + box.width * grip, box.y + box.height * grip];
+  const [x, y] = [box.x + box.width * anchorFraction, box.y + box.height * anchorFraction];
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + deltaX, y + deltaY, { steps: 12 });
@@ -100,8 +106,8 @@ test('new exhibition and work', async ({ page, phone, captureScreen }) => {
   await captureScreen('editor-work-ratio-warning');
 
   await getButton(page, 'Crop to the work').click();
-  await drag(page, page.getByLabel('Crop frame'), 0, 30, 15);
-  await drag(page, page.getByLabel('Crop frame'), 1, -30, -15);
+  await dragElement(page, page.getByLabel('Crop frame'), 0, 30, 15);
+  await dragElement(page, page.getByLabel('Crop frame'), 1, -30, -15);
   await captureScreen('editor-crop');
   await getButton(page, 'Use this crop').click();
   await getButton(page, 'Save work').click();
@@ -125,7 +131,7 @@ test('walls and layout', async ({ page, phone, captureScreen }) => {
   await expect(firstWork).toBeVisible();
   await captureScreen('editor-layout');
 
-  await drag(page, firstWork, 0.5, 70, -25);
+  await dragElement(page, firstWork, 0.5, 70, -25);
   await expect(page.getByText('Overlaps another work').first()).toBeVisible();
   await captureScreen('editor-layout-overlap');
   await getButton(page, 'Save').click();

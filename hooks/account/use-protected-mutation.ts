@@ -20,7 +20,7 @@ export function useProtectedMutation<Variables = void>(
   runAction: (variables: Variables) => Promise<void>,
 ) {
   const { api } = useAppServices();
-  const [interruption, setInterruption] = useState<{
+  const [deferredAction, setDeferredAction] = useState<{
     challengeToken: string;
     variables: Variables;
   }>();
@@ -31,19 +31,19 @@ export function useProtectedMutation<Variables = void>(
       } catch (actionError) {
         if (!hasErrorCode(actionError, 'code_required')) throw actionError;
         const { challengeToken } = await unwrapResponse(api.POST('/auth/mfa/challenge'));
-        setInterruption({ challengeToken, variables });
+        setDeferredAction({ challengeToken, variables });
       }
     },
   });
 
-  const challenge: PendingChallenge | undefined = interruption && {
-    challengeToken: interruption.challengeToken,
+  const challenge: PendingChallenge | undefined = deferredAction && {
+    challengeToken: deferredAction.challengeToken,
     async onSubmit(body) {
       await unwrapResponse(api.POST('/auth/mfa/reauthenticate', { body }));
-      setInterruption(undefined);
-      mutate(interruption.variables);
+      setDeferredAction(undefined);
+      mutate(deferredAction.variables);
     },
-    onCancel: () => setInterruption(undefined),
+    onCancel: () => setDeferredAction(undefined),
   };
   return { mutate, reset, isPending, error, challenge };
 }

@@ -6,7 +6,7 @@ import type { Schemas } from '@/libs/api/types';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
 
-async function adoptSession({ api, stores }: AppServices, session: Schemas['Session']) {
+async function replaceSession({ api, stores }: AppServices, session: Schemas['Session']) {
   // If this fails, the replaced session expires on the server once it has been idle long enough.
   if (stores.session.getState().token) await api.POST('/auth/sign-out').catch(() => null);
   stores.session.getState().startSession(session);
@@ -25,7 +25,7 @@ export function useLinkVerification(token: string) {
     async queryFn() {
       const result = await unwrapResponse(services.api.POST('/auth/verify', { body: { token } }));
       if ('challengeToken' in result) return result.challengeToken;
-      await adoptSession(services, result);
+      await replaceSession(services, result);
       return null;
     },
     retry: false,
@@ -39,5 +39,5 @@ export function useLinkVerification(token: string) {
 export function useSubmitSignInCode(): (body: Schemas['CodeSubmission']) => Promise<void> {
   const services = useAppServices();
   return async (body) =>
-    adoptSession(services, await unwrapResponse(services.api.POST('/auth/mfa/verify', { body })));
+    replaceSession(services, await unwrapResponse(services.api.POST('/auth/mfa/verify', { body })));
 }

@@ -50,6 +50,6 @@ export function useChecklistPreview(exhibitionId: string) {
         .then(readFile, () => showToast(strings.editorVenue.checklist.pickerFailed)),
     chooseUnit: (unit: PreviewRequest['unit']) =>
       checklist && mutate({ file: checklist.file, unit }),
-    retry: () => variables && mutate(variables),
+    retryPreview: () => variables && mutate(variables),
   };
 }

@@ -14,8 +14,8 @@ import {
   moveCrop,
   scaleCrop,
   type Anchor,
-  type Size,
 } from '@/libs/editor/crop';
+import type { Size } from '@/libs/images/size';
 
 const CORNER_TOLERANCE = sizes.touchTarget * 0.75;
 

@@ -7,7 +7,7 @@ import { strings } from '@/libs/i18n/strings';
 
 import { useInvalidateListings } from './use-invalidate-listings';
 
-interface DeleteOptions {
+export interface DeleteOptions {
   title: string;
   /** Says what goes with the record. */
   message: string;

@@ -10,7 +10,7 @@ import type { EditorExhibition } from '@/libs/editor/types';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
 
-import { useDeleteRecord } from './use-delete-record';
+import type { DeleteOptions } from './use-delete-record';
 import type { ExhibitionFormState } from './use-exhibition-form';
 
 const texts = strings.editorExhibition;
@@ -26,7 +26,6 @@ export function useExhibitionActions(
   const confirm = useConfirm();
   const showToast = useShowToast();
   const navigateUnguarded = useUnsavedChangesGuard(hasChanges);
-  const { deleteRecord, isDeleting } = useDeleteRecord();
 
   function reportSuccess(message: string): void {
     playSuccessHaptic();
@@ -34,23 +33,23 @@ export function useExhibitionActions(
   }
 
   /** The preview is the visitor's own screen, which shows what the server has. */
-  async function preview(): Promise<void> {
+  async function previewExhibition(): Promise<void> {
     const openPreview = ({ id }: EditorExhibition) => router.navigate(`/exhibitions/${id}`);
     if (exhibition && !hasChanges) return openPreview(exhibition);
     const isPublic = exhibition !== undefined && exhibition.phase !== 'draft';
     if (!isPublic || (await confirm(texts.saveBeforePreview))) await save(openPreview);
   }
 
-  async function unpublish(): Promise<void> {
+  async function unpublishExhibition(): Promise<void> {
     const { title, message, action: confirmLabel, done } = texts.unpublish;
     if (await confirm({ title, message, confirmLabel })) {
       await save(() => reportSuccess(done), 'draft');
     }
   }
 
-  function deleteExhibition({ id, title, walls }: EditorExhibition): Promise<void> {
+  function getDeleteOptions({ id, title, walls }: EditorExhibition): DeleteOptions {
     const params = { path: { id } };
-    return deleteRecord({
+    return {
       title: texts.remove.title(title),
       message: texts.remove.message(walls.length, walls.flatMap((wall) => wall.works).length),
       sendRequest: () => unwrapResponse(api.DELETE('/exhibitions/{id}', { params })),
@@ -58,17 +57,16 @@ export function useExhibitionActions(
         showToast(texts.remove.done);
         navigateUnguarded(goBack);
       },
-    });
+    };
   }
 
   return {
-    preview,
-    unpublish,
-    deleteExhibition,
-    isDeleting,
-    close: goBack,
+    previewExhibition,
+    unpublishExhibition,
+    getDeleteOptions,
+    closeForm: goBack,
     saveChanges: () => save(() => reportSuccess(texts.saved)),
-    publish: () =>
+    publishExhibition: () =>
       save((saved) => reportSuccess(texts.published(describeVisibility(saved))), 'published'),
   };
 }

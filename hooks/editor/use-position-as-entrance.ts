@@ -8,7 +8,7 @@ import { isQualifyingFix } from '@/libs/visits/visit-qualification';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-/** `locate` waits for a fix that is as recent and accurate as a visit's, and passes it to `onFix`. */
+/** `requestFix` waits for a fix that is as recent and accurate as a visit's, and passes it to `onFix`. */
 export function usePositionAsEntrance(onFix: (entrance: Coordinate) => void) {
   const { location } = useAppServices().stores;
   const { isGranted, isApproximate, action } = useLocationPermission();
@@ -37,8 +37,8 @@ export function usePositionAsEntrance(onFix: (entrance: Coordinate) => void) {
   }, [isLocating, location]);
 
   return {
-    locate: () => setStatus('requested'),
-    cancel: () => setStatus('idle'),
+    requestFix: () => setStatus('requested'),
+    cancelRequest: () => setStatus('idle'),
     isLocating,
     hasTimedOut: status === 'timed_out',
     permissionAction: status === 'requested' && !hasPermission ? action : null,

@@ -29,7 +29,7 @@ export function useRecordForm<Values extends FieldValues, Output, Saved>(
   const showToast = useShowToast();
   const invalidateListings = useInvalidateListings();
   const submit = useFormSubmit(form, errorMapping);
-  const leave = useUnsavedChangesGuard(form.formState.isDirty);
+  const navigateUnguarded = useUnsavedChangesGuard(form.formState.isDirty);
 
   function save(): void {
     void submit(async (values) => {
@@ -37,9 +37,13 @@ export function useRecordForm<Values extends FieldValues, Output, Saved>(
       playSuccessHaptic();
       showToast(savedMessage);
       invalidateListings();
-      leave(() => (onSaved ? onSaved(saved) : goBack()));
+      navigateUnguarded(() => (onSaved ? onSaved(saved) : goBack()));
     });
   }
 
-  return { save, close: () => leave(goBack), isSaving: form.formState.isSubmitting };
+  return {
+    save,
+    closeForm: () => navigateUnguarded(goBack),
+    isSaving: form.formState.isSubmitting,
+  };
 }

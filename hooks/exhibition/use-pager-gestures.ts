@@ -5,24 +5,13 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import {
-  clamp,
-  Easing,
-  useAnimatedReaction,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { clamp, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durationsMs } from '@/constants/theme';
-import {
-  clampOffset,
-  IDENTITY_TRANSFORM,
-  zoomImage,
-  type Size,
-} from '@/libs/exhibition/image-transform';
+import { transitionTiming } from '@/constants/motion';
+import { clampOffset, IDENTITY_TRANSFORM, zoomImage } from '@/libs/exhibition/image-transform';
+import type { Size } from '@/libs/images/size';
 
-const TIMING = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };
 const DOUBLE_TAP_ZOOM = 2.5;
 const MAX_DOUBLE_TAP_DISTANCE = 32;
 /** A swipe counts as going on for this long at the speed of its release. */
@@ -53,7 +42,7 @@ export function usePagerGestures({
 
   useEffect(() => {
     transform.set(IDENTITY_TRANSFORM);
-    pagePosition.set(withTiming(index, TIMING));
+    pagePosition.set(withTiming(index, transitionTiming));
   }, [index, transform, pagePosition]);
 
   useAnimatedReaction(
@@ -64,7 +53,7 @@ export function usePagerGestures({
   );
 
   const pinch = usePinchGesture({
-    onActivate: () => pagePosition.set(withTiming(index, TIMING)),
+    onActivate: () => pagePosition.set(withTiming(index, transitionTiming)),
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       const target = zoomImage(transform.get(), scaleChange, { x: focalX, y: focalY }, frameSize);
       transform.set(clampOffset(target, imageSize, frameSize));
@@ -91,7 +80,7 @@ export function usePagerGestures({
         Math.max(index - 1, 0),
         Math.min(index + 1, pageCount - 1),
       );
-      pagePosition.set(withTiming(nextIndex, TIMING));
+      pagePosition.set(withTiming(nextIndex, transitionTiming));
       scheduleOnRN(onIndexChange, nextIndex);
     },
   });
@@ -102,7 +91,7 @@ export function usePagerGestures({
     onActivate: ({ x, y }) => {
       const zoomed = zoomImage(IDENTITY_TRANSFORM, DOUBLE_TAP_ZOOM, { x, y }, frameSize);
       const target = transform.get().zoom > 1 ? IDENTITY_TRANSFORM : zoomed;
-      transform.set(withTiming(clampOffset(target, imageSize, frameSize), TIMING));
+      transform.set(withTiming(clampOffset(target, imageSize, frameSize), transitionTiming));
     },
   });
 

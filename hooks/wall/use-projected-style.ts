@@ -1,5 +1,6 @@
 import { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
+import type { Size } from '@/libs/images/size';
 import { projectRect, type Camera, type Viewport } from '@/libs/wall/camera';
 import type { SceneRect } from '@/libs/wall/scene';
 
@@ -14,7 +15,7 @@ export interface Projection {
  */
 export function useProjectedStyle(
   { camera, viewport }: Projection,
-  layoutSize: { width: number; height: number },
+  layoutSize: Size,
   rect: SceneRect | DerivedValue<SceneRect>,
 ) {
   const { width, height } = layoutSize;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import {
-  Easing,
   useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
@@ -8,19 +7,17 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durationsMs } from '@/constants/theme';
+import { transitionTiming } from '@/constants/motion';
 import {
   clampScroll,
-  getInitialCamera,
   zoomCamera,
   type Camera,
   type ScreenPoint,
   type Viewport,
 } from '@/libs/wall/camera';
+import { getInitialCamera } from '@/libs/wall/camera-framing';
 import { getCameraWindow, isSameWindow, type CameraWindow } from '@/libs/wall/camera-window';
 import type { Scene } from '@/libs/wall/scene';
-
-const TIMING = { duration: durationsMs.transition, easing: Easing.out(Easing.cubic) };
 
 export type WallCamera = ReturnType<typeof useWallCamera>;
 
@@ -76,9 +73,9 @@ export function useWallCamera(scene: Scene<unknown>) {
   // All three are linear in time, so the point that a zoom is about stays still.
   function animateCamera(target: Camera) {
     const clampedTarget = clampScroll(target, bounds, viewport);
-    pixelsPerCm.set(withTiming(clampedTarget.pixelsPerCm, TIMING));
-    scrollX.set(withTiming(clampedTarget.scrollX, TIMING));
-    scrollY.set(withTiming(clampedTarget.scrollY, TIMING));
+    pixelsPerCm.set(withTiming(clampedTarget.pixelsPerCm, transitionTiming));
+    scrollX.set(withTiming(clampedTarget.scrollX, transitionTiming));
+    scrollY.set(withTiming(clampedTarget.scrollY, transitionTiming));
   }
 
   function resizeViewport(size: Viewport) {

@@ -9,14 +9,8 @@ import {
 import { withDecay } from 'react-native-reanimated';
 
 import { sizes } from '@/constants/theme';
-import {
-  getFocusCamera,
-  getInitialCamera,
-  getScrollLimits,
-  unprojectPoint,
-  zoomCamera,
-  type ScreenPoint,
-} from '@/libs/wall/camera';
+import { getScrollLimits, unprojectPoint, zoomCamera, type ScreenPoint } from '@/libs/wall/camera';
+import { getFocusCamera, getInitialCamera } from '@/libs/wall/camera-framing';
 import { findWorkAt, type Scene } from '@/libs/wall/scene';
 
 import type { WallCamera } from './use-wall-camera';

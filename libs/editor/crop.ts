@@ -1,16 +1,12 @@
 // Crops are in image pixels and keep their aspect ratio. Gestures call these on the UI thread, and a
 // worklet captures only functions that are defined above it, so callees come first.
 import type { CropRect } from '@/libs/adapters/editor';
+import type { Size } from '@/libs/images/size';
 
 /** Photos that differ from the work's ratio by less than this leave no visible edge on the wall. */
 const ASPECT_RATIO_TOLERANCE = 0.03;
 /** The smallest crop, relative to the largest. */
 const MIN_CROP_FRACTION = 0.1;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** A point of a crop as fractions of its size: (0, 0) is the top left corner. */
 export interface Anchor {

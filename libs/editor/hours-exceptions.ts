@@ -43,17 +43,20 @@ export function joinOpeningHours({ weeklyHours, closures, extraHours }: HoursVal
   return rules ? text.replace(/[\s;,.]+$/, '') + rules : text;
 }
 
-function takeTrailingRules(text: string, pattern: RegExp): { rest: string; matches: string[][] } {
+function extractTrailingRules(
+  text: string,
+  pattern: RegExp,
+): { rest: string; matches: string[][] } {
   const match = pattern.exec(text);
   if (!match) return { rest: text, matches: [] };
-  const { rest, matches } = takeTrailingRules(text.slice(0, match.index), pattern);
+  const { rest, matches } = extractTrailingRules(text.slice(0, match.index), pattern);
   return { rest, matches: [...matches, match.slice(1)] };
 }
 
 /** The inverse of `joinOpeningHours`. Exceptions that ended before `earliestDate` are dropped. */
 export function splitOpeningHours(openingHours: string, earliestDate: string): HoursValues {
-  const extra = takeTrailingRules(openingHours, EXTRA_HOURS_PATTERN);
-  const closed = takeTrailingRules(extra.rest, CLOSURE_PATTERN);
+  const extra = extractTrailingRules(openingHours, EXTRA_HOURS_PATTERN);
+  const closed = extractTrailingRules(extra.rest, CLOSURE_PATTERN);
   return {
     weeklyHours: closed.rest,
     closures: closed.matches

@@ -15,8 +15,6 @@ const venueBounds = bounds.VenueInput;
 export const VENUE_KINDS = ['gallery', 'art_space', 'museum', 'fair'] as const;
 export const COUNTRY_CODE_PATTERN = /^[a-z]{2}$/i;
 
-const nameSchema = createTextSchema(venueBounds.name, texts.venue.nameRequired);
-
 const entranceSchema = z.string().transform((text, context) => {
   const entrance = parseEntrance(text);
   if (!entrance) context.addIssue(text.trim() ? texts.entrance.invalid : texts.entrance.required);
@@ -32,7 +30,7 @@ const extraHoursSchema = z
 
 export const venueFormSchema = z
   .object({
-    name: nameSchema,
+    name: createTextSchema(venueBounds.name, texts.venue.nameRequired),
     kind: z.enum(VENUE_KINDS),
     entrance: entranceSchema,
     address: createTextSchema(venueBounds.address),
@@ -80,18 +78,3 @@ export function toVenueFormValues(
     ...splitOpeningHours(venue?.openingHours ?? '', earliestDate),
   };
 }
-
-export const fairFormSchema = z
-  .object({
-    name: createTextSchema(bounds.FairInput.name, texts.venue.nameRequired),
-    startDate: dateSchema,
-    endDate: dateSchema,
-  })
-  .check(dateOrderCheck);
-
-export const boothFormSchema = z.object({
-  parentFairId: z.string().min(1, texts.booth.fairRequired),
-  galleryId: z.string(),
-  name: nameSchema,
-  address: createTextSchema(venueBounds.address, texts.booth.addressRequired),
-});

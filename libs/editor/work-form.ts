@@ -57,7 +57,7 @@ export function toWorkFormValues(work: EditorWork): WorkFormValues {
   };
 }
 
-function findOnlyValue(values: string[]): string {
+function findCommonValue(values: string[]): string {
   const [first = ''] = values;
   return values.every((value) => value === first) ? first : '';
 }
@@ -67,11 +67,11 @@ export function getNewWorkFormValues({ walls }: EditorExhibition): WorkFormValue
   const works = walls.flatMap((wall) => wall.works);
   return {
     title: '',
-    artist: findOnlyValue(works.map((work) => work.artist)),
+    artist: findCommonValue(works.map((work) => work.artist)),
     heightCm: '',
     widthCm: '',
     year: '',
-    medium: findOnlyValue(works.map((work) => work.medium)),
+    medium: findCommonValue(works.map((work) => work.medium)),
     displayType: 'wall',
     wallId: '',
   };

@@ -1,9 +1,6 @@
-export const MAX_IMAGE_ZOOM = 5;
+import type { Size } from '@/libs/images/size';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+export const MAX_IMAGE_ZOOM = 5;
 
 /** The zoom of an image, and the offset of its centre from the centre of its frame. */
 export interface ImageTransform {

@@ -18,7 +18,7 @@ const SCALE_BARS: Record<UnitSystem, { lengthCm: number; label: string }[]> = {
   ],
 };
 
-interface Size {
+interface SizeCm {
   widthCm: number;
   heightCm: number;
 }
@@ -28,14 +28,14 @@ function formatPair(firstCm: number, secondCm: number, cmPerUnit: number): strin
 }
 
 /** Height before width, as catalogues give it: "100 × 200 cm (39.4 × 78.7 in)". */
-export function formatWorkSize({ widthCm, heightCm }: Size, unitSystem: UnitSystem): string {
+export function formatWorkSize({ widthCm, heightCm }: SizeCm, unitSystem: UnitSystem): string {
   const metricSize = lengths.centimeters(formatPair(heightCm, widthCm, 1));
   if (unitSystem === 'metric') return metricSize;
   return `${metricSize} (${lengths.inches(formatPair(heightCm, widthCm, CM_PER_INCH))})`;
 }
 
 /** Width before height, as rooms are measured: "4.8 × 3.4 m". */
-export function formatWallSize({ widthCm, heightCm }: Size, unitSystem: UnitSystem): string {
+export function formatWallSize({ widthCm, heightCm }: SizeCm, unitSystem: UnitSystem): string {
   return unitSystem === 'metric'
     ? lengths.meters(formatPair(widthCm, heightCm, 100))
     : lengths.feet(formatPair(widthCm, heightCm, CM_PER_FOOT));

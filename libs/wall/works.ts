@@ -1,4 +1,5 @@
 import type { Schemas } from '@/libs/api/types';
+import type { Size } from '@/libs/images/size';
 import type { UnitSystem } from '@/libs/units/units';
 
 import { formatWorkSize } from './lengths';
@@ -23,7 +24,7 @@ export function describeWork(work: Work, unitSystem: UnitSystem): string {
 }
 
 /** The largest size within `box` that has the ratio of the work's image, or else of the work. */
-export function fitWork(work: Work, box: { width: number; height: number }) {
+export function fitWork(work: Work, box: Size) {
   const workRatio = work.widthCm && work.heightCm ? work.widthCm / work.heightCm : 1;
   const aspectRatio = work.imageAspectRatio ?? workRatio;
   const width = Math.min(box.width, box.height * aspectRatio);

@@ -1,6 +1,6 @@
 import { formatEntrance, parseEntrance } from '@/libs/editor/entrance';
 
-test.each([
+it.each([
   '40.7465, -74.005',
   ' (40.7465,-74.005) ',
   '40.7465 −74.005',
@@ -12,7 +12,7 @@ test.each([
   expect(parseEntrance(text)).toEqual({ lat: 40.7465, lng: -74.005 });
 });
 
-test.each([
+it.each([
   '',
   '40,7465',
   '40.7465',
@@ -24,6 +24,6 @@ test.each([
   expect(parseEntrance(text)).toBeNull();
 });
 
-test('formatEntrance wraps a longitude beyond the antimeridian', () => {
+it('formatEntrance wraps a longitude beyond the antimeridian', () => {
   expect(formatEntrance({ lat: -16.8, lng: 185.5 })).toBe('-16.800000, -174.500000');
 });

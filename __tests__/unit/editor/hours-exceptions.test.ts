@@ -11,22 +11,22 @@ const values = {
 const openingHours =
   'Tue-Sat 11am-6pm; 2027 Feb 11 off; 2027 Dec 24-2028 Jan 02 off, 2027 Feb 12 18:00-21:00';
 
-test('appends closed dates as replacing rules and extra hours as adding rules', () => {
+it('appends closed dates as replacing rules and extra hours as adding rules', () => {
   expect(joinOpeningHours(values)).toBe(openingHours);
 });
 
-test('leaves out exceptions without dates', () => {
+it('leaves out exceptions without dates', () => {
   const closures = [{ startDate: '', endDate: '' }];
   const extraHours = [{ date: '', opens: '18:00', closes: '21:00' }];
 
   expect(joinOpeningHours({ ...values, closures, extraHours })).toBe(values.weeklyHours);
 });
 
-test('splits joined hours into the same values', () => {
+it('splits joined hours into the same values', () => {
   expect(splitOpeningHours(openingHours, '2027-02-11')).toEqual(values);
 });
 
-test('drops exceptions that have ended', () => {
+it('drops exceptions that have ended', () => {
   expect(splitOpeningHours(openingHours, '2027-12-25')).toEqual({
     ...values,
     closures: [values.closures[1]],
@@ -34,7 +34,7 @@ test('drops exceptions that have ended', () => {
   });
 });
 
-test('leaves rules that the editor typed in the usual hours', () => {
+it('leaves rules that the editor typed in the usual hours', () => {
   const weeklyHours = 'Tu-Su 10:00-18:00; Dec 24-26 off';
 
   expect(splitOpeningHours(weeklyHours, '2027-02-11')).toEqual({

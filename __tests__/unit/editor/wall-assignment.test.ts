@@ -8,21 +8,21 @@ function buildShape(widthCm: number | null, heightCm: number): WorkShape {
 }
 
 const fullWall = buildEditorWall([buildEditorWork({ widthCm: 560 })]);
-const spareWall = buildEditorWall([buildEditorWork()], 1);
+const wallWithSpace = buildEditorWall([buildEditorWork()], 1);
 
 describe('findWallWithSpace', () => {
   it.each<[string, EditorWall[], WorkShape, EditorWall | undefined]>([
-    ['skips a full wall', [fullWall, spareWall], buildShape(100, 100), spareWall],
-    ['finds none for a work that is too tall', [spareWall], buildShape(100, 320), undefined],
+    ['skips a full wall', [fullWall, wallWithSpace], buildShape(100, 100), wallWithSpace],
+    ['finds none for a work that is too tall', [wallWithSpace], buildShape(100, 320), undefined],
     ['lists a work without a size on a full wall', [fullWall], buildShape(null, 100), fullWall],
   ])('%s', (_name, walls, work, expected) => {
     expect(findWallWithSpace(walls, undefined, work)).toBe(expected);
   });
 
   it('ignores the walls before the start wall', () => {
-    const walls = [buildEditorWall([]), spareWall];
+    const walls = [buildEditorWall([]), wallWithSpace];
 
-    expect(findWallWithSpace(walls, spareWall.id, buildShape(100, 100))).toBe(spareWall);
+    expect(findWallWithSpace(walls, wallWithSpace.id, buildShape(100, 100))).toBe(wallWithSpace);
   });
 });
 

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Checklist, ChecklistPreviewState } from '@/hooks/editor/use-checklist-preview';
@@ -18,7 +19,6 @@ import { formatDecimal } from '@/libs/editor/decimals';
 import { DEFAULT_WALL_SIZE } from '@/libs/editor/wall-form';
 import { strings } from '@/libs/i18n/strings';
 
-import { FieldFrame } from '../form/FieldFrame';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormRow } from '../form/FormRow';
 import { RecordFormScreen } from '../RecordFormScreen';

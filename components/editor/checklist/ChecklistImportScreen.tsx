@@ -1,11 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { sizes } from '@/constants/theme';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import {
   useChecklistPreview,
   type ChecklistPreviewState,
@@ -16,25 +12,17 @@ import { getChecklistErrorMessage, isFileRejection } from '@/libs/editor/checkli
 import { strings } from '@/libs/i18n/strings';
 
 import { EditorLoader } from '../EditorLoader';
+import { FormPlaceholder } from '../FormPlaceholder';
 import { ChecklistForm } from './ChecklistForm';
 
-const PLACEHOLDER_ROW_COUNTS = [2, 1, 1.5, 1.5, 1.5];
 const texts = strings.editorVenue.checklist;
 
-function FileChoice({ error, isReading, chooseFile, retry }: ChecklistPreviewState) {
+function FileChoice({ error, isReading, chooseFile, retryPreview }: ChecklistPreviewState) {
   const rejection = isFileRejection(error) ? getChecklistErrorMessage(error) : null;
   const chooseAnother = { label: texts.chooseAnother, onPress: chooseFile };
   useAnnouncement(rejection);
 
-  if (isReading) {
-    return (
-      <PlaceholderGroup>
-        {PLACEHOLDER_ROW_COUNTS.map((rowCount, index) => (
-          <Placeholder key={index} height={sizes.field * rowCount} />
-        ))}
-      </PlaceholderGroup>
-    );
-  }
+  if (isReading) return <FormPlaceholder />;
   if (rejection) {
     return (
       <EmptyState
@@ -49,7 +37,7 @@ function FileChoice({ error, isReading, chooseFile, retry }: ChecklistPreviewSta
   if (error) {
     return (
       <>
-        <ErrorState error={error} onRetry={retry} />
+        <ErrorState error={error} onRetry={retryPreview} />
         <Button variant="plain" {...chooseAnother} />
       </>
     );
@@ -73,12 +61,9 @@ export function ChecklistImportScreen({ exhibitionId }: { exhibitionId: string }
         preview.checklist ? (
           <ChecklistForm exhibition={exhibition} checklist={preview.checklist} preview={preview} />
         ) : (
-          <Screen>
-            <ScreenHeader title={texts.title} subtitle={exhibition.title} />
-            <ScrollBody>
-              <FileChoice {...preview} />
-            </ScrollBody>
-          </Screen>
+          <ScrollScreen title={texts.title} subtitle={exhibition.title}>
+            <FileChoice {...preview} />
+          </ScrollScreen>
         )
       }
     </EditorLoader>

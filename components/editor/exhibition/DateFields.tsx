@@ -6,10 +6,8 @@ import { describeDraftVisibility } from '@/libs/editor/exhibition-visibility';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormDateField } from '../form/FormDateField';
-import { FormRow } from '../form/FormRow';
+import { FormRow, WIDE_COLUMN_WIDTH } from '../form/FormRow';
 
-/** Fits the icon and "30 May 2027" on one line. */
-const MIN_DATE_COLUMN_WIDTH = 160;
 const texts = strings.editorExhibition;
 
 interface DateFieldsProps {
@@ -24,7 +22,7 @@ export function DateFields({ control, today, isDraft }: DateFieldsProps) {
   const note = isDraft && describeDraftVisibility(startDate, endDate, today);
   return (
     <>
-      <FormRow minColumnWidth={MIN_DATE_COLUMN_WIDTH}>
+      <FormRow minColumnWidth={WIDE_COLUMN_WIDTH}>
         <FormDateField control={control} name="startDate" label={texts.startDate} />
         <FormDateField
           control={control}

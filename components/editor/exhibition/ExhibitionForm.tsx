@@ -13,8 +13,9 @@ import { bounds } from '@/libs/api/generated/limits';
 import { describeVisibility } from '@/libs/editor/exhibition-visibility';
 import { strings } from '@/libs/i18n/strings';
 
+import { DeleteButton } from '../DeleteButton';
 import { FormError } from '../form/FormError';
-import { FormRow } from '../form/FormRow';
+import { FormRow, WIDE_COLUMN_WIDTH } from '../form/FormRow';
 import { FormTextField } from '../form/FormTextField';
 import { ImageField } from '../image/ImageField';
 import { DateFields } from './DateFields';
@@ -34,9 +35,9 @@ export function ExhibitionForm(options: ExhibitionFormOptions) {
 
   const publishedAction = hasChanges
     ? { label: texts.saveChanges, onPress: actions.saveChanges }
-    : { label: texts.form.done, onPress: actions.close };
+    : { label: texts.form.done, onPress: actions.closeForm };
   const primaryAction = isDraft
-    ? { label: texts.publish, onPress: actions.publish }
+    ? { label: texts.publish, onPress: actions.publishExhibition }
     : publishedAction;
 
   return (
@@ -99,21 +100,23 @@ export function ExhibitionForm(options: ExhibitionFormOptions) {
         />
 
         {exhibition && (
-          <FormRow minColumnWidth={160}>
-            {!isDraft && <Button label={texts.unpublish.action} onPress={actions.unpublish} />}
-            <Button
-              variant="destructive"
-              label={texts.remove.action}
-              loading={actions.isDeleting}
-              onPress={() => actions.deleteExhibition(exhibition)}
-            />
+          <FormRow minColumnWidth={WIDE_COLUMN_WIDTH}>
+            {!isDraft && (
+              <Button label={texts.unpublish.action} onPress={actions.unpublishExhibition} />
+            )}
+            <DeleteButton label={texts.remove.action} {...actions.getDeleteOptions(exhibition)} />
           </FormRow>
         )}
       </ScrollBody>
       <ActionBar>
         <FormError control={control} />
         <FormRow>
-          <Button size="large" label={texts.preview} disabled={isBusy} onPress={actions.preview} />
+          <Button
+            size="large"
+            label={texts.preview}
+            disabled={isBusy}
+            onPress={actions.previewExhibition}
+          />
           <Button variant="primary" size="large" loading={isBusy} {...primaryAction} />
         </FormRow>
       </ActionBar>

@@ -6,7 +6,8 @@ import { useEditorExhibitionQuery } from '@/hooks/editor/use-editor-exhibition-q
 import { useEditorListingsQuery } from '@/hooks/editor/use-editor-listings-query';
 import { strings } from '@/libs/i18n/strings';
 
-import { EditorLoader, NotEditableScreen } from '../EditorLoader';
+import { EditorLoader } from '../EditorLoader';
+import { NotEditableScreen } from '../LockedScreens';
 import { ExhibitionForm } from './ExhibitionForm';
 
 const texts = strings.editorExhibition;

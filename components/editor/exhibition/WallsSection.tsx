@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { useDeleteWall } from '@/hooks/editor/use-delete-wall';
@@ -11,7 +12,6 @@ import type { EditorExhibition, EditorWall } from '@/libs/editor/types';
 import { getWorkFlags } from '@/libs/editor/work-flags';
 import { strings } from '@/libs/i18n/strings';
 
-import { ButtonRow } from '../ButtonRow';
 import { EvenLayoutButton } from '../layout/EvenLayoutButton';
 import { NoWallsCard, WallCard } from './WallCard';
 import { WallFormModal } from './WallFormModal';

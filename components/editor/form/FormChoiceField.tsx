@@ -1,8 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 
-import { FieldFrame } from './FieldFrame';
 import type { FormFieldProps } from './form-field-props';
 
 /** One of a few options, all visible as chips. */

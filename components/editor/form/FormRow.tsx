@@ -6,6 +6,9 @@ import { useFontScale } from '@/hooks/ui/use-font-scale';
 
 const DEFAULT_MIN_COLUMN_WIDTH = 120;
 
+/** Fits an icon and a date or two words on one line. */
+export const WIDE_COLUMN_WIDTH = 160;
+
 interface FormRowProps {
   children: ReactNode;
   /** At the default text size. Columns stack when they would be narrower. */

@@ -1,11 +1,10 @@
 import { Keyboard, Pressable } from 'react-native';
 
+import { FieldFrame, type FieldFrameProps } from '@/components/ui/FieldFrame';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { outlineWidth, radii, sizes, spacing } from '@/constants/theme';
 import { createStyleHook } from '@/hooks/ui/use-theme';
-
-import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface PickerButtonProps extends FieldFrameProps {
   text: string;

@@ -14,7 +14,8 @@ import type { Schemas } from '@/libs/api/types';
 import { groupByPhase } from '@/libs/editor/listings';
 import { strings } from '@/libs/i18n/strings';
 
-import { EditorLoader, NotEditableScreen } from '../EditorLoader';
+import { EditorLoader } from '../EditorLoader';
+import { NotEditableScreen } from '../LockedScreens';
 import { ListingCard } from './ListingCard';
 import { NewExhibitionBar } from './NewExhibitionBar';
 import { VenueList } from './VenueList';

@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { outlineWidth, palettes, spacing } from '@/constants/theme';
 import { useCropGestures } from '@/hooks/editor/use-crop-gestures';
 import type { CropRect, LocalImage } from '@/libs/adapters/editor';
-import type { Size } from '@/libs/editor/crop';
 import { strings } from '@/libs/i18n/strings';
+import type { Size } from '@/libs/images/size';
 
 /** Leaves room around the image to grab a corner that lies on its edge. */
 const MARGIN = spacing.xl;

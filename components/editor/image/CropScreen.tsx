@@ -11,8 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/ui/use-back-button';
 import type { CropRect, LocalImage } from '@/libs/adapters/editor';
-import { CROP_CENTER, getLargestCrop, moveCrop, scaleCrop, type Size } from '@/libs/editor/crop';
+import { CROP_CENTER, getLargestCrop, moveCrop, scaleCrop } from '@/libs/editor/crop';
 import { strings } from '@/libs/i18n/strings';
+import type { Size } from '@/libs/images/size';
 
 import { DirectionButtons } from '../DirectionButtons';
 import { CropFrame } from './CropFrame';

@@ -3,7 +3,9 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native
 
 import { ArtworkImage } from '@/components/ui/ArtworkImage';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
@@ -11,8 +13,6 @@ import type { ImageFieldState } from '@/hooks/editor/use-image-field';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { strings } from '@/libs/i18n/strings';
 
-import { ButtonRow } from '../ButtonRow';
-import { FieldFrame } from '../form/FieldFrame';
 import { UploadStatusView } from './UploadStatusView';
 
 const IMAGE_HEIGHT = 160;

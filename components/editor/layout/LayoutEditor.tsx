@@ -15,7 +15,7 @@ import { getWallOptions } from '@/libs/editor/wall-form';
 import { getWorkFlags } from '@/libs/editor/work-flags';
 import { constrainPosition, createLayoutScene } from '@/libs/editor/work-position';
 import { strings } from '@/libs/i18n/strings';
-import { centerCamera } from '@/libs/wall/camera';
+import { centerCamera } from '@/libs/wall/camera-framing';
 import type { SceneRect } from '@/libs/wall/scene';
 
 import { FormRow } from '../form/FormRow';

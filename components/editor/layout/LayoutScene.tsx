@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { Floor } from '@/components/wall/Floor';
+import { ProjectedFloor } from '@/components/wall/ProjectedFloor';
 import { Silhouette } from '@/components/wall/Silhouette';
 import { WallSurface } from '@/components/wall/WallSurface';
 import { spacing } from '@/constants/theme';
@@ -47,9 +46,7 @@ export function LayoutScene({
   );
   const selectedWork = works.find(({ work }) => work.id === selectedId);
   const draggableProps = { ...projection, drag };
-  const floorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: camera.get().scrollY }],
-  }));
+
   const silhouetteStyle = useProjectedStyle(projection, SILHOUETTE_SIZE, SILHOUETTE_RECT);
 
   return (
@@ -57,9 +54,7 @@ export function LayoutScene({
       {scene.walls.map((wall) => (
         <WallSurface key={wall.xCm} wall={wall} {...projection} />
       ))}
-      <Animated.View style={[styles.floor, floorStyle]}>
-        <Floor height={FLOOR_HEIGHT} />
-      </Animated.View>
+      <ProjectedFloor camera={camera} height={FLOOR_HEIGHT} />
       <Animated.View style={silhouetteStyle}>
         <Silhouette />
       </Animated.View>
@@ -78,5 +73,3 @@ export function LayoutScene({
     </>
   );
 }
-
-const styles = StyleSheet.create({ floor: { position: 'absolute', left: 0, right: 0, bottom: 0 } });

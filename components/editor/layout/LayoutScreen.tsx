@@ -12,8 +12,9 @@ import type { EditorWall } from '@/libs/editor/types';
 import { getWallName, getWallSizeLabel } from '@/libs/editor/wall-form';
 import { strings } from '@/libs/i18n/strings';
 
-import { EditorLoader, NotEditableScreen } from '../EditorLoader';
+import { EditorLoader } from '../EditorLoader';
 import { FormRow } from '../form/FormRow';
+import { NotEditableScreen } from '../LockedScreens';
 import { EvenLayoutButton } from './EvenLayoutButton';
 import { LayoutEditor } from './LayoutEditor';
 

@@ -7,7 +7,8 @@ import { ColorSchemeContext } from '@/hooks/ui/use-theme';
 import type { WallCamera } from '@/hooks/wall/use-wall-camera';
 import type { EditorWall, EditorWork } from '@/libs/editor/types';
 import type { WorkFlags } from '@/libs/editor/work-flags';
-import { clampPixelsPerCm, clampScroll, getOverviewCamera } from '@/libs/wall/camera';
+import { clampPixelsPerCm, clampScroll } from '@/libs/wall/camera';
+import { getOverviewCamera } from '@/libs/wall/camera-framing';
 import type { Scene } from '@/libs/wall/scene';
 
 import { FLOOR_HEIGHT, LayoutScene } from './LayoutScene';

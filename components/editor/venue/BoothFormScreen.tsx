@@ -3,9 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useEditorListingsQuery } from '@/hooks/editor/use-editor-listings-query';
 import { useFairsQuery } from '@/hooks/editor/use-fairs-query';
 import { useRecordForm } from '@/hooks/editor/use-record-form';
@@ -13,8 +11,8 @@ import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import type { Schemas } from '@/libs/api/types';
+import { boothFormSchema } from '@/libs/editor/fair-form';
 import { toFairOption, toVenueOption } from '@/libs/editor/listings';
-import { boothFormSchema } from '@/libs/editor/venue-form';
 import { strings } from '@/libs/i18n/strings';
 
 import { EditorLoader } from '../EditorLoader';
@@ -92,12 +90,9 @@ function BoothForm({
 function NoFairsScreen() {
   const action = { label: texts.backToListings, onPress: useGoBack() };
   return (
-    <Screen>
-      <ScreenHeader title={texts.title} />
-      <ScrollBody>
-        <EmptyState icon="flag-outline" message={texts.noFairs} action={action} />
-      </ScrollBody>
-    </Screen>
+    <ScrollScreen title={texts.title}>
+      <EmptyState icon="flag-outline" message={texts.noFairs} action={action} />
+    </ScrollScreen>
   );
 }
 

@@ -9,9 +9,8 @@ import {
 import { strings } from '@/libs/i18n/strings';
 
 import { FormDateField } from '../form/FormDateField';
-import { FormRow } from '../form/FormRow';
+import { FormRow, WIDE_COLUMN_WIDTH } from '../form/FormRow';
 
-const MIN_COLUMN_WIDTH = 160;
 const texts = strings.editorVenue;
 
 interface DateRangeFieldsProps<Values extends FieldValues, Output> {
@@ -30,7 +29,7 @@ export function DateRangeFields<Values extends FieldValues, Output>({
   const { field: endField } = useController({ control, name: endName });
   const endDate: string = endField.value;
   return (
-    <FormRow minColumnWidth={MIN_COLUMN_WIDTH}>
+    <FormRow minColumnWidth={WIDE_COLUMN_WIDTH}>
       <FormDateField
         control={control}
         name={startName}

@@ -16,13 +16,12 @@ import type { Coordinate } from '@/libs/geo/coordinates';
 import { strings } from '@/libs/i18n/strings';
 import { WORLD_CAMERA } from '@/libs/map/camera';
 
-import { FormRow } from '../form/FormRow';
+import { FormRow, WIDE_COLUMN_WIDTH } from '../form/FormRow';
 import { FormTextField } from '../form/FormTextField';
 import { EntrancePicker } from './EntrancePicker';
 import { ENTRANCE_ZOOM, PinnedMap } from './PinnedMap';
 
 const PREVIEW_HEIGHT = 160;
-const MIN_BUTTON_WIDTH = 150;
 const texts = strings.editorVenue.entrance;
 
 /** It takes no gestures, so that the form scrolls over it. */
@@ -57,21 +56,21 @@ export function EntranceFields({ form: { control, setValue }, nearbyVenue }: Ent
   function openPicker() {
     const start = entrance ?? location.getState().fix ?? nearbyVenue;
     Keyboard.dismiss();
-    position.cancel();
+    position.cancelRequest();
     setPickerCamera(start ? { lat: start.lat, lng: start.lng, zoom: ENTRANCE_ZOOM } : WORLD_CAMERA);
   }
 
   return (
     <Section label={texts.title}>
       {entrance && <EntrancePreview {...entrance} />}
-      <FormRow minColumnWidth={MIN_BUTTON_WIDTH}>
+      <FormRow minColumnWidth={WIDE_COLUMN_WIDTH}>
         <Button size="small" icon="map-outline" label={texts.setOnMap} onPress={openPicker} />
         <Button
           size="small"
           icon="locate"
           label={texts.useMyPosition}
           loading={position.isLocating}
-          onPress={position.locate}
+          onPress={position.requestFix}
         />
       </FormRow>
       {position.permissionAction && (
@@ -85,7 +84,7 @@ export function EntranceFields({ form: { control, setValue }, nearbyVenue }: Ent
         hint={texts.hint(limits.visitMaxDistanceMeters)}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        onChangeText={position.cancel}
+        onChangeText={position.cancelRequest}
       />
       {pickerCamera && (
         <EntrancePicker

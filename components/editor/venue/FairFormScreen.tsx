@@ -1,19 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useDeleteRecord } from '@/hooks/editor/use-delete-record';
 import { useEditorListingsQuery } from '@/hooks/editor/use-editor-listings-query';
 import { useRecordForm } from '@/hooks/editor/use-record-form';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import type { Schemas } from '@/libs/api/types';
-import { fairFormSchema } from '@/libs/editor/venue-form';
+import { fairFormSchema } from '@/libs/editor/fair-form';
 import { strings } from '@/libs/i18n/strings';
 
-import { EditorLoader, NotEditableScreen } from '../EditorLoader';
+import { DeleteButton } from '../DeleteButton';
+import { EditorLoader } from '../EditorLoader';
 import { FormTextField } from '../form/FormTextField';
+import { NotEditableScreen } from '../LockedScreens';
 import { RecordFormScreen } from '../RecordFormScreen';
 import { DateRangeFields } from './DateRangeFields';
 
@@ -27,7 +27,6 @@ interface FairFormProps {
 
 function FairForm({ title, venueId, fair }: FairFormProps) {
   const { api } = useAppServices();
-  const { deleteRecord, isDeleting } = useDeleteRecord();
   const form = useForm({
     resolver: zodResolver(fairFormSchema),
     defaultValues: {
@@ -36,7 +35,7 @@ function FairForm({ title, venueId, fair }: FairFormProps) {
       endDate: fair?.endDate ?? '',
     },
   });
-  const { save, close, isSaving } = useRecordForm(form, {
+  const { save, closeForm, isSaving } = useRecordForm(form, {
     sendRequest: (body, id) =>
       unwrapResponse(
         fair
@@ -45,16 +44,6 @@ function FairForm({ title, venueId, fair }: FairFormProps) {
       ),
     savedMessage: texts.saved,
   });
-
-  function deleteFair({ id, name }: Schemas['Fair']) {
-    void deleteRecord({
-      title: venueTexts.deleteTitle(name),
-      message: texts.deleteMessage,
-      sendRequest: () => unwrapResponse(api.DELETE('/fairs/{id}', { params: { path: { id } } })),
-      onDeleted: close,
-      messagesByCode: { fair_in_use: texts.inUse },
-    });
-  }
 
   return (
     <RecordFormScreen title={title} control={form.control} isSaving={isSaving} onSave={save}>
@@ -68,12 +57,15 @@ function FairForm({ title, venueId, fair }: FairFormProps) {
       <DateRangeFields control={form.control} startName="startDate" endName="endDate" />
       <Notice icon="map-outline" message={texts.hint} />
       {fair && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
+        <DeleteButton
           label={texts.delete}
-          loading={isDeleting}
-          onPress={() => deleteFair(fair)}
+          title={venueTexts.deleteTitle(fair.name)}
+          message={texts.deleteMessage}
+          sendRequest={() =>
+            unwrapResponse(api.DELETE('/fairs/{id}', { params: { path: { id: fair.id } } }))
+          }
+          onDeleted={closeForm}
+          messagesByCode={{ fair_in_use: texts.inUse }}
         />
       )}
     </RecordFormScreen>

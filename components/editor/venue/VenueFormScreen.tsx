@@ -1,5 +1,3 @@
-import { Button } from '@/components/ui/Button';
-import { useDeleteRecord } from '@/hooks/editor/use-delete-record';
 import { useEditorListingsQuery } from '@/hooks/editor/use-editor-listings-query';
 import { useVenueForm } from '@/hooks/editor/use-venue-form';
 import { useAppServices } from '@/hooks/use-app-services';
@@ -9,9 +7,11 @@ import { describeVenueDeletion } from '@/libs/editor/listings';
 import { VENUE_KINDS } from '@/libs/editor/venue-form';
 import { strings } from '@/libs/i18n/strings';
 
-import { EditorLoader, NotEditableScreen } from '../EditorLoader';
+import { DeleteButton } from '../DeleteButton';
+import { EditorLoader } from '../EditorLoader';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormTextField } from '../form/FormTextField';
+import { NotEditableScreen } from '../LockedScreens';
 import { RecordFormScreen } from '../RecordFormScreen';
 import { AddressFields } from './AddressFields';
 import { EditionList } from './EditionList';
@@ -28,25 +28,13 @@ interface VenueFormProps {
 
 function VenueForm({ title, venue, listings }: VenueFormProps) {
   const { api } = useAppServices();
-  const { form, save, close, isSaving } = useVenueForm(venue);
-  const { deleteRecord, isDeleting } = useDeleteRecord();
+  const { form, save, closeForm, isSaving } = useVenueForm(venue);
   const { control } = form;
   const isBooth = Boolean(venue?.parentFairId);
   const kindOptions = VENUE_KINDS.filter((kind) => kind !== 'fair' || !isBooth).map((kind) => ({
     value: kind,
     label: kinds[kind],
   }));
-
-  function deleteVenue(savedVenue: Schemas['EditorVenue']) {
-    void deleteRecord({
-      title: texts.deleteTitle(savedVenue.name),
-      message: describeVenueDeletion(savedVenue, listings),
-      sendRequest: () =>
-        unwrapResponse(api.DELETE('/venues/{id}', { params: { path: { id: savedVenue.id } } })),
-      onDeleted: close,
-      messagesByCode: { fair_in_use: fairTexts.inUse },
-    });
-  }
 
   return (
     <RecordFormScreen
@@ -61,12 +49,15 @@ function VenueForm({ title, venue, listings }: VenueFormProps) {
       <AddressFields form={form} isBooth={isBooth} />
       <HoursFields form={form} />
       {venue && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
+        <DeleteButton
           label={texts.delete}
-          loading={isDeleting}
-          onPress={() => deleteVenue(venue)}
+          title={texts.deleteTitle(venue.name)}
+          message={describeVenueDeletion(venue, listings)}
+          sendRequest={() =>
+            unwrapResponse(api.DELETE('/venues/{id}', { params: { path: { id: venue.id } } }))
+          }
+          onDeleted={closeForm}
+          messagesByCode={{ fair_in_use: fairTexts.inUse }}
         />
       )}
     </RecordFormScreen>

@@ -32,7 +32,7 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
   const { isSubmitting } = useFormState({ control });
   const displayType = useWatch({ control, name: 'displayType' });
 
-  function continueTo(name: keyof WorkFormValues) {
+  function getNextFieldProps(name: keyof WorkFormValues) {
     return {
       enterKeyHint: 'next',
       submitBehavior: 'submit',
@@ -53,7 +53,7 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
         name="title"
         label={texts.title}
         autoFocus={!work}
-        {...continueTo('artist')}
+        {...getNextFieldProps('artist')}
       />
       <FormTextField
         control={control}
@@ -62,14 +62,14 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
         selectTextOnFocus={!work}
         autoCapitalize="words"
         autoCorrect={false}
-        {...continueTo('heightCm')}
+        {...getNextFieldProps('heightCm')}
       />
       <FormRow>
         <FormNumberField
           control={control}
           name="heightCm"
           label={texts.height}
-          {...continueTo('widthCm')}
+          {...getNextFieldProps('widthCm')}
         />
         <FormNumberField control={control} name="widthCm" label={texts.width} />
       </FormRow>
@@ -93,7 +93,7 @@ export function WorkFields({ form, image, aspectRatio, ...options }: WorkFieldsP
         name="year"
         label={texts.year}
         inputMode="numeric"
-        {...continueTo('medium')}
+        {...getNextFieldProps('medium')}
       />
       <FormTextField
         control={control}

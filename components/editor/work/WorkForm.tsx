@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useDeleteRecord } from '@/hooks/editor/use-delete-record';
 import { useWorkForm, type WorkFormOptions } from '@/hooks/editor/use-work-form';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useUnsavedChangesGuard } from '@/hooks/ui/use-unsaved-changes-guard';
@@ -16,6 +15,7 @@ import type { EditorWork } from '@/libs/editor/types';
 import { getWorkAspectRatio } from '@/libs/editor/work-form';
 import { strings } from '@/libs/i18n/strings';
 
+import { DeleteButton } from '../DeleteButton';
 import { FormError } from '../form/FormError';
 import { FormRow } from '../form/FormRow';
 import { CropScreen } from '../image/CropScreen';
@@ -34,17 +34,7 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
   const goBack = useGoBack();
   const { form, image, save, hasChanges, isSubmitting } = useWorkForm(options);
   const navigateUnguarded = useUnsavedChangesGuard(hasChanges);
-  const { deleteRecord, isDeleting } = useDeleteRecord();
   const aspectRatio = useWatch({ control: form.control, compute: getWorkAspectRatio });
-
-  function deleteWork({ id, title }: EditorWork) {
-    void deleteRecord({
-      title: texts.remove.title(title),
-      message: texts.remove.message,
-      sendRequest: () => unwrapResponse(api.DELETE('/works/{id}', { params: { path: { id } } })),
-      onDeleted: () => navigateUnguarded(goBack),
-    });
-  }
 
   return (
     <Screen>
@@ -56,11 +46,14 @@ export function WorkForm({ continuation, ...options }: WorkFormProps) {
         <ScrollBody>
           <WorkFields {...options} form={form} image={image} aspectRatio={aspectRatio} />
           {work && (
-            <Button
-              variant="destructive"
+            <DeleteButton
               label={texts.remove.action}
-              loading={isDeleting}
-              onPress={() => deleteWork(work)}
+              title={texts.remove.title(work.title)}
+              message={texts.remove.message}
+              sendRequest={() =>
+                unwrapResponse(api.DELETE('/works/{id}', { params: { path: { id: work.id } } }))
+              }
+              onDeleted={() => navigateUnguarded(goBack)}
             />
           )}
         </ScrollBody>

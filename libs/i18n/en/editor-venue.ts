@@ -35,7 +35,7 @@ export const editorVenue = {
     city: 'City',
     countryCode: 'Country code',
     countryCodeInvalid: 'Enter two letters, such as FI or US.',
-    citySuggestion: (place: string) => `This entrance looks to be in ${place}.`,
+    citySuggestion: (cityName: string) => `This entrance looks to be in ${cityName}.`,
     applyCitySuggestion: 'Use this city',
     saved: 'Venue saved',
     delete: 'Delete venue',
