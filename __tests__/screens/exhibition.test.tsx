@@ -86,6 +86,22 @@ it('offers no guidance to an exhibition that has ended', async () => {
   expect(screen.queryByRole('button', { name: 'Take me there' })).toBeNull();
 });
 
+it.each([
+  ['a current', {}, 2],
+  ['an ended', { endsAt: '2020-03-02T00:00:00.000Z' }, 1],
+  ['an upcoming', { startsAt: '2999-03-02T00:00:00.000Z', endsAt: '2999-04-02T00:00:00.000Z' }, 1],
+])(
+  'repeats the venue’s hours in the summary of a current exhibition only: %s one',
+  async (_phase, dates, expectedCount) => {
+    await openExhibition({
+      ...dates,
+      venue: buildVenue({ openingHours: 'By appointment', openingSchedule: null }),
+    });
+
+    expect(await screen.findAllByText('By appointment')).toHaveLength(expectedCount);
+  },
+);
+
 it('says that an unknown exhibition is no longer listed', async () => {
   await renderApp(PATH);
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();

@@ -22,7 +22,7 @@ it('creates a venue at the current position, in the suggested city', async () =>
   await screen.findByDisplayValue('Espoo');
   await pressButton('Save');
 
-  await screen.findByText('Venue saved');
+  await screen.findByText('Venue saved.');
   expect(app.getBodies('POST /venues')).toMatchObject([
     { name: 'Kulma', kind: 'gallery', lat: 60.2, lng: 24.65, city: 'Espoo', countryCode: 'FI' },
   ]);
@@ -94,7 +94,7 @@ it('keeps the input after a failed save and retries with the same id', async () 
   app.api.handlers['POST /venues'] = buildEditorVenue();
   await pressButton('Save');
 
-  await screen.findByText('Venue saved');
+  await screen.findByText('Venue saved.');
   const [firstBody, secondBody] = app.getBodies('POST /venues');
   expect(firstBody).toMatchObject({ id: expect.any(String), name: 'Kulma' });
   expect(secondBody).toEqual(firstBody);
@@ -122,7 +122,7 @@ it('shows saved closed dates apart from the usual hours, and saves their removal
   await pressButton('Remove: Closed');
   await pressButton('Save');
 
-  await screen.findByText('Venue saved');
+  await screen.findByText('Venue saved.');
   expect(app.getBodies(`PATCH /venues/${VENUE_ID}`)).toMatchObject([
     { openingHours: 'Tue-Sat 11-18' },
   ]);

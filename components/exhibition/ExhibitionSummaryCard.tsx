@@ -10,7 +10,7 @@ import { createStyleHook } from '@/hooks/ui/use-theme';
 import { useUses24HourClock } from '@/hooks/use-formats';
 import type { Schemas } from '@/libs/api/types';
 import { formatDateRange } from '@/libs/dates/dates';
-import { getLastDaysLabel } from '@/libs/exhibition/exhibition-dates';
+import { getLastDaysLabel, isOnView } from '@/libs/exhibition/exhibition-dates';
 import { strings } from '@/libs/i18n/strings';
 import { getOpeningWeek } from '@/libs/opening-hours/opening-week';
 
@@ -29,6 +29,8 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
   const [today] = getOpeningWeek(venue, now, useUses24HourClock());
   const status = useOpeningStatus(venue.openingSchedule);
   const hours = today?.hours.replaceAll(', ', '\n') ?? venue.openingHours;
+  // The venue may be open on a day when this exhibition cannot be seen.
+  const showsHours = Boolean(hours) && isOnView(exhibition, now);
   const ratingCount = thumbsUp + thumbsDown;
 
   return (
@@ -41,7 +43,7 @@ export function ExhibitionSummaryCard({ exhibition, now }: ExhibitionSummaryCard
           </Text>
         )}
       </Cell>
-      {Boolean(hours) && (
+      {showsHours && (
         <Cell label={today ? texts.today : texts.hours}>
           <Text bold numberOfLines={3}>
             {hours}

@@ -7,6 +7,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { VisitPanel } from '@/components/visits/VisitPanel';
 import { gutter, spacing } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { usePrefetchExhibitionImages } from '@/hooks/exhibition/use-prefetch-exhibition-images';
 import { useLocationTracking } from '@/hooks/location/use-location-tracking';
 import { useNow } from '@/hooks/use-now';
@@ -39,6 +40,8 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
   const [isScrolled, setIsScrolled] = useState(false);
   const hasWall = hasHero(exhibition);
   const isEnded = hasEnded(exhibition, now);
+  // To a guest who is only browsing, the panel is a sign-in offer, which comes after the works.
+  const isVisitPanelFirst = useCurrentUser() !== null || hasArrived;
   useLocationTracking();
   usePrefetchExhibitionImages(exhibition);
 
@@ -67,9 +70,10 @@ export function ExhibitionView({ exhibition, hasArrived }: ExhibitionViewProps) 
           <ExhibitionNotice exhibition={exhibition} now={now} />
           <ExhibitionHeading exhibition={exhibition} hasArrived={hasArrived} />
           <ExhibitionSummaryCard exhibition={exhibition} now={now} />
-          <VisitPanel exhibition={exhibition} />
+          {isVisitPanelFirst && <VisitPanel exhibition={exhibition} />}
           <ExhibitionText text={exhibition.text} />
           <WorkList exhibition={exhibition} />
+          {!isVisitPanelFirst && <VisitPanel exhibition={exhibition} />}
           <VenueSection exhibition={exhibition} />
           <ReviewSection exhibition={exhibition} />
         </View>

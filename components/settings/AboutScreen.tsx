@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -7,10 +8,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useShowToast } from '@/hooks/ui/use-overlays';
 import { useAppServices } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
+import { pinImages } from '@/libs/map/pin-images';
 
 export function AboutScreen() {
   const texts = strings.settings.about;
@@ -20,11 +22,19 @@ export function AboutScreen() {
 
   return (
     <ScrollScreen title={texts.title}>
-      <View>
+      <View style={styles.heading}>
+        <Image
+          aria-hidden
+          source={pinImages['venue-selected']}
+          contentFit="contain"
+          style={styles.mark}
+        />
         <Text variant="display" role="heading">
           {strings.common.appName}
         </Text>
-        <Text color="textSecondary">{texts.tagline}</Text>
+        <Text color="textSecondary" centered>
+          {texts.tagline}
+        </Text>
       </View>
       <Section label={texts.storedLabel}>
         <ListGroup>
@@ -54,3 +64,8 @@ export function AboutScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.xxs },
+  mark: { width: sizes.buttonLarge, height: sizes.buttonLarge },
+});

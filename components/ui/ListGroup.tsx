@@ -1,26 +1,19 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { createStyleHook } from '@/hooks/ui/use-theme';
 
 import { Card } from './Card';
+import { Divider } from './Divider';
 
 /** A card of rows with a divider between each two. */
 export function ListGroup({ children }: { children: ReactNode }) {
-  const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
     </Card>
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  divider: { height: 1, backgroundColor: colors.outline },
-}));

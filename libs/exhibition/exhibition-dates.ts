@@ -14,9 +14,13 @@ export function hasEnded({ endsAt }: { endsAt: string }, now: number): boolean {
   return Date.parse(endsAt) <= now;
 }
 
+export function isOnView(exhibition: ExhibitionDates, now: number): boolean {
+  return Date.parse(exhibition.startsAt) <= now && !hasEnded(exhibition, now);
+}
+
 /** "Last day" or "Last 4 days", counting today, within a week of the end; otherwise null. */
 export function getLastDaysLabel(exhibition: ExhibitionDates, now: number): string | null {
-  if (now < Date.parse(exhibition.startsAt) || hasEnded(exhibition, now)) return null;
+  if (!isOnView(exhibition, now)) return null;
   const dayCount = Math.ceil((Date.parse(exhibition.endsAt) - now) / DAY_MS);
   if (dayCount > LAST_DAYS_THRESHOLD) return null;
   return dayCount === 1 ? strings.openingHours.lastDay : strings.openingHours.lastDays(dayCount);

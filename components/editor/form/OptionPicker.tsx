@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { strings } from '@/libs/i18n/strings';
 import { filterByQuery } from '@/libs/text/text-search';
 
@@ -44,24 +47,33 @@ export function OptionPicker({ title, options, value, onSelect, onClose }: Optio
           onChangeText={setQuery}
         />
       )}
-      <FlatList
-        data={matches}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<Text color="textSecondary">{texts.noMatches}</Text>}
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.label}
-            subtitle={item.description}
-            accessibilityLabel={item.value === value ? texts.selected(item.label) : undefined}
-            trailing={item.value === value && <Icon name="checkmark" color="accentText" />}
-            onPress={() => {
-              onSelect(item.value, item.label);
-              onClose();
-            }}
-          />
-        )}
-      />
+      <Card style={styles.list}>
+        <FlatList
+          ItemSeparatorComponent={Divider}
+          data={matches}
+          keyExtractor={(option) => option.value}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={
+            <Text color="textSecondary" style={styles.empty}>
+              {texts.noMatches}
+            </Text>
+          }
+          renderItem={({ item }) => (
+            <ListRow
+              title={item.label}
+              subtitle={item.description}
+              accessibilityLabel={item.value === value ? texts.selected(item.label) : undefined}
+              trailing={item.value === value && <Icon name="checkmark" color="accentText" />}
+              onPress={() => {
+                onSelect(item.value, item.label);
+                onClose();
+              }}
+            />
+          )}
+        />
+      </Card>
     </PickerModal>
   );
 }
+
+const styles = StyleSheet.create({ list: { flexShrink: 1 }, empty: { padding: spacing.sm } });

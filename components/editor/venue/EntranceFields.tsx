@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import type { BaseMapHandle } from '@/components/map/BaseMap';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -19,25 +18,10 @@ import { WORLD_CAMERA } from '@/libs/map/camera';
 import { FormRow, WIDE_COLUMN_WIDTH } from '../form/FormRow';
 import { FormTextField } from '../form/FormTextField';
 import { EntrancePicker } from './EntrancePicker';
-import { ENTRANCE_ZOOM, PinnedMap } from './PinnedMap';
+import { EntrancePreview } from './EntrancePreview';
+import { ENTRANCE_ZOOM } from './PinnedMap';
 
-const PREVIEW_HEIGHT = 160;
 const texts = strings.editorVenue.entrance;
-
-/** It takes no gestures, so that the form scrolls over it. */
-function EntrancePreview({ lat, lng }: Coordinate) {
-  const mapRef = useRef<BaseMapHandle>(null);
-  useEffect(() => {
-    mapRef.current?.showTarget({ lat, lng, zoom: ENTRANCE_ZOOM }, { isAnimated: false });
-  }, [lat, lng]);
-  return (
-    <PinnedMap
-      ref={mapRef}
-      initialTarget={{ lat, lng, zoom: ENTRANCE_ZOOM }}
-      style={styles.preview}
-    />
-  );
-}
 
 interface EntranceFieldsProps {
   form: VenueForm;
@@ -96,5 +80,3 @@ export function EntranceFields({ form: { control, setValue }, nearbyVenue }: Ent
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ preview: { height: PREVIEW_HEIGHT, pointerEvents: 'none' } });

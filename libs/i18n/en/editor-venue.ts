@@ -37,7 +37,7 @@ export const editorVenue = {
     countryCodeInvalid: 'Enter two letters, such as FI or US.',
     citySuggestion: (cityName: string) => `This entrance looks to be in ${cityName}.`,
     applyCitySuggestion: 'Use this city',
-    saved: 'Venue saved',
+    saved: 'Venue saved.',
     delete: 'Delete venue',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteMessage: (exhibitionCount: number) =>
@@ -60,6 +60,7 @@ export const editorVenue = {
       'Your position isn’t precise enough yet. Step outside and try again, or set it on the map.',
     moveMap: 'Move the map until the pin is on the door.',
     noStreets: 'There is no street map here yet. Use your position or paste coordinates instead.',
+    noStreetsInPreview: 'There is no street map here yet. Visitors are guided by compass.',
     zoomIn: 'Zoom in until you can see the door.',
     confirm: 'Set entrance here',
   },
@@ -97,7 +98,7 @@ export const editorVenue = {
     name: 'Name of the edition',
     placeholder: 'Rhine Art Days 2027',
     hint: 'Galleries can add their booths as soon as you save. The pin shows on these days.',
-    saved: 'Edition saved',
+    saved: 'Edition saved.',
     delete: 'Delete edition',
     deleteMessage:
       'Your booths in it are deleted with their exhibitions. Your exhibitions in town stay, as independent ones.',
