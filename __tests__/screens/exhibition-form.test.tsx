@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildEditorExhibition,
@@ -161,10 +161,13 @@ describe('a saved exhibition', () => {
 
   it('keeps text that is typed while a save is pending', async () => {
     const response = Promise.withResolvers<object>();
-    await renderAsEditor(EDIT_URL, { api: { [PATCH_ROUTE]: () => response.promise } });
+    const { api } = await renderAsEditor(EDIT_URL, {
+      api: { [PATCH_ROUTE]: () => response.promise },
+    });
     await pressButton('Publish');
     await enterText('Exhibition text (optional)', 'Typed on a slow network');
 
+    api.handlers[`GET ${EDIT_URL}`] = published;
     response.resolve(published);
 
     await screen.findByText(/^Published\./);
@@ -183,6 +186,18 @@ describe('a saved exhibition', () => {
 
     expect(app.getPathname()).toBe(EDIT_URL);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Renamed');
+  });
+
+  it('still guards a changed field after a refetch has changed another', async () => {
+    const app = await renderAsEditor(EDIT_URL);
+    await enterText('Title', 'Renamed');
+    app.api.handlers[`GET ${EDIT_URL}`] = buildEditorExhibition({ text: 'From a colleague' });
+    await act(() => app.queryClient.invalidateQueries());
+    await screen.findByDisplayValue('From a colleague');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('leaves when the changes are discarded', async () => {
