@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { LineIcon } from '@/components/ui/LineIcon';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
@@ -9,7 +10,7 @@ export function IconList({ items }: { items: readonly { icon: IconName; text: st
     <View style={styles.list}>
       {items.map(({ icon, text }) => (
         <View key={text} style={styles.item}>
-          <Icon name={icon} color="accentText" />
+          <LineIcon name={icon} color="accentText" />
           <Text style={styles.text}>{text}</Text>
         </View>
       ))}

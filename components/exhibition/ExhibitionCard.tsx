@@ -13,6 +13,8 @@ import { CoverThumbnail, type ExhibitionCover } from './CoverThumbnail';
 /** Narrower than this, a full thumbnail leaves the title too little room for a long word. */
 const MIN_WIDTH_FOR_FULL_THUMBNAIL = 360;
 const SMALL_THUMBNAIL_SIZE = 56;
+/** Narrower than this, as with large text, the trailing control goes under the texts. */
+const MIN_WIDTH_FOR_ONE_ROW = 260;
 
 interface ExhibitionCardProps {
   exhibition: ExhibitionCover & { title: string };
@@ -34,14 +36,19 @@ export function ExhibitionCard({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_THUMBNAIL;
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
   return (
-    <Card style={styles.card}>
+    <Card style={!isStacked && styles.row}>
       <Pressable
         role={onPress && 'button'}
         onPress={onPress}
-        style={({ pressed }) => [styles.main, pressed && onPress && styles.pressed]}>
+        style={({ pressed }) => [
+          styles.main,
+          !isStacked && styles.fill,
+          pressed && onPress && styles.pressed,
+        ]}>
         <CoverThumbnail cover={exhibition} size={isNarrow ? SMALL_THUMBNAIL_SIZE : undefined} />
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           <Title variant="cardTitle" numberOfLines={isNarrow ? 3 : 2} text={exhibition.title} />
           {Boolean(subtitle) && (
             <Text variant="small" color="textSecondary" numberOfLines={2}>
@@ -50,24 +57,28 @@ export function ExhibitionCard({
           )}
           {Boolean(children) && <View style={styles.facts}>{children}</View>}
         </View>
-        {onPress && !trailing && <Icon name="chevron-forward" size={sizes.iconSmall} />}
+        {onPress && !trailing && !isStacked && (
+          <Icon name="chevron-forward" size={sizes.iconSmall} />
+        )}
       </Pressable>
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {Boolean(trailing) && (
+        <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      )}
     </Card>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xs,
   },
   pressed: { backgroundColor: colors.raised },
-  texts: { flex: 1 },
+
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -77,4 +88,5 @@ const useStyles = createStyleHook((colors) => ({
     marginTop: spacing.xxs,
   },
   trailing: { paddingRight: spacing.xs },
+  stackedTrailing: { alignSelf: 'flex-end', padding: spacing.xs, paddingTop: 0 },
 }));

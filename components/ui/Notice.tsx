@@ -7,7 +7,8 @@ import { createStyleHook } from '@/hooks/ui/use-theme';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 const TONES = {
@@ -41,7 +42,7 @@ export function Notice({
   useAnnouncement(tone === 'info' ? null : [title, message].filter(Boolean).join('. '));
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, style]}>
-      <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
+      <LineIcon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View style={styles.content}>
         <View>
           {Boolean(title) && <Text bold>{title}</Text>}

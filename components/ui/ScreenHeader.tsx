@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gutter, maxBarFontScale, sizes, spacing } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/hooks/ui/use-font-scale';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { strings } from '@/libs/i18n/strings';
@@ -23,34 +24,25 @@ export function ScreenHeader({ title, subtitle, children, trailing, onBack }: Sc
   const insets = useInsets();
   const goBack = useGoBack();
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
-      <IconButton icon="arrow-back" label={strings.common.back} onPress={onBack ?? goBack} />
-      <View style={styles.middle}>
-        {children}
-        {Boolean(title) && (
-          <Text
-            variant="large"
-            role="heading"
-            bold
-            centered
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxBarFontScale}>
-            {title}
-          </Text>
-        )}
-        {Boolean(subtitle) && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            centered
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxBarFontScale}>
-            {subtitle}
-          </Text>
-        )}
+    <MaxFontScaleContext value={maxBarFontScale}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <IconButton icon="arrow-back" label={strings.common.back} onPress={onBack ?? goBack} />
+        <View style={styles.middle}>
+          {children}
+          {Boolean(title) && (
+            <Text variant="large" role="heading" bold centered numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textSecondary" centered numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!children && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!children && <View style={styles.trailing}>{trailing}</View>}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -10,12 +10,12 @@ import { offsetNorth } from '../support/phone';
 import { createEditor, signIn } from '../support/sign-in';
 
 const LONG_TITLE =
-  'On the Impossibility of Keeping the Light of a Northern Afternoon in a Room with One Window: Landschaftsmalereistudien';
+  'On the Impossibility of Keeping the Light of a Northern Afternoon in a Room with One Window: Späte Landschaftsmalerei';
 
 /** Returns the visible words that the layout has split across two lines. */
 function findBrokenWords(page: Page): Promise<string[]> {
   return page.evaluate(() => {
-    const brokenWords: string[] = [];
+    const brokenWords = new Set<string>();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       // An e-mail address is longer than any line.
@@ -25,10 +25,10 @@ function findBrokenWords(page: Page): Promise<string[]> {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
-        if (lineTops.size > 1) brokenWords.push(word);
+        if (lineTops.size > 1) brokenWords.add(word);
       }
     }
-    return brokenWords;
+    return [...brokenWords];
   });
 }
 

@@ -1,8 +1,13 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { maxFontScales, type TextVariant } from '@/constants/theme';
 
-/** The factor at which `variant` is drawn: the system's text size, up to the variant's limit. */
+/** Limits all text in a subtree, such as a header with its controls. */
+export const MaxFontScaleContext = createContext(Infinity);
+
+/** The factor at which `variant` is drawn: the system's text size, up to its limits. */
 export function useFontScale(variant: TextVariant = 'body'): number {
-  return Math.min(useWindowDimensions().fontScale, maxFontScales[variant]);
+  const { fontScale } = useWindowDimensions();
+  return Math.min(fontScale, maxFontScales[variant], use(MaxFontScaleContext));
 }
