@@ -8,6 +8,7 @@ import {
 import { findVenue } from '../support/database';
 import { createEditor, createEmail, requestLinkPath, signIn } from '../support/sign-in';
 import { getStack } from '../support/stack';
+import { stallRequests } from '../support/stall-requests';
 import { expect, test } from '../support/test';
 
 test('settings of a guest, About and Sign-in', async ({ page, phone, captureScreen }) => {
@@ -33,6 +34,10 @@ test('settings of a guest, About and Sign-in', async ({ page, phone, captureScre
   await phone.openApp(linkPath, { isConnected: false });
   await expect(page.getByText('We couldn’t sign you in')).toBeVisible();
   await captureScreen('sign-in-link-offline');
+  await stallRequests(page, '/auth/verify');
+  await phone.openApp(linkPath, { isConnected: true });
+  await expect(page.getByText('Signing you in…')).toBeVisible();
+  await captureScreen('sign-in-verifying');
   await page.goto(getStack().apiUrl + linkPath);
   await captureScreen('sign-in-link-page');
 });

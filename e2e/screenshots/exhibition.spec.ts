@@ -1,5 +1,6 @@
 import { findExhibition } from '../support/database';
 import { createEditor, signIn } from '../support/sign-in';
+import { stallRequests } from '../support/stall-requests';
 import { expect, test } from '../support/test';
 
 const GROUP_TITLE = 'All the Light We Get: Colour in the North';
@@ -22,6 +23,18 @@ test('exhibition', async ({ page, phone, captureScreen }) => {
   await phone.openApp(`/exhibitions/${id}`, { permission: 'denied' });
   await expect(page.getByRole('button', { name: 'Take me there' })).toBeDisabled();
   await captureScreen('exhibition-location-denied');
+
+  await phone.openApp(`/exhibitions/${id}`, { permission: 'undetermined' });
+  await page.getByRole('button', { name: 'Allow location' }).waitFor();
+  await captureScreen('exhibition-location-not-asked');
+
+  await phone.openApp(`/exhibitions/${id}`, { permission: 'granted', isConnected: false });
+  await page.getByText('Offline — showing saved data').last().waitFor();
+  await captureScreen('exhibition-offline');
+
+  await page.getByRole('button', { name: 'View walls' }).click();
+  await page.getByText(/Wall 1 of/).waitFor();
+  await captureScreen('wall-offline');
 });
 
 test('exhibition variants', async ({ page, phone, captureScreen }) => {
@@ -48,10 +61,7 @@ test('exhibition that does not load', async ({ page, phone, captureScreen }) => 
   await page.getByText('No longer listed').waitFor();
   await captureScreen('exhibition-not-found');
 
-  await page.route(
-    (url) => url.pathname === `/exhibitions/${id}`,
-    (route) => (route.request().isNavigationRequest() ? route.continue() : undefined),
-  );
+  await stallRequests(page, `/exhibitions/${id}`);
   await phone.openApp(`/exhibitions/${id}`);
   await page.getByRole('progressbar').waitFor();
   await captureScreen('exhibition-loading');
