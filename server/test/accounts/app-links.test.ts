@@ -1,11 +1,14 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestApp } from '../support/test-app.js';
 import { createAccountsApp } from './accounts-app.js';
 
-const { request, requestLinkToken } = await createAccountsApp();
+const app = await createAccountsApp();
+const { request, requestLinkToken } = app;
 const configuredApp = await createTestApp({
   config: { iosAppId: 'TEAM123456.app.vernimap', androidCertificateFingerprints: ['AB:CD'] },
 });
+
+beforeEach(app.reset);
 
 describe('GET /sign-in/verify', () => {
   it('offers the app link and a QR code', async () => {
@@ -21,6 +24,18 @@ describe('GET /sign-in/verify', () => {
       'cache-control': 'no-store',
       'referrer-policy': 'no-referrer',
     });
+  });
+
+  it('shows the expired page for a used link', async () => {
+    const token = await requestLinkToken();
+    await app.post('/auth/verify', { token }).expect(200);
+    expect((await request.get('/sign-in/verify').query({ token })).status).toBe(410);
+  });
+
+  it('shows the expired page for a link that is an hour old', async () => {
+    const token = await requestLinkToken();
+    app.setElapsedMinutes(60);
+    expect((await request.get('/sign-in/verify').query({ token })).status).toBe(410);
   });
 
   it('shows the expired page, without the token, for an unknown token', async () => {

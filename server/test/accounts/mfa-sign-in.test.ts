@@ -89,6 +89,21 @@ describe('sign-in with two-factor on', () => {
     await submitCode(await app.startChallenge('/auth/verify', { token })).expect(200);
   });
 
+  it('does not make a used link usable again when the gateway fails for another', async () => {
+    const usedToken = await app.requestLinkToken();
+    await post('/auth/verify', { token: usedToken }).expect(200);
+    const token = await app.requestLinkToken((await createMfaUser()).email);
+    sms.isFailing = true;
+    await post('/auth/verify', { token }).expect(502);
+    expect((await post('/auth/verify', { token: usedToken })).status).toBe(410);
+  });
+
+  it("keeps other challenges' codes valid after a resend", async () => {
+    const [submission, { challengeToken }] = [await startNewChallenge(), await startNewChallenge()];
+    await post('/auth/mfa/resend', { challengeToken }).expect(202);
+    expect((await submitCode(submission)).status).toBe(200);
+  });
+
   it('keeps the earlier code valid when a resend fails', async () => {
     const submission = await startNewChallenge();
     sms.isFailing = true;

@@ -124,3 +124,13 @@ test('keeps a hidden review hidden when its author deletes it and writes it agai
   expect(response.body.isHidden).toBe(true);
   expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 0 });
 });
+
+test('hides no other existing or later review along with one', async () => {
+  const { visit, putReview, getExhibition } = await createVisitFixture();
+  await factories.createReview({ exhibitionId: visit.exhibitionId, thumb: 'up' });
+  await hideReview(database, (await factories.createReview()).id, TEST_NOW);
+
+  await putReview({ thumb: 'down' }).expect(200);
+
+  expect(await getExhibition()).toMatchObject({ thumbsUp: 1, thumbsDown: 1 });
+});

@@ -147,6 +147,12 @@ describe('several imports', () => {
     expect(await getShortestMeters()).toBe(DETOUR_METERS);
   });
 
+  it('keeps an extract that a newer one covers only in part', async () => {
+    await importTestWays(app.database, [createWay('0,0 1200,0 2000,0')]);
+    await importTestWays(app.database, [createWay('0,0 1200,0')]);
+    expect(await getRouteMeters([0, 0], [2000, 0])).toBe(2000);
+  });
+
   it('keeps an extract that lies inside the bounding box of another but shares no cell', async () => {
     await importTestWays(app.database, [DETOUR]);
     await importTestWays(app.database, [createWay('-5000,-5000 -5000,5000 5000,5000')]);
