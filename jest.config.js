@@ -29,4 +29,7 @@ module.exports = {
   ),
   // The first screen test of a file compiles the whole app.
   testTimeout: 300_000,
+  // A worker that has run screen tests can need over a second to exit. Jest's default of 500 ms
+  // reports that as a leaked handle.
+  workerGracefulExitTimeout: 5000,
 };
