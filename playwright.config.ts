@@ -9,7 +9,8 @@ const screenshotProjects = [PHONE, SMALL_PHONE].flatMap((viewport) =>
   (['light', 'dark'] as const).map((colorScheme) => ({
     name: `screenshots-${colorScheme}-${viewport.width}`,
     testDir: 'e2e/screenshots',
-    use: { viewport, colorScheme, deviceScaleFactor: 2 },
+    // Only still screens are captured, so camera flights would be drawn for nothing.
+    use: { viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce' as const },
   })),
 );
 

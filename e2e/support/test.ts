@@ -13,6 +13,9 @@ const SETTLE_MS = 600;
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page for each check, which only cross-origin frames need.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
     .disableRules(WEB_ONLY_RULES)
     .analyze();
