@@ -90,6 +90,8 @@ function PreviewMapView({ ref, ...props }: MapViewProps) {
       setLoadedMap(map);
       getProps().onLoad();
     });
+    // Without a listener, MapLibre logs the error object, which prints as its minified class name.
+    map.on('error', ({ error }) => console.error(`MapLibre: ${error.message}`));
     map.on('movestart', (event) => {
       if (event.originalEvent) getProps().onGestureStart();
     });
