@@ -1,30 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createBookmarkStore } from '@/stores/bookmark-store';
 import { createItineraryStore } from '@/stores/itinerary-store';
 
-import { createProblem, failToConnect } from '../support/fake-api';
 import { START_POSITION } from '../support/fake-location';
-import { buildExhibition, buildVenue } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { restartOffline } from '../support/member-app';
 import { createMemoryStorage } from '../support/memory-storage';
 import { renderApp } from '../support/render-app';
-
-/** Each is 111 m further north of the start than the one before; number 0 is at the start. */
-function buildNumberedExhibition(number: number, overrides = {}) {
-  const venue = buildVenue({
-    id: `venue-${number}`,
-    name: `Venue ${number}`,
-    ...START_POSITION,
-    lat: START_POSITION.lat + number / 1000,
-  });
-  return buildExhibition({
-    id: `exhibition-${number}`,
-    title: `Show ${number}`,
-    venue,
-    ...overrides,
-  });
-}
+import { buildNumberedExhibition, renderWithBookmarks } from '../support/render-bookmarks';
 
 function buildItinerary(exhibitions, skipped = []) {
   const now = new Date().toISOString();
@@ -48,79 +31,11 @@ function buildItinerary(exhibitions, skipped = []) {
   };
 }
 
-function renderWithBookmarks(url: string, exhibitions, api = {}) {
-  const storage = createMemoryStorage();
-  exhibitions.forEach(createBookmarkStore(storage).getState().putBookmark);
-  const exhibitionHandlers = Object.fromEntries(
-    exhibitions.map((exhibition) => [`GET /exhibitions/${exhibition.id}`, exhibition]),
-  );
-  return renderApp(url, {
-    adapters: { storage },
-    api: { ...exhibitionHandlers, 'GET /venues': { venues: [], clusters: [] }, ...api },
-  });
-}
-
 function renderActiveItinerary(exhibitions, url = '/itinerary/guidance') {
   const storage = createMemoryStorage();
   createItineraryStore(storage).getState().start(buildItinerary(exhibitions));
   return renderApp(url, { adapters: { storage } });
 }
-
-function getListedTitles() {
-  return screen.queryAllByText(/^Show \d+$/).map((element) => element.props.children);
-}
-
-describe('bookmarks', () => {
-  it('are listed nearest first', async () => {
-    await renderWithBookmarks('/bookmarks', [
-      buildNumberedExhibition(2),
-      buildNumberedExhibition(1),
-    ]);
-
-    await waitFor(() => expect(getListedTitles()).toEqual(['Show 1', 'Show 2']));
-  });
-
-  it('drop out once ended', async () => {
-    const ended = buildNumberedExhibition(1, { endsAt: new Date(Date.now() - 1000).toISOString() });
-    await renderWithBookmarks('/bookmarks', [ended]);
-
-    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
-  });
-
-  it('drop out once no longer listed', async () => {
-    await renderWithBookmarks('/bookmarks', [buildNumberedExhibition(1)], {
-      'GET /exhibitions/exhibition-1': createProblem(404, 'not_found'),
-    });
-
-    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
-  });
-
-  it('open offline with an empty cache', async () => {
-    await renderWithBookmarks('/exhibitions/exhibition-1', [buildNumberedExhibition(1)], {
-      'GET /exhibitions/exhibition-1': failToConnect,
-      'GET /exhibitions/exhibition-1/reviews': failToConnect,
-      'GET /tiles/coverage': failToConnect,
-      'GET /venues': failToConnect,
-    });
-
-    await screen.findAllByText('Offline — showing saved data');
-    expect(screen.getByRole('heading', { name: 'Show 1' })).toBeOnTheScreen();
-  });
-
-  it("keep nothing of the member's visit or review", () => {
-    const store = createBookmarkStore(createMemoryStorage());
-    store
-      .getState()
-      .putBookmark(
-        buildNumberedExhibition(1, { visit: { id: 'visit' }, review: { id: 'review' } }),
-      );
-
-    expect(store.getState().exhibitions['exhibition-1']).toMatchObject({
-      visit: null,
-      review: null,
-    });
-  });
-});
 
 describe('planning', () => {
   it('sends the chosen exhibitions, start and duration', async () => {
@@ -203,5 +118,41 @@ describe('an active itinerary', () => {
     await fireEvent.press(confirmButton);
 
     await waitFor(() => expect(app.getPathname()).toBe('/exhibitions/exhibition-0'));
+  });
+});
+
+describe('starting an itinerary during another', () => {
+  async function startSecondItinerary(passedCount: number) {
+    const app = await renderActiveItinerary([buildNumberedExhibition(1)], '/itinerary/proposal');
+    await act(() => {
+      app.stores.itinerary.getState().passWaypoint(passedCount - 1);
+      app.stores.itinerary.setState({ proposal: buildItinerary([buildNumberedExhibition(2)]) });
+    });
+    await pressButton('Start the walk');
+    return app;
+  }
+
+  it('replaces it once confirmed', async () => {
+    await startSecondItinerary(0);
+
+    await pressButton('Start the new walk');
+
+    expect(await screen.findByText(/Stop 1 of 1 · Venue 2/)).toBeOnTheScreen();
+  });
+
+  it('keeps it when cancelled', async () => {
+    const { stores } = await startSecondItinerary(0);
+
+    await pressButton('Cancel');
+
+    expect(stores.itinerary.getState().active?.itinerary.waypoints).toMatchObject([
+      { venue: { name: 'Venue 1' } },
+    ]);
+  });
+
+  it('does not ask when it has no waypoints left', async () => {
+    await startSecondItinerary(1);
+
+    expect(await screen.findByText(/Stop 1 of 1 · Venue 2/)).toBeOnTheScreen();
   });
 });

@@ -21,7 +21,9 @@ export function useBookmarks() {
     queries: exhibitionIds.map((id) => getExhibitionQueryOptions(api, id)),
     combine: (results) => ({
       loaded: results.flatMap(
-        ({ data, isFetchedAfterMount }) => (isFetchedAfterMount && data) || [],
+        // A failed request also counts as fetched, and keeps its cached data.
+        ({ data, isSuccess, isFetchedAfterMount }) =>
+          isSuccess && isFetchedAfterMount ? data : [],
       ),
       unlistedIds: exhibitionIds.filter((_, index) => hasStatus(results[index]?.error, 404)),
     }),
