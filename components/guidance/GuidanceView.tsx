@@ -18,7 +18,7 @@ import { GuidanceAdvice } from './GuidanceAdvice';
 import { GuidanceHeader } from './GuidanceHeader';
 import { GuidanceMap } from './GuidanceMap';
 import { GuidanceReadout } from './GuidanceReadout';
-import { MapPanel } from './MapPanel';
+import { GuidancePanel } from './GuidancePanel';
 
 interface GuidanceViewProps {
   venue: Schemas['Venue'];
@@ -77,7 +77,7 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
         subtitle={[leg?.label, eventName && venue.name, venue.address].filter(Boolean).join(' · ')}
         onHeightChange={setHeaderHeight}
       />
-      <MapPanel onHeightChange={setPanelHeight}>
+      <GuidancePanel onHeightChange={setPanelHeight}>
         <GuidanceReadout venue={venue} guidance={guidance} />
         {confirmArrival ? (
           <>
@@ -99,7 +99,7 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
           />
         )}
         {leg?.controls}
-      </MapPanel>
+      </GuidancePanel>
     </Screen>
   );
 }

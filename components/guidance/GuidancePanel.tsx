@@ -6,7 +6,7 @@ import { useInsets } from '@/hooks/ui/use-insets';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 
 /** The panel over the bottom of Guidance's map. It scrolls when large text outgrows it. */
-export function MapPanel({
+export function GuidancePanel({
   children,
   onHeightChange,
 }: {
