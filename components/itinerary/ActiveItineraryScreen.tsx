@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
+import { spacing } from '@/constants/theme';
 import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
 import { useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
@@ -15,21 +18,21 @@ export function ActiveItineraryScreen() {
   const { itinerary, nextWaypointIndex } = active;
   const actions =
     nextWaypointIndex < itinerary.waypoints.length ? (
-      <>
+      <View style={styles.buttons}>
+        <Button
+          size="large"
+          label={texts.endItinerary}
+          onPress={() => void cancelItinerary()}
+          style={styles.button}
+        />
         <Button
           variant="primary"
           size="large"
-          icon="navigate"
           label={texts.continueItinerary}
           onPress={continueItinerary}
+          style={styles.button}
         />
-        <Button
-          variant="plain"
-          size="small"
-          label={texts.endItinerary}
-          onPress={() => void cancelItinerary()}
-        />
-      </>
+      </View>
     ) : (
       <Button
         variant="primary"
@@ -41,3 +44,8 @@ export function ActiveItineraryScreen() {
     );
   return <ItineraryView itinerary={itinerary} passedCount={nextWaypointIndex} actions={actions} />;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  button: { flexGrow: 1 },
+});
