@@ -7,7 +7,7 @@ import { filterTodaysFixes, type EntranceFix } from '@/libs/visits/entrance-fixe
 interface EntranceFixState {
   entranceFixes: EntranceFix[];
   /** Keeps the day's first fix for each user and venue. */
-  keep: (entranceFix: EntranceFix) => void;
+  keepFix: (entranceFix: EntranceFix) => void;
   discardExpired: () => void;
   discardForUser: (userId: string) => void;
 }
@@ -17,7 +17,7 @@ export function createEntranceFixStore(storage: KeyValueStorage) {
     persist(
       (set, get) => ({
         entranceFixes: [],
-        keep(entranceFix) {
+        keepFix(entranceFix) {
           const todaysFixes = filterTodaysFixes(get().entranceFixes, Date.now());
           const isKept = todaysFixes.some(
             ({ userId, venueId }) =>

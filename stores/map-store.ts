@@ -5,10 +5,11 @@ import type { MapCamera } from '@/libs/adapters/map';
 import type { KeyValueStorage } from '@/libs/adapters/storage';
 import type { Schemas } from '@/libs/api/types';
 
+export type ListContent =
+  { type: 'venuesInView'; venueIds?: never } | { type: 'pressedVenues'; venueIds: string[] };
+
 export type SheetContent =
-  | { type: 'venue'; venueId: string; parentList?: SheetContent }
-  | { type: 'venuesInView'; venueIds?: never }
-  | { type: 'pressedVenues'; venueIds: string[] };
+  ListContent | { type: 'venue'; venueId: string; parentList?: ListContent };
 
 interface MapState {
   filter: Schemas['ExhibitionFilter'];
@@ -37,8 +38,13 @@ interface MapState {
 
 const DEFAULT_FILTERS = { filter: 'all', isOpenNowOnly: false } as const;
 
-export function getParentList(sheet: SheetContent | null): SheetContent | null {
+export function getParentList(sheet: SheetContent | null): ListContent | null {
   return (sheet?.type === 'venue' && sheet.parentList) || null;
+}
+
+/** The list that is open, or that the open venue was chosen from. */
+export function getList(sheet: SheetContent | null): ListContent | null {
+  return sheet?.type === 'venue' ? getParentList(sheet) : sheet;
 }
 
 export function createMapStore(storage: KeyValueStorage) {
@@ -66,7 +72,7 @@ export function createMapStore(storage: KeyValueStorage) {
         openSheet: (sheet) => set({ sheet, hasUserChosenView: true }),
         openListedVenue: (venueId) =>
           set(({ sheet }) => ({
-            sheet: { type: 'venue', venueId, parentList: sheet ?? undefined },
+            sheet: { type: 'venue', venueId, parentList: getList(sheet) ?? undefined },
           })),
         goBackInSheet: () => set(({ sheet }) => ({ sheet: getParentList(sheet) })),
         closeSheet: () => set({ sheet: null }),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createProblem } from '../support/fake-api';
+import { advanceTime } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { buildUser, createSignedInStorages } from '../support/session';
 
@@ -37,10 +38,18 @@ async function pickLisbon() {
   await fireEvent.press(await screen.findByRole('button', { name: /^Lisbon/ }));
 }
 
-it("searches from 2 characters, without a member's position", async () => {
+it('does not search for 1 character', async () => {
   const app = await renderMemberSearch();
 
   await typeQuery('L ');
+  await advanceTime(1000);
+
+  expect(app.getBodies('GET /cities')).toEqual([]);
+});
+
+it("searches for 2 characters without sending a member's position", async () => {
+  const app = await renderMemberSearch();
+
   await typeQuery('Li');
 
   expect(await screen.findByText('Portugal · 64 shows on now')).toBeOnTheScreen();

@@ -2,9 +2,14 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import type { Schemas } from '@/libs/api/types';
 
+import { failToConnect } from '../support/fake-api';
 import { buildExhibition, buildVenueDetails, VENUE_ID } from '../support/fixtures';
+import { advanceTime, pressButton } from '../support/interactions';
 import { buildFairPin, buildVenuePin } from '../support/map-fixtures';
 import { buildViewport, renderMap } from '../support/render-map';
+import { ENTRANCE } from '../support/visit-fixtures';
+
+const LIST_CAMERA = { lat: 60.18, lng: 24.94, zoom: 12 };
 
 function buildVenueWithTwoExhibitions() {
   const exhibitions = [buildExhibition(), buildExhibition({ id: 'second', title: 'Sea State' })];
@@ -36,6 +41,16 @@ describe('the venue sheet', () => {
     await openSheet({ ...buildVenuePin(), details: undefined }, { api });
 
     expect(await screen.findByText('Counterweight')).toBeOnTheScreen();
+  });
+
+  it('names the venue and can be closed when its details fail to load', async () => {
+    const api = { [`GET /venues/${VENUE_ID}`]: failToConnect };
+
+    await openSheet({ ...buildVenuePin(), details: undefined }, { api });
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.getByRole('heading', { name: 'Galleria Kajo' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   });
 
   it('asks which exhibition "Take me there" is for', async () => {
@@ -108,16 +123,6 @@ describe('the venue list', () => {
     expect(screen.getAllByRole('button', { name: /First|Second|Third/ })).toHaveLength(2);
   });
 
-  it('is shown again on going back from a listed venue', async () => {
-    const { waitForVenues } = await renderMap(buildViewport(buildVenuePin()));
-    await fireEvent.press(await waitForVenues());
-    await fireEvent.press(screen.getByRole('button', { name: /Galleria Kajo/ }));
-
-    await fireEvent.press(screen.getByRole('button', { name: 'Back to the list' }));
-
-    expect(screen.getByRole('heading', { name: '1 venue' })).toBeOnTheScreen();
-  });
-
   it('opens the sheet of a listed venue', async () => {
     const { waitForVenues } = await renderMap(buildViewport(buildVenuePin()));
 
@@ -125,5 +130,42 @@ describe('the venue list', () => {
     await fireEvent.press(screen.getByRole('button', { name: /Galleria Kajo/ }));
 
     expect(screen.getByText('Counterweight')).toBeOnTheScreen();
+  });
+});
+
+describe('going back from a listed venue', () => {
+  // The distant venue is out of view once the camera has moved to Galleria Kajo.
+  async function openListedVenue() {
+    const distantVenue = buildVenuePin({ id: 'distant', name: 'Vitriini', lat: 60.19 });
+    const app = await renderMap(buildViewport(buildVenuePin(), distantVenue));
+    await app.map.panTo(LIST_CAMERA);
+    await fireEvent.press(await screen.findByRole('button', { name: 'List 2 venues in view' }));
+    const distantRow = screen.getByRole('button', { name: /Vitriini/ });
+    await pressButton(/Galleria Kajo/);
+    await app.map.panTo({ ...ENTRANCE, zoom: 17 });
+    return { ...app, distantRow };
+  }
+
+  it('shows the rows without remounting them, which would lose the scroll position', async () => {
+    const { distantRow } = await openListedVenue();
+
+    await pressButton('Back to the list');
+    await advanceTime(1000);
+
+    expect(distantRow).toBeVisible();
+  });
+
+  it("restores the list's camera", async () => {
+    const { map } = await openListedVenue();
+
+    await pressButton('Back to the list');
+
+    expect(map.getCamera()).toEqual(LIST_CAMERA);
+  });
+
+  it('is the only way for a screen reader to reach the list', async () => {
+    await openListedVenue();
+
+    expect(screen.queryByRole('button', { name: /Vitriini/ })).toBeNull();
   });
 });

@@ -30,7 +30,12 @@ export function buildFairPin(exhibitorNames: string[]): Schemas['VenuePin'] {
     }),
   );
   const exhibitions = exhibitors.map((venue, index) =>
-    buildExhibition({ id: `exhibition-${index}`, title: `Presentation ${index + 1}`, venue }),
+    buildExhibition({
+      id: `exhibition-${index}`,
+      title: `Presentation ${index + 1}`,
+      fairId: 'fair',
+      venue,
+    }),
   );
   return buildVenuePin({
     id: 'hall',

@@ -5,12 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { Title } from '@/components/ui/Title';
 import { spacing } from '@/constants/theme';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
-import type { Schemas } from '@/libs/api/types';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 
 const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 interface ExhibitionHeadingProps {
-  exhibition: Schemas['Exhibition'];
+  exhibition: ExhibitionOutline;
   hasArrived: boolean;
 }
 

@@ -1,7 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
+import { ExhibitionOutlineScreen } from '@/components/map/ExhibitionOutlineScreen';
 import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
 import { typography } from '@/constants/theme';
+import { useExhibitionOutline } from '@/hooks/map/use-exhibition-outline';
 
 import { ExhibitionLoader } from './ExhibitionLoader';
 import { ExhibitionView, HERO_HEIGHT_RATIO } from './ExhibitionView';
@@ -29,6 +31,10 @@ export function ExhibitionScreen({
   exhibitionId: string;
   hasArrived: boolean;
 }) {
+  const { outline, retry } = useExhibitionOutline(exhibitionId);
+  if (outline) {
+    return <ExhibitionOutlineScreen exhibition={outline} hasArrived={hasArrived} onRetry={retry} />;
+  }
   return (
     <ExhibitionLoader exhibitionId={exhibitionId} placeholder={<ExhibitionPlaceholder />}>
       {(exhibition) => <ExhibitionView exhibition={exhibition} hasArrived={hasArrived} />}

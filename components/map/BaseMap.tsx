@@ -6,7 +6,7 @@ import { usePosition } from '@/hooks/location/use-position';
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMapStyle } from '@/hooks/map/use-map-style';
 import { useTheme } from '@/hooks/ui/use-theme';
-import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { useAppServices } from '@/hooks/use-app-services';
 import type { MapOverlay, MapViewProps } from '@/libs/adapters/map';
 import {
   MAX_ZOOM,
@@ -17,7 +17,7 @@ import {
   type ViewSize,
 } from '@/libs/map/camera';
 import { pinImages } from '@/libs/map/pin-images';
-import { createPositionOverlay, isCoarseFix } from '@/libs/map/position-overlay';
+import { createPositionOverlay } from '@/libs/map/position-overlay';
 import type { Viewport } from '@/libs/map/viewport';
 
 import { MapAttribution } from './MapAttribution';
@@ -56,11 +56,7 @@ function MeasuredMap({
   const { scheme } = useTheme();
   const mapStyle = useMapStyle();
   const position = usePosition();
-  const isCoarse = useAppStore('location', ({ fix }) => isCoarseFix(fix));
-  const positionOverlay = useMemo(
-    () => createPositionOverlay(position, isCoarse),
-    [position, isCoarse],
-  );
+  const positionOverlay = useMemo(() => createPositionOverlay(position), [position]);
   const [initialCamera] = useState(() => resolveCamera(initialTarget, size, padding));
   const { viewRef, camera, moveCamera, handleLoad, handleCameraIdle } = useMapCamera(
     initialCamera,
@@ -71,6 +67,7 @@ function MeasuredMap({
   useImperativeHandle(ref, () => ({
     showTarget: (target, { isAnimated = true } = {}) =>
       moveCamera(resolveCamera(target, size, padding), isAnimated),
+    restoreCamera: (earlierCamera) => moveCamera(earlierCamera, true),
   }));
 
   return (
@@ -109,6 +106,7 @@ export function BaseMap({ ref, ...props }: BaseMapProps) {
       if (measuredMapRef.current) measuredMapRef.current.showTarget(target, options);
       else setTargetBeforeLayout(target);
     },
+    restoreCamera: (camera) => measuredMapRef.current?.restoreCamera(camera),
   }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {

@@ -24,15 +24,28 @@ export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut:
   const locationPrompt = useLocationPrompt();
   const zoomOutAction = { label: texts.zoomOut, onPress: onZoomOut };
   const searchAction = { label: texts.search, onPress: () => router.push('/search') };
+  const showAllAction = { label: texts.showAll, onPress: mapStore.getState().resetFilters };
 
   // Offline, the banner is enough as long as the cache has something for this view.
-  if (venues.error && !(isOffline && venues.coversViewport)) {
+  const showsSavedData = isOffline && venues.coversViewport;
+  if (venues.error && !showsSavedData) {
     return (
       <Notice
         tone="error"
         title={texts.loadFailed}
         message={getErrorMessage(venues.error)}
         actions={[{ label: strings.common.retry, onPress: () => void venues.refetch() }]}
+        style={styles.notice}
+      />
+    );
+  }
+
+  if (showsSavedData && venues.undecidedCountInView > 0) {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        message={texts.undecidedOffline(venues.undecidedCountInView)}
+        actions={[showAllAction]}
         style={styles.notice}
       />
     );
@@ -64,8 +77,8 @@ export function MapNotice({ venues, onZoomOut }: { venues: MapVenues; onZoomOut:
     );
   }
 
-  if (!venues.isLoaded || venues.venueCountInView > 0) return null;
-  const showAllAction = { label: texts.showAll, onPress: mapStore.getState().resetFilters };
+  const isAreaKnown = venues.isLoaded || (showsSavedData && isFiltered);
+  if (!isAreaKnown || venues.venueCountInView > 0) return null;
   return (
     <Notice
       icon="image-outline"

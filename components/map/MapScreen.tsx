@@ -18,7 +18,7 @@ import type { Viewport } from '@/libs/map/viewport';
 import { BaseMap, type BaseMapHandle } from './BaseMap';
 import { MapBottomControls } from './MapBottomControls';
 import { MapNotice } from './MapNotice';
-import { MapSheet } from './MapSheet';
+import { MapSheets } from './MapSheets';
 import { MapTopControls } from './MapTopControls';
 import { MapTopFade } from './MapTopFade';
 
@@ -27,11 +27,12 @@ export function MapScreen() {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const zoom = viewport?.camera.zoom ?? 0;
   const sheet = useAppStore('map', (state) => state.sheet);
+  const filter = useAppStore('map', (state) => state.filter);
   const selectedVenueId = sheet?.type === 'venue' ? sheet.venueId : null;
 
   const venues = useMapVenues(viewport);
   const { shownVenues, gridClusters, currentVenues } = venues;
-  const selection = useVenueDetails(selectedVenueId, currentVenues);
+  const selection = useVenueDetails(selectedVenueId, filter, currentVenues);
   const { pins, overlays } = usePins({ venues: shownVenues, gridClusters, zoom, selectedVenueId });
   const lacksStreetTiles = useLacksStreetTiles(viewport);
   const layout = useMapLayout(sheet !== null, selection.venue?.kind === 'fair' || !selectedVenueId);
@@ -51,7 +52,7 @@ export function MapScreen() {
     <View style={styles.screen}>
       <BaseMap
         ref={mapRef}
-        initialTarget={navigation.startCamera}
+        initialTarget={navigation.startTarget}
         padding={layout.mapPadding}
         overlays={overlays}
         onViewportChange={setViewport}
@@ -76,7 +77,7 @@ export function MapScreen() {
           <MapBottomControls venues={venues} onShowPosition={navigation.showPosition} />
         </View>
       )}
-      <MapSheet
+      <MapSheets
         sheet={sheet}
         selection={selection}
         venues={venues}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppStore } from '@/hooks/use-app-services';
@@ -13,18 +13,20 @@ import { getParentList } from '@/stores/map-store';
 interface SheetHeaderProps {
   label: string;
   title: string;
+  /** True for a list while one of its venues is open. */
+  isCovered?: boolean;
   children?: ReactNode;
 }
 
-export function SheetHeader({ label, title, children }: SheetHeaderProps) {
+export function SheetHeader({ label, title, isCovered = false, children }: SheetHeaderProps) {
   const closeSheet = useAppStore('map', (state) => state.closeSheet);
   const goBackInSheet = useAppStore('map', (state) => state.goBackInSheet);
   const hasParentList = useAppStore('map', (state) => getParentList(state.sheet) !== null);
-  useAnnouncement(title);
+  useAnnouncement(isCovered ? null : title);
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        {hasParentList && (
+        {hasParentList && !isCovered && (
           <IconButton
             icon="arrow-back"
             label={strings.map.sheet.backToList}
@@ -33,9 +35,7 @@ export function SheetHeader({ label, title, children }: SheetHeaderProps) {
         )}
         <View style={styles.titles}>
           <SectionLabel>{label}</SectionLabel>
-          <Text variant="title" role="heading" numberOfLines={3}>
-            {title}
-          </Text>
+          <Title variant="title" role="heading" numberOfLines={3} text={title} />
         </View>
         <IconButton icon="close" label={strings.common.close} onPress={closeSheet} />
       </View>

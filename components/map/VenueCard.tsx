@@ -1,6 +1,7 @@
 import { ExhibitionCard } from '@/components/exhibition/ExhibitionCard';
 import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
 import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
 import { useVenueLabel } from '@/hooks/map/use-venue-label';
 import { useAppStore } from '@/hooks/use-app-services';
 import { useVisitedIds } from '@/hooks/visits/use-visited-ids';
@@ -25,8 +26,11 @@ export function VenueCard({ venue }: { venue: VenuePin }) {
   return (
     <ExhibitionCard
       exhibition={{ ...cover, title: getDisplayName(venue) }}
-      subtitle={`${label} · ${describeExhibitions(venue)}`}
+      subtitle={describeExhibitions(venue)}
       onPress={() => openListedVenue(venue.id)}>
+      <Text variant="caption" bold>
+        {label}
+      </Text>
       <OpeningStatus venue={venue} variant="caption" />
       {visitedIds.has(venue.id) && <Tag label={strings.common.visited} />}
     </ExhibitionCard>

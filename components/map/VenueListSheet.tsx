@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { MapVenues } from '@/hooks/map/use-map-venues';
+import { usePausableValue } from '@/hooks/map/use-pausable-value';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
 import { sortVenues } from '@/libs/map/area';
@@ -16,19 +17,23 @@ interface VenueListSheetProps {
   venues: MapVenues;
   /** The pins that one press hit. Without it, the sheet lists the venues in view. */
   venueIds?: string[];
+  /** True while one of its venues is open, and the map shows that venue instead of the list's. */
+  isCovered: boolean;
   onZoomOut: () => void;
 }
 
-export function VenueListSheet({ venues, venueIds, onZoomOut }: VenueListSheetProps) {
+export function VenueListSheet({ venues, venueIds, isCovered, onZoomOut }: VenueListSheetProps) {
   const locationStore = useAppServices().stores.location;
   const hasFix = useAppStore('location', (state) => state.fix !== null);
   const { venuesInView, shownVenues, venueCountInView } = venues;
 
   // The position is read once per list, so that rows do not reorder under a walking user's finger.
-  const listedVenues = useMemo(() => {
+  const sortedVenues = useMemo(() => {
     const listed = venueIds ? shownVenues.filter(({ id }) => venueIds.includes(id)) : venuesInView;
     return sortVenues(listed, hasFix ? locationStore.getState().fix : null);
   }, [venueIds, shownVenues, venuesInView, hasFix, locationStore]);
+  const listedVenues = usePausableValue(sortedVenues, isCovered);
+  const hasGridClusters = venues.gridClusters.length > 0 && listedVenues.length === 0;
 
   const inViewLabel = hasFix ? texts.nearestFirst : texts.inView;
   return (
@@ -39,11 +44,12 @@ export function VenueListSheet({ venues, venueIds, onZoomOut }: VenueListSheetPr
       header={
         <SheetHeader
           label={venueIds ? texts.pressed : inViewLabel}
-          title={strings.map.venueCount(venueIds ? listedVenues.length : venueCountInView)}
+          title={strings.map.venueCount(hasGridClusters ? venueCountInView : listedVenues.length)}
+          isCovered={isCovered}
         />
       }
       empty={
-        venues.gridClusters.length > 0 ? (
+        hasGridClusters ? (
           <EmptyState icon="earth-outline" message={texts.tooMany} />
         ) : (
           <EmptyState

@@ -7,6 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
+import { Title, TitleItalic } from '@/components/ui/Title';
 import { spacing } from '@/constants/theme';
 import { useReviewForm } from '@/hooks/reviews/use-review-form';
 import type { ReviewSubject } from '@/hooks/reviews/use-review-subject';
@@ -25,6 +26,7 @@ const texts = strings.reviews;
 
 export function ReviewForm({ subject }: { subject: ReviewSubject }) {
   const { arrivedAt, exhibition, review } = subject.entry;
+  const { before, after } = texts.question;
   const visitDescription = useVisitDescription(arrivedAt);
   const { control, saveReview, deleteReview } = useReviewForm(subject);
   const thumb = useController({ control, name: 'thumb', rules: { required: texts.thumbRequired } });
@@ -37,13 +39,11 @@ export function ReviewForm({ subject }: { subject: ReviewSubject }) {
       <ScrollBody>
         <Notice tone="success" message={visitDescription} />
         <View style={styles.question}>
-          <Text variant="title" role="heading">
-            {texts.question.before}
-            <Text variant="title" italic>
-              {exhibition.title}
-            </Text>
-            {texts.question.after}
-          </Text>
+          <Title variant="title" role="heading" text={before + exhibition.title + after}>
+            {before}
+            <TitleItalic>{exhibition.title}</TitleItalic>
+            {after}
+          </Title>
           <ThumbChoice
             value={thumb.field.value}
             onChange={thumb.field.onChange}

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { useCurrentUser } from '@/hooks/account/use-current-user';
-import { useReportReview } from '@/hooks/reviews/use-reviews-query';
+import { useReportReview } from '@/hooks/reviews/use-report-review';
 import { useConfirm } from '@/hooks/ui/use-overlays';
 import type { Schemas } from '@/libs/api/types';
 import { formatMonthAndYear } from '@/libs/dates/dates';

@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useReviewsQuery } from '@/hooks/reviews/use-reviews-query';
-import { useVisitEntry } from '@/hooks/visits/use-visit-entries';
+import { useVisitEntry } from '@/hooks/visits/use-visit-entry';
 import type { Schemas } from '@/libs/api/types';
 import { getErrorMessage } from '@/libs/i18n/error-message';
 import { strings } from '@/libs/i18n/strings';

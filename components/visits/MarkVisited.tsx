@@ -6,10 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import { useMarkVisited } from '@/hooks/visits/use-mark-visited';
-import type { Schemas } from '@/libs/api/types';
 import { strings } from '@/libs/i18n/strings';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 
-export function MarkVisited({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
+export function MarkVisited({ exhibition }: { exhibition: ExhibitionOutline }) {
   const { permission, isGranted, isApproximate, action } = useLocationPermission();
   const { markVisited, isSampling, failureMessage, hasEntranceFix } = useMarkVisited(exhibition);
   const lacksLocation = permission !== null && (!isGranted || isApproximate) && !hasEntranceFix;

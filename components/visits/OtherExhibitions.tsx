@@ -13,9 +13,10 @@ import type { LocationFix } from '@/libs/adapters/location';
 import type { Schemas } from '@/libs/api/types';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 
 interface OtherExhibitionsProps {
-  exhibition: Schemas['Exhibition'];
+  exhibition: ExhibitionOutline;
   entranceFix: LocationFix;
 }
 
@@ -27,7 +28,7 @@ export function OtherExhibitions({
   const router = useRouter();
   const recordArrival = useRecordArrival();
   const { exhibitionIds: visitedIds } = useVisitedIds();
-  const { venue: details } = useVenueDetails(venue.id, [], 'all');
+  const { venue: details } = useVenueDetails(venue.id, 'all');
   const exhibitions = details?.exhibitions.filter((other) => other.id !== id) ?? [];
   if (exhibitions.length === 0) return null;
 

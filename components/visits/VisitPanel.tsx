@@ -12,9 +12,9 @@ import { useNow } from '@/hooks/use-now';
 import { useEntranceFix } from '@/hooks/visits/use-entrance-fix';
 import { useKeepEntranceFix } from '@/hooks/visits/use-keep-entrance-fix';
 import { useRefusal } from '@/hooks/visits/use-user-queue';
-import { useVisitEntry } from '@/hooks/visits/use-visit-entries';
-import type { Schemas } from '@/libs/api/types';
+import { useVisitEntry } from '@/hooks/visits/use-visit-entry';
 import { strings } from '@/libs/i18n/strings';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 import { getEntrances } from '@/libs/visits/entrance-fixes';
 import { findDateFailure } from '@/libs/visits/visit-qualification';
 
@@ -38,7 +38,7 @@ function GuestCard() {
 }
 
 /** An exhibition's "Mark as visited" or, after the visit, its "Rate". */
-export function VisitPanel({ exhibition }: { exhibition: Schemas['Exhibition'] }) {
+export function VisitPanel({ exhibition }: { exhibition: ExhibitionOutline }) {
   const user = useCurrentUser();
   const entry = useVisitEntry(exhibition);
   const refusal = useRefusal(exhibition.id);

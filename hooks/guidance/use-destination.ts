@@ -25,7 +25,8 @@ export function useDestination(venueId: string, exhibitionId: string | undefined
   });
   const bookmark = useAppStore('bookmarks', (state) => state.exhibitions[exhibitionId ?? '']);
   const loadedExhibition = exhibitionQuery.data ?? bookmark;
-  const venueDetails = useVenueDetails(loadedExhibition ? null : venueId, []);
+  const mapFilter = useAppStore('map', (state) => state.filter);
+  const venueDetails = useVenueDetails(loadedExhibition ? null : venueId, mapFilter);
   const fairVenue =
     venueDetails.venue?.kind === 'fair' && !exhibitionId ? venueDetails.venue : undefined;
   usePrefetchBooths(fairVenue);

@@ -5,6 +5,7 @@ import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { unwrapResponse, type ApiClient } from '@/libs/api/api-client';
 import { sortByDistance, type Coordinate } from '@/libs/geo/coordinates';
 import { getViewportCandidates, type Candidate } from '@/libs/itinerary/candidates';
+import { formatBounds } from '@/libs/map/viewport';
 
 /** About 2 km, 700 m and 200 m. A crowded viewport comes without exhibitions, so a smaller one follows. */
 const SEARCH_RADII_DEGREES = [0.018, 0.006, 0.002];
@@ -17,14 +18,12 @@ async function fetchNearbyCandidates(
 ): Promise<Candidate[]> {
   for (const latRadius of SEARCH_RADII_DEGREES) {
     const lngRadius = latRadius / Math.cos((center.lat * Math.PI) / 180);
-    const bbox = [
-      center.lng - lngRadius,
-      center.lat - latRadius,
-      center.lng + lngRadius,
-      center.lat + latRadius,
-    ]
-      .map((degrees) => degrees.toFixed(4))
-      .join(',');
+    const bbox = formatBounds({
+      west: center.lng - lngRadius,
+      south: center.lat - latRadius,
+      east: center.lng + lngRadius,
+      north: center.lat + latRadius,
+    });
     const viewport = await unwrapResponse(
       api.GET('/venues', { params: { query: { bbox } }, signal }),
     );

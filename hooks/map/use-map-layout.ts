@@ -27,14 +27,15 @@ export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
     (topControlsFitWithSheet ? TOP_CONTROLS_HEIGHT : 0) +
     (isOffline ? OFFLINE_BANNER_HEIGHT : 0);
   const maxSheetHeight = screenHeight - topWithSheet - MIN_MAP_HEIGHT;
-  const listHeight = topControlsFitWithSheet ? screenHeight * LIST_HEIGHT_FRACTION : maxSheetHeight;
-  const sheetHeight = Math.round(
-    Math.min(isListSheet ? listHeight : contentHeight, maxSheetHeight),
+  const limitHeight = (height: number) => Math.round(Math.min(height, maxSheetHeight));
+  const listHeight = limitHeight(
+    screenHeight * (topControlsFitWithSheet ? LIST_HEIGHT_FRACTION : 1),
   );
+  const sheetHeight = isListSheet ? listHeight : limitHeight(contentHeight);
 
   return {
     insets,
-    isListSheet,
+    listHeight,
     sheetHeight,
     setContentHeight,
     showsTopControls: !isSheetOpen || topControlsFitWithSheet,

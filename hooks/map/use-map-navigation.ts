@@ -6,11 +6,12 @@ import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import type { Coordinate } from '@/libs/geo/coordinates';
 import { playSelectionHaptic } from '@/libs/haptics/haptics';
 import type { VenueDetails, VenuePin } from '@/libs/map/area';
-import type { BaseMapHandle, CameraTarget } from '@/libs/map/camera';
+import { createNearbyTarget, type BaseMapHandle, type CameraTarget } from '@/libs/map/camera';
 import { SINGLE_PIN_ZOOM, type Pins } from '@/libs/map/pin-index';
 import type { Viewport } from '@/libs/map/viewport';
 
-import { createNearbyCamera, useStartCamera } from './use-start-camera';
+import { useListCamera } from './use-list-camera';
+import { useStartTarget } from './use-start-target';
 
 const ZOOM_OUT_STEP = 3;
 
@@ -29,9 +30,10 @@ export function useMapNavigation(options: MapNavigationOptions) {
   const isFocused = useIsFocused();
   const requestedCamera = useAppStore('map', (state) => state.requestedCamera);
   const zoom = viewport?.camera.zoom ?? 0;
-  const startCamera = useStartCamera((camera) =>
-    mapRef.current?.showTarget(camera, { isAnimated: false }),
+  const startTarget = useStartTarget((target) =>
+    mapRef.current?.showTarget(target, { isAnimated: false }),
   );
+  useListCamera(mapRef, viewport);
 
   useEffect(() => {
     if (!isFocused || !requestedCamera) return;
@@ -76,10 +78,10 @@ export function useMapNavigation(options: MapNavigationOptions) {
   }
 
   return {
-    startCamera,
+    startTarget,
     handleGestureStart,
     handlePress,
-    showPosition: (position: Coordinate) => showTarget(createNearbyCamera(position, zoom)),
+    showPosition: (position: Coordinate) => showTarget(createNearbyTarget(position, zoom)),
     zoomOut() {
       if (viewport) showTarget({ ...viewport.camera, zoom: Math.max(0, zoom - ZOOM_OUT_STEP) });
     },

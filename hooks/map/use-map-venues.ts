@@ -5,6 +5,7 @@ import { useNow } from '@/hooks/use-now';
 import type { Coordinate } from '@/libs/geo/coordinates';
 import { getCurrentVenues } from '@/libs/map/area';
 import { STREET_MIN_ZOOM } from '@/libs/map/map-style';
+import { createVenueFilter } from '@/libs/map/venue-filter';
 import { containsCoordinate, type Viewport } from '@/libs/map/viewport';
 import { isOpenAt } from '@/libs/opening-hours/opening-status';
 
@@ -15,8 +16,13 @@ export function useMapVenues(viewport: Viewport | null) {
   const mapStore = useAppServices().stores.map;
   const filter = useAppStore('map', (state) => state.filter);
   const isOpenNowOnly = useAppStore('map', (state) => state.isOpenNowOnly);
-  const nowMs = useNow();
-  const { venues: loadedVenues, clusters, ...status } = useAreaQuery(viewport, filter);
+  const now = useNow();
+  const {
+    venues: loadedVenues,
+    clusters,
+    needsFiltering,
+    ...status
+  } = useAreaQuery(viewport, filter);
 
   const loadedCamera = status.isLoaded ? viewport?.camera : undefined;
   useEffect(() => {
@@ -25,13 +31,18 @@ export function useMapVenues(viewport: Viewport | null) {
     }
   }, [loadedCamera, mapStore]);
 
-  const currentVenues = useMemo(() => getCurrentVenues(loadedVenues, nowMs), [loadedVenues, nowMs]);
+  const { matchingVenues: currentVenues, undecidedVenues } = useMemo(() => {
+    const venues = getCurrentVenues(loadedVenues, now);
+    return needsFiltering
+      ? createVenueFilter(venues, filter)
+      : { matchingVenues: venues, undecidedVenues: [] };
+  }, [loadedVenues, now, needsFiltering, filter]);
   const shownVenues = useMemo(
     () =>
       isOpenNowOnly
-        ? currentVenues.filter((venue) => isOpenAt(venue.openingSchedule, nowMs))
+        ? currentVenues.filter((venue) => isOpenAt(venue.openingSchedule, now))
         : currentVenues,
-    [currentVenues, isOpenNowOnly, nowMs],
+    [currentVenues, isOpenNowOnly, now],
   );
 
   const inView = useMemo(() => {
@@ -41,8 +52,9 @@ export function useMapVenues(viewport: Viewport | null) {
     const venueCountInView = clusters
       .filter(isInView)
       .reduce((total, cluster) => total + cluster.venueCount, venuesInView.length);
-    return { venuesInView, venueCountInView };
-  }, [shownVenues, clusters, viewport]);
+    const undecidedCountInView = undecidedVenues.filter(isInView).length;
+    return { venuesInView, venueCountInView, undecidedCountInView };
+  }, [shownVenues, undecidedVenues, clusters, viewport]);
 
   return { ...status, ...inView, currentVenues, shownVenues, gridClusters: clusters };
 }

@@ -1,58 +1,50 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAppServices, useAppStore } from '@/hooks/use-app-services';
+import { useAppServices } from '@/hooks/use-app-services';
 import { useNow } from '@/hooks/use-now';
-import { unwrapResponse } from '@/libs/api/api-client';
 import type { Schemas } from '@/libs/api/types';
 import { mergeAreaVenues, removeEndedExhibitions, type VenuePin } from '@/libs/map/area';
+import { createVenueFilter } from '@/libs/map/venue-filter';
 
-import { getCachedAreas } from './use-area-query';
+import { getCachedAreas, getVenueQueryOptions } from './map-queries';
 
-function findDetails(venues: VenuePin[], venueId: string | null) {
+type ExhibitionFilter = Schemas['ExhibitionFilter'];
+
+function findDetails(venues: VenuePin[], venueId: string) {
   return venues.find(({ id }) => id === venueId)?.details;
 }
 
-/**
- * What a venue's sheet shows. It is requested only when `loadedVenues` does not carry it.
- * `filterOverride` replaces the map's filter in that request.
- */
+function findCachedDetails(queryClient: QueryClient, venueId: string, filter: ExhibitionFilter) {
+  const details = findDetails(mergeAreaVenues(getCachedAreas(queryClient, filter)), venueId);
+  if (details) return details;
+  const allVenues = mergeAreaVenues(getCachedAreas(queryClient, 'all'));
+  const unfilteredDetails = findDetails(allVenues, venueId);
+  return unfilteredDetails && createVenueFilter(allVenues, filter).filterDetails(unfilteredDetails);
+}
+
+/** What a venue's sheet shows. It is requested only when `loadedVenues` does not carry it. */
 export function useVenueDetails(
   venueId: string | null,
-  loadedVenues: VenuePin[],
-  filterOverride?: Schemas['ExhibitionFilter'],
+  filter: ExhibitionFilter,
+  loadedVenues: VenuePin[] = [],
 ) {
   const { api } = useAppServices();
   const queryClient = useQueryClient();
-  const mapFilter = useAppStore('map', (state) => state.filter);
-  const filter = filterOverride ?? mapFilter;
-  const nowMs = useNow();
-  const loadedDetails = findDetails(loadedVenues, venueId);
+  const now = useNow();
+  const pin = loadedVenues.find(({ id }) => id === venueId);
+  const loadedDetails = pin?.details;
+  const missingVenueId = loadedDetails ? null : venueId;
 
-  const { data, error, refetch } = useQuery({
-    queryKey: ['map-venue', venueId, filter],
-    queryFn:
-      venueId === null || loadedDetails
-        ? skipToken
-        : ({ signal }) =>
-            unwrapResponse(
-              api.GET('/venues/{id}', {
-                params: { path: { id: venueId }, query: { filter } },
-                signal,
-              }),
-            ),
-    staleTime: 0,
-    meta: { persist: true },
-  });
-
-  const cachedDetails = useMemo(() => {
-    if (venueId === null || loadedDetails) return undefined;
-    return findDetails(mergeAreaVenues(getCachedAreas(queryClient, mapFilter)), venueId);
-  }, [venueId, loadedDetails, queryClient, mapFilter]);
+  const { data, error, refetch } = useQuery(getVenueQueryOptions(api, missingVenueId, filter));
+  const cachedDetails = useMemo(
+    () => (missingVenueId ? findCachedDetails(queryClient, missingVenueId, filter) : undefined),
+    [missingVenueId, queryClient, filter],
+  );
 
   const details = loadedDetails ?? data ?? cachedDetails;
-  const venue = useMemo(() => details && removeEndedExhibitions(details, nowMs), [details, nowMs]);
-  return { venue, error, refetch };
+  const venue = useMemo(() => details && removeEndedExhibitions(details, now), [details, now]);
+  return { venue, pin, error, refetch };
 }
 
 export type VenueDetailsResult = ReturnType<typeof useVenueDetails>;

@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { useCurrentUser } from '@/hooks/account/use-current-user';
 import { useExhibitionQuery } from '@/hooks/exhibition/use-exhibition-query';
-import { useVisitEntries, useVisitEntry } from '@/hooks/visits/use-visit-entries';
+import { useVisitEntries } from '@/hooks/visits/use-visit-entries';
+import { useVisitEntry } from '@/hooks/visits/use-visit-entry';
 import { findVisitEntry, type VisitEntry } from '@/libs/visits/visit-entries';
 
 export interface ReviewSubject {

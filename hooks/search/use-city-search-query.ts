@@ -18,12 +18,14 @@ export function isSearchable(text: string): boolean {
 export function useCitySearchQuery(text: string) {
   const { api } = useAppServices();
   const isMember = useCurrentUser() !== null;
-  const query = { q: useDebouncedValue(text.trim(), DEBOUNCE_MS), ...useGuestPosition() };
+  const searchedText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
+  const guestPosition = useGuestPosition();
+  const query = { q: searchedText, ...guestPosition };
   return useQuery({
     queryKey: ['cities', query, isMember],
     async queryFn({ signal }) {
       const { cities } = await unwrapResponse(api.GET('/cities', { params: { query }, signal }));
-      return { cities, searchedText: query.q };
+      return { cities, searchedText };
     },
     placeholderData: keepPreviousData,
   });

@@ -15,7 +15,7 @@ export function useKeepEntranceFix(entrances: Entrance[]): void {
       const { fix } = location.getState();
       for (const entrance of entrances) {
         if (fix && isQualifyingFix(fix, entrance, Date.now())) {
-          entranceFixes.getState().keep({ userId, venueId: entrance.id, fix });
+          entranceFixes.getState().keepFix({ userId, venueId: entrance.id, fix });
         }
       }
     };

@@ -4,9 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useAppServices } from '@/hooks/use-app-services';
 import { useUnitSystem } from '@/hooks/use-formats';
 import type { LocationFix } from '@/libs/adapters/location';
-import type { Schemas } from '@/libs/api/types';
 import { playSuccessHaptic } from '@/libs/haptics/haptics';
 import { strings } from '@/libs/i18n/strings';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 import { formatDistance } from '@/libs/units/units';
 import { getEntrances } from '@/libs/visits/entrance-fixes';
 import { sampleFixes, type SamplingResult } from '@/libs/visits/fix-sampling';
@@ -16,7 +16,7 @@ import { useEntranceFix } from './use-entrance-fix';
 import { useRecordArrival } from './use-record-arrival';
 
 /** "Mark as visited": submits today's entrance fix, or else samples the position. */
-export function useMarkVisited(exhibition: Schemas['Exhibition']) {
+export function useMarkVisited(exhibition: ExhibitionOutline) {
   const { location } = useAppServices().stores;
   const navigation = useNavigation<{ setParams: (params: { arrived: string }) => void }>();
   const unitSystem = useUnitSystem();

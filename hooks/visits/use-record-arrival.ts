@@ -25,7 +25,7 @@ export function useRecordArrival(): (arrival: Arrival) => void {
     ({ venue, exhibition, fix }) => {
       const userId = session.getState().user?.id;
       if (!userId) return;
-      entranceFixes.getState().keep({ userId, venueId: venue.id, fix });
+      entranceFixes.getState().keepFix({ userId, venueId: venue.id, fix });
       if (
         !exhibition ||
         visitedIds.has(exhibition.id) ||

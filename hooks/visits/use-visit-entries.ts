@@ -2,8 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
-import type { Schemas } from '@/libs/api/types';
-import { applyWrite, findVisitEntry, toVisitEntries } from '@/libs/visits/visit-entries';
+import { applyWrite } from '@/libs/visits/visit-entries';
 
 import { useUserQueue } from './use-user-queue';
 import { getVisitPagesQueryOptions } from './visit-queries';
@@ -26,13 +25,4 @@ export function useVisitEntries() {
   }, [pages, writes]);
 
   return { ...visits, query };
-}
-
-/** The member's visit to `exhibition` and their review, with the queued writes applied. */
-export function useVisitEntry(exhibition: Schemas['Exhibition'] | undefined) {
-  const { writes } = useUserQueue();
-  return (
-    exhibition &&
-    findVisitEntry(writes.reduce(applyWrite, toVisitEntries(exhibition)), exhibition.id)
-  );
 }

@@ -17,20 +17,20 @@ export function getDisplayName(venue: VenuePin): string {
   return venue.details?.fair?.name ?? venue.name;
 }
 
-export function removeEndedExhibitions(venue: VenueDetails, nowMs: number): VenueDetails {
-  const exhibitions = venue.exhibitions.filter((exhibition) => !hasEnded(exhibition, nowMs));
+export function removeEndedExhibitions(venue: VenueDetails, now: number): VenueDetails {
+  const exhibitions = venue.exhibitions.filter((exhibition) => !hasEnded(exhibition, now));
   const venueIds = new Set(exhibitions.map((exhibition) => exhibition.venueId));
   const exhibitors = venue.exhibitors.filter((exhibitor) => venueIds.has(exhibitor.id));
   return { ...venue, exhibitions, exhibitors };
 }
 
 /** A stored response can be days old, so what has ended since is taken out of it. */
-export function getCurrentVenues(venues: VenuePin[], nowMs: number): VenuePin[] {
+export function getCurrentVenues(venues: VenuePin[], now: number): VenuePin[] {
   return venues
-    .filter((venue) => !hasEnded(venue, nowMs))
+    .filter((venue) => !hasEnded(venue, now))
     .map((venue) => {
       if (!venue.details) return venue;
-      const details = removeEndedExhibitions(venue.details, nowMs);
+      const details = removeEndedExhibitions(venue.details, now);
       return {
         ...venue,
         details,

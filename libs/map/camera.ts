@@ -13,6 +13,10 @@ export const MAX_ZOOM = 19;
 
 export const WORLD_CAMERA: MapCamera = { lat: 15, lng: -20, zoom: 0.8 };
 
+const NEARBY_ZOOM = 14.5;
+/** About 400 m, a five-minute walk. */
+const NEARBY_RADIUS_DEGREES = 0.0036;
+
 const DEFAULT_MAX_FIT_ZOOM = 17;
 
 /** Leaves room for a pin's image, which stands above its coordinate. */
@@ -40,6 +44,17 @@ export type CameraTarget = MapCamera | FitTarget;
 
 export interface BaseMapHandle {
   showTarget(target: CameraTarget, options?: { isAnimated?: boolean }): void;
+  /** Returns to a camera that a viewport reported, whatever the padding is now. */
+  restoreCamera(camera: MapCamera): void;
+}
+
+/** The surroundings of a position. A short screen zooms out to keep them clear of its controls. */
+export function createNearbyTarget({ lat, lng }: Coordinate, minZoom = 0): CameraTarget {
+  return {
+    coordinates: [-1, 1].map((sign) => ({ lat: lat + sign * NEARBY_RADIUS_DEGREES, lng })),
+    minZoom,
+    maxZoom: Math.max(minZoom, NEARBY_ZOOM),
+  };
 }
 
 function getExtent(values: number[]): { center: number; span: number } {

@@ -1,7 +1,6 @@
 import { pinColors } from '@/constants/map-colors';
 import type { LocationFix } from '@/libs/adapters/location';
 import type { MapOverlay, OverlayLayer } from '@/libs/adapters/map';
-import type { Coordinate } from '@/libs/geo/coordinates';
 
 import { createFeatureCollection, createPointFeature } from './geojson';
 
@@ -31,11 +30,9 @@ const layers: OverlayLayer[] = [
   },
 ];
 
-export function isCoarseFix(fix: LocationFix | null): boolean {
-  return fix !== null && fix.accuracyM > MAX_DOT_ACCURACY_METERS;
-}
-
-export function createPositionOverlay(position: Coordinate | null, isCoarse = false): MapOverlay {
-  const features = position ? [createPointFeature(position, { hasDot: !isCoarse })] : [];
+export function createPositionOverlay(position: Omit<LocationFix, 'timestamp'> | null): MapOverlay {
+  const features = position
+    ? [createPointFeature(position, { hasDot: position.accuracyM <= MAX_DOT_ACCURACY_METERS })]
+    : [];
   return { id: 'position', data: createFeatureCollection(features), layers };
 }

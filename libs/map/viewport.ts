@@ -37,6 +37,11 @@ export function createViewport(camera: MapCamera, { width, height }: ViewSize): 
   return { camera, bounds };
 }
 
+/** As the API's `bbox` parameter. */
+export function formatBounds({ west, south, east, north }: Bounds): string {
+  return [west, south, east, north].map((degrees) => degrees.toFixed(6)).join(',');
+}
+
 export function containsCoordinate(bounds: Bounds, { lat, lng }: Coordinate): boolean {
   return (
     lat >= bounds.south &&

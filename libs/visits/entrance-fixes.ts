@@ -1,7 +1,7 @@
 import type { LocationFix } from '@/libs/adapters/location';
-import type { Schemas } from '@/libs/api/types';
 import { toIsoDate } from '@/libs/dates/dates';
 import type { Coordinate } from '@/libs/geo/coordinates';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 
 import { isQualifyingFix } from './visit-qualification';
 
@@ -34,7 +34,7 @@ export function findEntranceFix(
 }
 
 /** The entrances at which a visit counts: the venue's and, for a booth, its fair's. */
-export function getEntrances({ venue, fair }: Schemas['Exhibition']): Entrance[] {
+export function getEntrances({ venue, fair }: ExhibitionOutline): Entrance[] {
   const isBooth = fair !== null && fair.id === venue.parentFairId;
   return isBooth ? [venue, { id: fair.venueId, lat: fair.lat, lng: fair.lng }] : [venue];
 }

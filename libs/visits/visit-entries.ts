@@ -1,4 +1,5 @@
 import type { Schemas } from '@/libs/api/types';
+import type { ExhibitionOutline } from '@/libs/map/exhibition-outline';
 import type { QueuedWrite } from '@/libs/write-queue/write-queue';
 
 export type VisitEntry = Schemas['VisitEntry'];
@@ -14,8 +15,8 @@ export function toVisitedExhibition(
 }
 
 /** The caller's visit to `exhibition` as a list of one entry, or an empty list. */
-export function toVisitEntries(exhibition: Schemas['Exhibition']): VisitEntry[] {
-  const { visit, review, venue } = exhibition;
+export function toVisitEntries(exhibition: ExhibitionOutline): VisitEntry[] {
+  const { visit, review = null, venue } = exhibition;
   if (!visit) return [];
   return [
     { arrivedAt: visit.arrivedAt, exhibition: toVisitedExhibition(exhibition, venue.city), review },

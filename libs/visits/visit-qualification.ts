@@ -1,5 +1,6 @@
 import type { LocationFix } from '@/libs/adapters/location';
 import { limits } from '@/libs/api/generated/limits';
+import { hasEnded } from '@/libs/exhibition/exhibition-dates';
 import { getDistanceMeters, type Coordinate } from '@/libs/geo/coordinates';
 
 const MAX_FIX_AGE_MS = 30_000;
@@ -35,5 +36,5 @@ export function findDateFailure(
   timestamp: number,
 ): DateFailure | null {
   if (timestamp < Date.parse(startsAt)) return 'exhibition_not_started';
-  return timestamp >= Date.parse(endsAt) ? 'exhibition_ended' : null;
+  return hasEnded({ endsAt }, timestamp) ? 'exhibition_ended' : null;
 }

@@ -1,18 +1,20 @@
 import type { MapCamera } from '@/libs/adapters/map';
 import type { Coordinate } from '@/libs/geo/coordinates';
-import { resolveCamera } from '@/libs/map/camera';
+import { createNearbyTarget, resolveCamera } from '@/libs/map/camera';
 import { getWorldSize, projectCoordinate } from '@/libs/map/mercator';
+
+import { moveNorth } from '../../support/visit-fixtures';
 
 const size = { width: 390, height: 844 };
 const padding = { top: 150, bottom: 400 };
 const entrance = { lat: 60.1685, lng: 24.944 };
 
-function getScreenPoint(coordinate: Coordinate, camera: MapCamera) {
+function getScreenPoint(coordinate: Coordinate, camera: MapCamera, { width, height } = size) {
   const point = projectCoordinate(coordinate);
   const center = projectCoordinate(camera);
   return {
-    x: size.width / 2 + (point.x - center.x) * getWorldSize(camera.zoom),
-    y: size.height / 2 + (point.y - center.y) * getWorldSize(camera.zoom),
+    x: width / 2 + (point.x - center.x) * getWorldSize(camera.zoom),
+    y: height / 2 + (point.y - center.y) * getWorldSize(camera.zoom),
   };
 }
 
@@ -38,5 +40,22 @@ describe('resolveCamera', () => {
 
   it('stops at maxZoom for a single coordinate', () => {
     expect(resolveCamera({ coordinates: [entrance], maxZoom: 15 }, size, padding).zoom).toBe(15);
+  });
+});
+
+describe('createNearbyTarget', () => {
+  it('keeps a pin 400 m away clear of the controls of a 320 × 568 screen', () => {
+    const smallSize = { width: 320, height: 568 };
+    const controls = { top: 128, bottom: 90 };
+    const camera = resolveCamera(createNearbyTarget(entrance), smallSize, controls);
+    const getY = (meters: number) =>
+      getScreenPoint(moveNorth(entrance, meters), camera, smallSize).y;
+
+    expect(getY(400)).toBeGreaterThan(controls.top);
+    expect(getY(-400)).toBeLessThan(smallSize.height - controls.bottom);
+  });
+
+  it('keeps a closer zoom', () => {
+    expect(resolveCamera(createNearbyTarget(entrance, 17), size, padding).zoom).toBe(17);
   });
 });

@@ -1,6 +1,8 @@
 import { validateStyleMin, type StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { ColorScheme } from '@/constants/theme';
+import { createRouteOverlay } from '@/libs/guidance/route-overlay';
+import { createWaypointOverlay } from '@/libs/itinerary/itinerary-overlays';
 import { createMapStyle } from '@/libs/map/map-style';
 import { pinLayers, createPinNameLayer } from '@/libs/map/pin-layers';
 import { createPositionOverlay } from '@/libs/map/position-overlay';
@@ -17,7 +19,13 @@ describe.each(['light', 'dark'] as const)('the %s map style', (scheme) => {
   it('is valid together with the overlay layers', () => {
     const style = createStyle(scheme);
     const { data, layers: positionLayers } = createPositionOverlay(null);
-    const overlayLayers = [...pinLayers, createPinNameLayer(scheme), ...positionLayers];
+    const overlayLayers = [
+      ...pinLayers,
+      createPinNameLayer(scheme),
+      ...positionLayers,
+      ...createRouteOverlay([]).layers,
+      ...createWaypointOverlay([]).layers,
+    ];
 
     const errors = validateStyleMin({
       ...style,

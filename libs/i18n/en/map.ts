@@ -24,6 +24,12 @@ export const map = {
     filteredMessage: 'Your filters may be hiding shows in this area.',
   },
   loadFailed: 'Shows here didn’t load',
+  undecidedOffline: (count: number) =>
+    `${formatCount(count, 'venue')} here can’t be filtered until you’re back online.`,
+  outline: {
+    title: 'The rest needs a connection',
+    message: 'This show’s text, works and reviews aren’t saved on this phone.',
+  },
   location: {
     undeterminedTitle: 'See what’s on around you',
     undetermined: 'With your location, Vernimap finds the shows nearby and walks you to the door.',

@@ -1,21 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
-import type { MapCamera } from '@/libs/adapters/map';
-import type { Coordinate } from '@/libs/geo/coordinates';
-import { WORLD_CAMERA } from '@/libs/map/camera';
-
-const NEARBY_ZOOM = 14.5;
-
-export function createNearbyCamera({ lat, lng }: Coordinate, minZoom = 0): MapCamera {
-  return { lat, lng, zoom: Math.max(minZoom, NEARBY_ZOOM) };
-}
+import { createNearbyTarget, WORLD_CAMERA, type CameraTarget } from '@/libs/map/camera';
 
 /**
- * The camera that the map opens with. It improves as the permission and the first fix arrive,
+ * The target that the map opens with. It improves as the permission and the first fix arrive,
  * and `onChange` reports each improvement until the user has chosen a view.
  */
-export function useStartCamera(onChange: (camera: MapCamera) => void): MapCamera {
+export function useStartTarget(onChange: (target: CameraTarget) => void): CameraTarget {
   const { stores } = useAppServices();
   const [lastCamera] = useState(stores.map.getState().lastCamera);
   const hasFix = useAppStore('location', (state) => state.fix !== null);
@@ -23,16 +15,16 @@ export function useStartCamera(onChange: (camera: MapCamera) => void): MapCamera
   const isOffline = useAppStore('connectivity', (state) => state.isOffline);
   const opensOnWorld = !hasFix && isDenied && !isOffline;
 
-  function getStartCamera(): MapCamera {
+  function getStartTarget(): CameraTarget {
     const { fix } = stores.location.getState();
-    if (fix) return createNearbyCamera(fix);
+    if (fix) return createNearbyTarget(fix);
     return opensOnWorld ? WORLD_CAMERA : (lastCamera ?? WORLD_CAMERA);
   }
 
   const reportChange = useEffectEvent(() => {
-    if (!stores.map.getState().hasUserChosenView) onChange(getStartCamera());
+    if (!stores.map.getState().hasUserChosenView) onChange(getStartTarget());
   });
   useEffect(() => reportChange(), [hasFix, opensOnWorld]);
 
-  return useState(getStartCamera)[0];
+  return useState(getStartTarget)[0];
 }
