@@ -1,3 +1,4 @@
+import { POSITION_PRESETS } from '../../dev/preview/device-state';
 import { findExhibition, findVenue } from '../support/database';
 import { bookmarkExhibitions, findWaypointExhibitions, planItinerary } from '../support/itinerary';
 import { waitForMap } from '../support/map';
@@ -32,12 +33,47 @@ test('guidance', async ({ page, phone, captureScreen }) => {
     isConnected: true,
   });
   await captureState('guidance-long-walk', 'Open in maps app');
+  await phone.openApp(path, {
+    position: offsetNorth(exhibition, 600),
+    isPrecise: false,
+    accuracyM: 3000,
+  });
+  await captureState('guidance-approximate', 'only an approximate location');
   await phone.update({ permission: 'denied' });
   await expect(page.getByText('Location is off').last()).toBeVisible();
   await captureScreen('guidance-location-denied');
 });
 
-test('saved shows and a walk', async ({ page, phone, captureScreen }) => {
+test('guidance, loading and error', async ({ page, phone, captureScreen }) => {
+  const { id } = await findVenue('Northlight Hall');
+  await page.route('**/venues/*', () => {});
+  await page.route('**/venues?*', () => {});
+  await phone.openApp(`/guidance?venueId=${id}`);
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await captureScreen('guidance-loading');
+  await phone.openApp(`/guidance?venueId=${id}`, { isConnected: false });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('guidance-error');
+});
+
+test('planning without a result', async ({ page, phone, captureScreen }) => {
+  await phone.openApp('/itinerary/active');
+  await expect(page.getByText('There’s no walk under way.')).toBeVisible();
+  await captureScreen('itinerary-none');
+
+  await bookmarkExhibitions(page, phone, await findWaypointExhibitions(1));
+  await phone.openApp('/itinerary', { position: POSITION_PRESETS.Cologne, isConnected: false });
+  await page.getByRole('button', { name: /^Plan a walk to/ }).click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await captureScreen('itinerary-form-offline');
+
+  await phone.update({ isConnected: true });
+  await page.getByRole('button', { name: /^Plan a walk to/ }).click();
+  await expect(page.getByText('Nothing fits')).toBeVisible();
+  await captureScreen('itinerary-nothing-fits');
+});
+
+test('bookmarks and an itinerary', async ({ page, phone, captureScreen }) => {
   await phone.openApp('/bookmarks');
   await expect(page.getByText('Nothing saved yet')).toBeVisible();
   await captureScreen('bookmarks-empty');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { Schemas } from '../../libs/api/types';
 import { findVenue } from '../support/database';
 import { moveMap, tapPin, waitForMap } from '../support/map';
 import { expect, test } from '../support/test';
@@ -62,6 +63,10 @@ test('empty area, error and offline', async ({ page, phone, captureScreen }) => 
   await phone.openApp('/', { isConnected: false });
   await waitForVenues(page);
   await captureScreen('map-offline');
+  await page.getByRole('radio', { name: 'Fair participants' }).click();
+  await waitForMap(page);
+  await captureScreen('map-offline-filter');
+  await page.getByRole('radio', { name: 'All' }).click();
   await openVenue(page, 'Galleria Kajo');
   await captureScreen('map-offline-venue-sheet');
   await closeSheet(page);
@@ -70,6 +75,31 @@ test('empty area, error and offline', async ({ page, phone, captureScreen }) => 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await waitForMap(page);
   await captureScreen('map-error');
+});
+
+test('loading, and a sheet that loads on demand', async ({ page, phone, captureScreen }) => {
+  const areaResponse = Promise.withResolvers<void>();
+  await page.route('**/venues?*', async (route) => {
+    const response = await route.fetch();
+    const { venues, clusters } = (await response.json()) as Schemas['Viewport'];
+    await areaResponse.promise;
+    // As the server answers for a crowded area.
+    const json = { clusters, venues: venues.map((venue) => ({ ...venue, details: undefined })) };
+    await route.fulfill({ response, json });
+  });
+  await phone.openApp('/');
+  await expect(page.getByRole('button', { name: 'Loading' })).toBeVisible();
+  await waitForMap(page);
+  await captureScreen('map-loading');
+  areaResponse.resolve();
+
+  await page.route('**/venues/*', () => {});
+  await moveMap(page, { ...(await findVenue('Galleria Kajo')), zoom: 16.5 });
+  await tapPin(page, { name: 'Galleria Kajo' });
+  await captureScreen('map-venue-sheet-loading');
+  await phone.update({ isConnected: false });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('map-venue-sheet-error');
 });
 
 test('location states', async ({ page, phone, captureScreen }) => {

@@ -18,7 +18,12 @@ test('City Search of a guest', async ({ page, phone, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen('search-offline');
 
-  await phone.openApp('/search', { isConnected: true, permission: 'denied' });
+  await page.route('**/cities?*', () => {});
+  await phone.openApp('/search', { isConnected: true });
+  await searchCity(page, 'Bonn');
+  await captureScreen('search-loading');
+
+  await phone.openApp('/search', { permission: 'denied' });
   await expect(page.getByText('Search needs a location or an account')).toBeVisible();
   await captureScreen('search-no-location');
 });

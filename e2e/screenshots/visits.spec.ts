@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { findExhibition, findVenue, runSql } from '../support/database';
+import { moveMap, tapPin } from '../support/map';
 import { expect, getButton, saveReview, test } from '../support/member-test';
 import { offsetNorth } from '../support/phone';
 import { signIn } from '../support/sign-in';
@@ -37,6 +38,7 @@ test('My Visits, loading and error', async ({ page, phone, captureScreen }) => {
   await signIn(page, phone);
   await phone.openApp('/visits');
   await captureScreen('visits-loading');
+  await phone.openApp('/visits', { isConnected: false });
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('visits-error');
 });
@@ -62,6 +64,26 @@ test('marking a visit', async ({ page, phone, member: _member, captureScreen }) 
   await markButton.click();
   await scrollToCenter(page.getByText('Also on here'));
   await captureScreen('visit-marked');
+});
+
+test('a booth without a network', async ({ page, phone, member: _member, captureScreen }) => {
+  const hall = await findVenue('Northlight Hall');
+  await phone.openApp('/', { position: offsetNorth(hall, 5) });
+  await moveMap(page, { ...hall, zoom: 16.5 });
+  await tapPin(page, { type: 'fair' });
+  await phone.update({ isConnected: false });
+  await page.getByRole('button', { name: /booth/ }).first().click();
+  await expect(page.getByText('The rest needs a connection')).toBeVisible();
+  await captureScreen('exhibition-outline');
+  await getButton(page, 'Mark as visited').click();
+  await expect(getButton(page, 'Rate')).toBeVisible();
+  await captureScreen('exhibition-outline-visited');
+});
+
+test('Review Composer without a visit', async ({ page, phone, member: _member, captureScreen }) => {
+  await phone.openApp(`/exhibitions/${(await findExhibition('Counterweight')).id}/review`);
+  await expect(page.getByText('See it first')).toBeVisible();
+  await captureScreen('review-visit-required');
 });
 
 test('Review Composer and reviews', async ({ page, phone, member, captureScreen }) => {
