@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import type { Schemas } from '@/libs/api/types';
 
-import { failToConnect } from '../support/fake-api';
+import { failToConnect, neverRespond } from '../support/fake-api';
 import { buildExhibition, buildVenueDetails, VENUE_ID } from '../support/fixtures';
 import { advanceTime, pressButton } from '../support/interactions';
 import { buildFairPin, buildVenuePin } from '../support/map-fixtures';
@@ -51,6 +51,14 @@ describe('the venue sheet', () => {
     await screen.findByRole('button', { name: 'Retry' });
     expect(screen.getByRole('heading', { name: 'Galleria Kajo' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+  });
+
+  it('centres on the venue before its details have loaded', async () => {
+    const api = { [`GET /venues/${VENUE_ID}`]: neverRespond };
+
+    const { map } = await openSheet({ ...buildVenuePin(), details: undefined }, { api });
+
+    expect(map.getCamera()?.lng).toBeCloseTo(ENTRANCE.lng, 5);
   });
 
   it('asks which exhibition "Take me there" is for', async () => {
@@ -163,7 +171,7 @@ describe('going back from a listed venue', () => {
     expect(map.getCamera()).toEqual(LIST_CAMERA);
   });
 
-  it('is the only way for a screen reader to reach the list', async () => {
+  it('hides the list from screen readers until then', async () => {
     await openListedVenue();
 
     expect(screen.queryByRole('button', { name: /Vitriini/ })).toBeNull();

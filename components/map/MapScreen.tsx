@@ -40,7 +40,7 @@ export function MapScreen() {
     mapRef,
     viewport,
     pins,
-    selectedVenue: selection.venue,
+    selectedVenue: selection.venue ?? selection.pin,
     sheetHeight: layout.sheetHeight,
   });
 

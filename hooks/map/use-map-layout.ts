@@ -22,10 +22,9 @@ export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
 
   const topControlsFitWithSheet = screenHeight >= SHORT_SCREEN_HEIGHT;
-  const topWithSheet =
-    insets.top +
-    (topControlsFitWithSheet ? TOP_CONTROLS_HEIGHT : 0) +
-    (isOffline ? OFFLINE_BANNER_HEIGHT : 0);
+  const topWithoutControls = insets.top + (isOffline ? OFFLINE_BANNER_HEIGHT : 0);
+  const topWithControls = topWithoutControls + TOP_CONTROLS_HEIGHT;
+  const topWithSheet = topControlsFitWithSheet ? topWithControls : topWithoutControls;
   const maxSheetHeight = screenHeight - topWithSheet - MIN_MAP_HEIGHT;
   const limitHeight = (height: number) => Math.round(Math.min(height, maxSheetHeight));
   const listHeight = limitHeight(
@@ -41,7 +40,7 @@ export function useMapLayout(isSheetOpen: boolean, isListSheet: boolean) {
     showsTopControls: !isSheetOpen || topControlsFitWithSheet,
     mapPadding: isSheetOpen
       ? { top: topWithSheet, bottom: sheetHeight }
-      : { top: insets.top + TOP_CONTROLS_HEIGHT, bottom: insets.aboveTabBar - spacing.xxs },
+      : { top: topWithControls, bottom: insets.aboveTabBar - spacing.xxs },
   };
 }
 

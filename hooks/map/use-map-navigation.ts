@@ -19,7 +19,7 @@ interface MapNavigationOptions {
   mapRef: RefObject<BaseMapHandle | null>;
   viewport: Viewport | null;
   pins: Pins<VenuePin>;
-  selectedVenue: VenueDetails | undefined;
+  selectedVenue: VenueDetails | VenuePin | undefined;
   sheetHeight: number;
 }
 
