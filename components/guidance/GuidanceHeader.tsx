@@ -4,7 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
-import { gutter, sizes, spacing } from '@/constants/theme';
+import { gutter, maxBarFontScale, sizes, spacing } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/hooks/ui/use-font-scale';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useInsets } from '@/hooks/ui/use-insets';
 import { strings } from '@/libs/i18n/strings';
@@ -24,14 +25,16 @@ export function GuidanceHeader({ title, subtitle, onHeightChange }: GuidanceHead
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
       <View style={styles.row}>
         <IconButton icon="close" label={strings.guidance.end} onPress={goBack} />
-        <Card style={styles.destination}>
-          <Text role="heading" bold numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        </Card>
+        <MaxFontScaleContext value={maxBarFontScale}>
+          <Card style={styles.destination}>
+            <Text role="heading" bold numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          </Card>
+        </MaxFontScaleContext>
       </View>
       <OfflineBanner />
     </View>

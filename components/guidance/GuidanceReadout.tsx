@@ -4,9 +4,10 @@ import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
 import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { spacing, typography } from '@/constants/theme';
+import { maxBarFontScale, spacing, typography } from '@/constants/theme';
 import type { Guidance } from '@/hooks/guidance/use-guidance';
 import { useHeading } from '@/hooks/guidance/use-heading';
+import { MaxFontScaleContext } from '@/hooks/ui/use-font-scale';
 import { useUnitSystem, useUses24HourClock } from '@/hooks/use-formats';
 import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/libs/api/types';
@@ -56,28 +57,30 @@ export function GuidanceReadout({
     <>
       <View style={styles.row}>
         <Compass bearing={getBearing(position, venue)} heading={heading} size={compassSize} />
-        <View style={styles.figures}>
-          <SectionLabel>{progress ? texts.remainingDistance : texts.straightLine}</SectionLabel>
-          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-            {formatDistance(progress?.remainingMeters ?? straightLineMeters, unitSystem)}
-          </Text>
-          {progress && (
-            <Text>
-              <Text bold>{formatDuration(progress.remainingSeconds)}</Text>
-              {texts.arrivalTime(
-                formatTime(
-                  now + progress.remainingSeconds * 1000,
-                  uses24HourClock,
-                  venue.utcOffsetMinutes,
-                ),
-              )}
+        <MaxFontScaleContext value={maxBarFontScale}>
+          <View style={styles.figures}>
+            <SectionLabel>{progress ? texts.remainingDistance : texts.straightLine}</SectionLabel>
+            <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+              {formatDistance(progress?.remainingMeters ?? straightLineMeters, unitSystem)}
             </Text>
-          )}
-          {!progress && isRouting && !route.error && (
-            <Text color="textSecondary">{texts.findingRoute}</Text>
-          )}
-          <OpeningStatus venue={venue} />
-        </View>
+            {progress && (
+              <Text>
+                <Text bold>{formatDuration(progress.remainingSeconds)}</Text>
+                {texts.arrivalTime(
+                  formatTime(
+                    now + progress.remainingSeconds * 1000,
+                    uses24HourClock,
+                    venue.utcOffsetMinutes,
+                  ),
+                )}
+              </Text>
+            )}
+            {!progress && isRouting && !route.error && (
+              <Text color="textSecondary">{texts.findingRoute}</Text>
+            )}
+            <OpeningStatus venue={venue} />
+          </View>
+        </MaxFontScaleContext>
       </View>
       {isCompassMissing && (
         <Text variant="small" color="textSecondary">

@@ -1,10 +1,7 @@
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Placeholder, PlaceholderGroup } from '@/components/ui/Placeholder';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { gutter } from '@/constants/theme';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useDestination } from '@/hooks/guidance/use-destination';
 import { useOpenDestination } from '@/hooks/guidance/use-open-destination';
 import { isNotFoundError } from '@/libs/api/api-error';
@@ -31,18 +28,15 @@ export function GuidanceScreen({
   }
   if (isNotFoundError(error)) return <NotFoundScreen />;
   return (
-    <Screen>
-      <ScreenHeader />
+    <ScrollScreen>
       {error ? (
-        <ScrollBody>
-          <ErrorState error={error} onRetry={refetch} />
-        </ScrollBody>
+        <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <PlaceholderGroup style={{ paddingHorizontal: gutter }}>
+        <PlaceholderGroup>
           <Placeholder height={320} />
           <Placeholder height={132} />
         </PlaceholderGroup>
       )}
-    </Screen>
+    </ScrollScreen>
   );
 }

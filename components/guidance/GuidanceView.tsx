@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
 import { useArrival } from '@/hooks/guidance/use-arrival';
 import { useGuidance } from '@/hooks/guidance/use-guidance';
@@ -51,17 +50,14 @@ export function GuidanceView({ venue, exhibition, fairName, leg, onOpen }: Guida
 
   if (permission && !isGranted) {
     return (
-      <Screen>
-        <ScreenHeader title={eventName ?? venue.name} />
-        <ScrollBody>
-          <EmptyState
-            icon="navigate-outline"
-            title={texts.locationTitle}
-            message={strings.location.neededForGuidance}
-            action={action}
-          />
-        </ScrollBody>
-      </Screen>
+      <ScrollScreen title={eventName ?? venue.name}>
+        <EmptyState
+          icon="navigate-outline"
+          title={texts.locationTitle}
+          message={strings.location.neededForGuidance}
+          action={action}
+        />
+      </ScrollScreen>
     );
   }
 

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
 import { useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
@@ -18,7 +18,7 @@ export function ActiveItineraryScreen() {
   const { itinerary, nextWaypointIndex } = active;
   const actions =
     nextWaypointIndex < itinerary.waypoints.length ? (
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           size="large"
           label={texts.endItinerary}
@@ -32,7 +32,7 @@ export function ActiveItineraryScreen() {
           onPress={continueItinerary}
           style={styles.button}
         />
-      </View>
+      </ButtonRow>
     ) : (
       <Button
         variant="primary"
@@ -46,6 +46,5 @@ export function ActiveItineraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   button: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { CoverThumbnail } from '@/components/exhibition/CoverThumbnail';
 import { OpeningStatus } from '@/components/opening-hours/OpeningStatus';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Title } from '@/components/ui/Title';
 import { outlineWidth, radii, sizes, spacing } from '@/constants/theme';
 import { useDistanceLabel } from '@/hooks/location/use-distance-label';
 import { createStyleHook } from '@/hooks/ui/use-theme';
@@ -35,9 +36,7 @@ export function CandidateRow({
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
       <CoverThumbnail cover={exhibition} size={THUMBNAIL_SIZE} />
       <View style={styles.texts}>
-        <Text bold numberOfLines={2}>
-          {exhibition.title}
-        </Text>
+        <Title variant="cardTitle" numberOfLines={2} text={exhibition.title} />
         <Text variant="small" color="textSecondary" numberOfLines={1}>
           {`${venue.name} · ${distanceLabel ?? venue.city}`}
         </Text>

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GuidanceView } from '@/components/guidance/GuidanceView';
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useOpenDestination } from '@/hooks/guidance/use-open-destination';
 import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
 import { useAppServices } from '@/hooks/use-app-services';
@@ -43,14 +43,14 @@ export function ItineraryGuidanceScreen() {
   }
 
   const controls = (
-    <View style={styles.controls}>
+    <ButtonRow>
       <Button
         label={texts.listWaypoints}
         onPress={() => router.push('/itinerary/active')}
         style={styles.control}
       />
       <Button label={texts.skip} onPress={skipWaypoint} style={styles.control} />
-    </View>
+    </ButtonRow>
   );
   return (
     <GuidanceView
@@ -68,6 +68,5 @@ export function ItineraryGuidanceScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   control: { flexGrow: 1 },
 });

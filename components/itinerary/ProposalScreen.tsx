@@ -1,8 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useItineraryActions } from '@/hooks/itinerary/use-itinerary-actions';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 import { useAppStore } from '@/hooks/use-app-services';
@@ -21,18 +19,15 @@ export function ProposalScreen() {
 
   if (proposal.waypoints.length === 0) {
     return (
-      <Screen>
-        <ScreenHeader title={texts.title} />
-        <ScrollBody>
-          <EmptyState
-            icon="time-outline"
-            title={texts.noWaypointsTitle}
-            message={texts.noWaypointsMessage}
-            action={{ label: texts.editItinerary, onPress: goBack }}
-          />
-          <SkippedExhibitions skipped={proposal.skipped} />
-        </ScrollBody>
-      </Screen>
+      <ScrollScreen title={texts.title}>
+        <EmptyState
+          icon="time-outline"
+          title={texts.noWaypointsTitle}
+          message={texts.noWaypointsMessage}
+          action={{ label: texts.editItinerary, onPress: goBack }}
+        />
+        <SkippedExhibitions skipped={proposal.skipped} />
+      </ScrollScreen>
     );
   }
 

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { gutter, radii, sizes, spacing } from '@/constants/theme';
+import { gutter, maxBarFontScale, radii, sizes, spacing } from '@/constants/theme';
 import { useLocationPermission } from '@/hooks/location/use-location-permission';
 import type { MapVenues } from '@/hooks/map/use-map-venues';
+import { MaxFontScaleContext, useFontScale } from '@/hooks/ui/use-font-scale';
 import { useShowToast } from '@/hooks/ui/use-overlays';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import { useAppServices } from '@/hooks/use-app-services';
@@ -21,6 +22,7 @@ export function MapBottomControls({ venues, onShowPosition }: MapBottomControlsP
   const { stores } = useAppServices();
   const { permission, isGranted, action } = useLocationPermission();
   const showToast = useShowToast();
+  const hasLargeText = useFontScale() > 1;
   const { venueCountInView } = venues;
   const isLoading = !venues.isLoaded && !venues.error && venueCountInView === 0;
 
@@ -37,33 +39,35 @@ export function MapBottomControls({ venues, onShowPosition }: MapBottomControlsP
   }
 
   return (
-    <View style={styles.row}>
-      {isLoading && (
-        <Button
-          size="small"
-          loading
-          label={strings.common.loading}
-          onPress={venues.refetch}
+    <MaxFontScaleContext value={maxBarFontScale}>
+      <View style={styles.row}>
+        {isLoading && (
+          <Button
+            size="small"
+            loading
+            label={strings.common.loading}
+            onPress={venues.refetch}
+            style={styles.floating}
+          />
+        )}
+        {venueCountInView > 0 && (
+          <Button
+            size="small"
+            icon={hasLargeText ? undefined : 'list'}
+            label={strings.map.venueCount(venueCountInView)}
+            accessibilityLabel={strings.map.list.open(venueCountInView)}
+            onPress={() => stores.map.getState().openSheet({ type: 'venuesInView' })}
+            style={styles.floating}
+          />
+        )}
+        <IconButton
+          icon="locate"
+          label={strings.map.locate}
+          onPress={locateUser}
           style={styles.floating}
         />
-      )}
-      {venueCountInView > 0 && (
-        <Button
-          size="small"
-          icon="list"
-          label={strings.map.venueCount(venueCountInView)}
-          accessibilityLabel={strings.map.list.open(venueCountInView)}
-          onPress={() => stores.map.getState().openSheet({ type: 'venuesInView' })}
-          style={styles.floating}
-        />
-      )}
-      <IconButton
-        icon="locate"
-        label={strings.map.locate}
-        onPress={locateUser}
-        style={styles.floating}
-      />
-    </View>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
-import { gutter, outlineWidth, radii, sizes, spacing } from '@/constants/theme';
+import { gutter, maxBarFontScale, outlineWidth, radii, sizes, spacing } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/hooks/ui/use-font-scale';
 import { createStyleHook } from '@/hooks/ui/use-theme';
 import { useAppServices, useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
@@ -39,7 +40,7 @@ export function MapTopControls({
   const isOpenNowOnly = useAppStore('map', (state) => state.isOpenNowOnly);
 
   return (
-    <>
+    <MaxFontScaleContext value={maxBarFontScale}>
       <View style={styles.searchRow}>
         <Pressable
           role="button"
@@ -93,7 +94,7 @@ export function MapTopControls({
           <ActiveItineraryBar />
         </View>
       )}
-    </>
+    </MaxFontScaleContext>
   );
 }
 
