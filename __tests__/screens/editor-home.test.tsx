@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderAsEditor } from '../support/editor-exhibition';
 import { createProblem } from '../support/fake-api';
 import { enterText, pressButton } from '../support/interactions';
 import { buildEditorVenue, buildListing, renderListings } from '../support/render-listings';
@@ -89,4 +90,13 @@ it("says why an edition with other galleries' booths cannot be deleted", async (
   await pressButton('Delete');
 
   expect(await screen.findByText(/Other galleries have booths/)).toBeOnTheScreen();
+});
+
+it('sets the last day of a new edition to its first day', async () => {
+  await renderAsEditor('/editor/fairs/new?venueId=hall-1');
+
+  await pressButton(/^First day/);
+  await pressButton('Pick date');
+
+  expect(screen.getByRole('button', { name: 'Last day: 1 Mar 2099' })).toBeOnTheScreen();
 });

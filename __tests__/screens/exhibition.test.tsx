@@ -131,3 +131,22 @@ it('paints a reopened exhibition with no placeholder while it reloads', async ()
   expect(screen.getByRole('heading', { name: 'Counterweight' })).toBeOnTheScreen();
   expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull();
 });
+
+it('replaces an open exhibition when a refetch finds it deleted', async () => {
+  const { api, queryClient } = await openExhibition({});
+  await screen.findByRole('heading', { name: 'Counterweight' });
+  api.handlers[ROUTE] = createProblem(404, 'not_found');
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
+});
+
+it('shows a guest the works before the sign-in offer', async () => {
+  await openExhibition({ walls: [buildWallWithWorks([buildWallWork()])] });
+
+  const [first, second] = await screen.findAllByRole('button', { name: /^Square|^Sign in/ });
+
+  expect(first).toHaveAccessibleName(/^Square/);
+  expect(second).toHaveAccessibleName('Sign in');
+});

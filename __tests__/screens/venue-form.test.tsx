@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProblem } from '../support/fake-api';
 import { VENUE_ID } from '../support/fixtures';
@@ -151,4 +151,15 @@ it("does not open another editor's venue", async () => {
   await renderListings('/editor/venues/another-venue');
 
   expect(await screen.findByText('You can’t edit this')).toBeOnTheScreen();
+});
+
+it('continues to the first edition of a venue that has become a fair', async () => {
+  await renderListings(EDIT_URL, {
+    api: { [`PATCH /venues/${VENUE_ID}`]: buildEditorVenue({ kind: 'fair' }) },
+  });
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Art fair' }));
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'New edition' })).toBeOnTheScreen();
 });

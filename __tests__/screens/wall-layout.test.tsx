@@ -119,3 +119,14 @@ it('replaces unsaved positions with the even layout after a confirmation', async
   expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   expect(app.getBodies('POST /walls/wall-1/layout')).toHaveLength(1);
 });
+
+it('saves the unsaved positions before it moves a work to another wall', async () => {
+  const app = await openLayout();
+  await pressButton('Move left');
+
+  await pressButton('Move to wall');
+  await pressButton(/Wall 2/);
+
+  await screen.findByText(/moved to Wall 2/);
+  expect(app.getBodies(PATCH_ROUTE)).toEqual([{ xCm: 210, yCm: 100 }, { wallId: 'wall-2' }]);
+});

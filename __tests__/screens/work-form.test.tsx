@@ -121,3 +121,13 @@ it('deletes a work only after a confirmation', async () => {
 
   await waitFor(() => expect(app.getBodies('DELETE /works/work-1')).toHaveLength(1));
 });
+
+it('closes when the work to delete is gone already', async () => {
+  const app = await openSavedWork();
+  app.api.handlers['DELETE /works/work-1'] = createProblem(404, 'not_found');
+
+  await pressButton('Delete work');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+});

@@ -148,3 +148,12 @@ it('removes a saved image', async () => {
 
   expect(await saveAndGetBodies(app, PATCH_ROUTE)).toMatchObject([{ imageUrl: null }]);
 });
+
+it('asks for a new sign-in when an upload gets a 401', async () => {
+  const { editor } = await openNewWork('100', '200');
+  editor.uploadFile.mockResolvedValueOnce({ status: 401, body: '{"code":"unauthenticated"}' });
+
+  await pressButton('Choose a photo');
+
+  expect(await screen.findByText('Sign in to edit')).toBeOnTheScreen();
+});
