@@ -3,6 +3,8 @@ import type { Logger } from 'pino';
 import type { Config } from './config.js';
 import { connectDatabase, type Database } from './database/connection.js';
 import { defaultRateLimits, type RateLimits } from './http/rate-limits.js';
+import type { ListingIndex } from './listings/listing-index.js';
+import { createListingReader } from './listings/listing-reader.js';
 import { createLogger } from './logger.js';
 
 export interface Dependencies {
@@ -10,6 +12,8 @@ export interface Dependencies {
   database: Database;
   /** The pool behind `database`, for libraries that take a pg client. */
   pool: Pool;
+  /** Returns this process's listing index, with every committed change. */
+  readListings: () => Promise<ListingIndex>;
   logger: Logger;
   getNow: () => Date;
   rateLimits: RateLimits;
@@ -29,5 +33,6 @@ export function createDependencies(
   } = overrides;
   const { databaseUrl, queryTimeoutMs } = config;
   const connection = connectDatabase(databaseUrl, { logger, queryTimeoutMs });
-  return { config, logger, getNow, rateLimits, ...connection };
+  const readListings = createListingReader(connection.database);
+  return { config, logger, getNow, rateLimits, readListings, ...connection };
 }

@@ -32,7 +32,7 @@ async function initializeDatabase({ config, logger }: Dependencies): Promise<voi
   }
 }
 
-/** Migrates the database, loads the cities once, listens and starts the periodic jobs. */
+/** Migrates the database, loads the cities once and the listing index, listens and starts the periodic jobs. */
 export async function startServer(
   config: Config,
   overrides?: DependencyOverrides,
@@ -42,6 +42,7 @@ export async function startServer(
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   try {
     await initializeDatabase(dependencies);
+    await dependencies.readListings();
     await once(server.listen({ port: config.port, host: config.host }), 'listening');
   } catch (error) {
     await database.destroy();

@@ -42,7 +42,7 @@ const findNameRows = prepareQuery((database, bind: Bind<Omit<NameCriteria, 'area
   const area = { lat: bind('lat'), lng: bind('lng'), radiusMeters: bind('radiusMeters') };
   const nearbyMatches = prefixMatches
     .innerJoin('cities', 'cities.geoId', 'cityNames.geoId')
-    .where(isInCircle('cities', area));
+    .where(isInCircle(area));
   const matches = names
     .where(isAnyOf('searchKey', bind('exactKeys'), 'text'))
     .union(sql<{ geoId: number; searchKey: string }>`${topWeightedMatches}`)
@@ -89,8 +89,8 @@ export function findNearestCity(database: Database, position: Position): Promise
   return database
     .selectFrom('cities')
     .selectAll()
-    .where(isInCircle('cities', { ...position, radiusMeters: NEAREST_CITY_RADIUS_METERS }))
-    .orderBy(sql`${buildDistanceMeters('cities', position)} / sqrt(population)`)
+    .where(isInCircle({ ...position, radiusMeters: NEAREST_CITY_RADIUS_METERS }))
+    .orderBy(sql`${buildDistanceMeters(position)} / sqrt(population)`)
     .limit(1)
     .executeTakeFirst();
 }

@@ -3,9 +3,10 @@ import { LRUCache } from 'lru-cache';
 import type { Dependencies } from '../dependencies.js';
 import { MINUTE_MS } from '../durations.js';
 import { createNotFoundError, HttpError } from '../http/problem.js';
+import { type ListingView, readListingView } from '../listings/current.js';
 import { type City, findCity, findNameMatches, type NameMatch } from './cities.repository.js';
 import { type CityResult, MIN_QUERY_LENGTH } from './cities.schemas.js';
-import { countCurrentExhibitions, listExhibitionPoints } from './city-exhibitions.repository.js';
+import { countCityExhibitions, listExhibitionPoints } from './city-exhibitions.js';
 import { parseCityQuery } from './city-query.js';
 import { computeScore, rankMatches, selectMatchedName } from './city-ranking.js';
 import { getCountryName } from './countries.js';
@@ -52,38 +53,35 @@ function compareUnlockedFirst(first: { locked: boolean }, second: { locked: bool
   return Number(first.locked) - Number(second.locked);
 }
 
-export function createCityService({ database, getNow }: Dependencies) {
-  // Large cities are in most result lists, and counting one reads thousands of rows.
-  const countCache = new LRUCache<number, number>(COUNT_CACHE_OPTIONS);
-
-  async function getExhibitionCounts(cities: City[]): Promise<Map<number, number | undefined>> {
-    const counts = new Map(cities.map(({ geoId }) => [geoId, countCache.get(geoId)]));
-    const uncachedGeoIds = [...counts.keys()].filter((geoId) => counts.get(geoId) === undefined);
-    for (const row of await countCurrentExhibitions(database, uncachedGeoIds, getNow())) {
-      counts.set(row.geoId, row.exhibitionCount);
-      countCache.set(row.geoId, row.exhibitionCount);
-    }
-    return counts;
-  }
+export function createCityService(dependencies: Dependencies) {
+  const { database } = dependencies;
+  // Large cities are in most result lists, and counting one visits thousands of venues.
+  const exhibitionCounts = new LRUCache<number, number, { view: ListingView; city: City }>({
+    ...COUNT_CACHE_OPTIONS,
+    memoMethod: (_geoId, _staleCount, { context }) =>
+      countCityExhibitions(context.view, context.city),
+  });
 
   async function searchCities(text: string, caller: Caller): Promise<CityResult[]> {
     const query = parseCityQuery(text);
     if (query.searchKey.length < MIN_QUERY_LENGTH) return [];
 
     const guestPosition = caller.isMember ? undefined : caller.position;
-    const matches = await findNameMatches(database, {
-      prefixKey: query.searchKey,
-      exactKeys: [query.searchKey, ...query.qualifiedNames.map(({ nameKey }) => nameKey)],
-      area: guestPosition && { ...guestPosition, radiusMeters: GUEST_RADIUS_METERS },
-    });
-    const candidates = rankMatches(matches, query)
+    const [view, matches] = await Promise.all([
+      readListingView(dependencies),
+      findNameMatches(database, {
+        prefixKey: query.searchKey,
+        exactKeys: [query.searchKey, ...query.qualifiedNames.map(({ nameKey }) => nameKey)],
+        area: guestPosition && { ...guestPosition, radiusMeters: GUEST_RADIUS_METERS },
+      }),
+    ]);
+    return rankMatches(matches, query)
       .map((candidate) => ({ ...candidate, locked: isLocked(candidate, caller) }))
       .sort(compareUnlockedFirst)
-      .slice(0, MAX_CANDIDATE_COUNT);
-    const counts = await getExhibitionCounts(candidates);
-    return candidates
+      .slice(0, MAX_CANDIDATE_COUNT)
       .map((candidate) => {
-        const exhibitionCount = counts.get(candidate.geoId) ?? 0;
+        const context = { view, city: candidate };
+        const exhibitionCount = exhibitionCounts.memo(candidate.geoId, { context });
         return { ...candidate, exhibitionCount, score: computeScore(candidate, exhibitionCount) };
       })
       .sort((first, second) => compareUnlockedFirst(first, second) || second.score - first.score)
@@ -101,7 +99,8 @@ export function createCityService({ database, getNow }: Dependencies) {
         `A guest must pass a lat and lng within ${GUEST_RADIUS_METERS} m of city ${geoId}`,
       );
     }
-    const cluster = findDensestCluster(await listExhibitionPoints(database, geoId, getNow()));
+    const view = await readListingView(dependencies);
+    const cluster = findDensestCluster(listExhibitionPoints(view, city));
     return cluster
       ? { ...cluster, zoom: CLUSTER_ZOOM }
       : { lat: city.lat, lng: city.lng, exhibitionCount: 0, zoom: CITY_CENTER_ZOOM };

@@ -1,6 +1,6 @@
 import { METERS_PER_DEGREE, type Position } from './radius-filter.js';
 
-interface WeightedPoint extends Position {
+export interface WeightedPoint extends Position {
   exhibitionCount: number;
 }
 

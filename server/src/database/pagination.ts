@@ -1,5 +1,6 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import type { Operand } from './prepared-query.js';
 
 // Keyset pagination, newest first. A cursor is the last row's timestamp in microseconds and its id,
 // so pages stay aligned while rows are added and deleted.
@@ -7,6 +8,9 @@ import { z } from 'zod';
 export const PAGE_SIZE = 20;
 
 const CURSOR_PATTERN = /^\d{1,16}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+/** Precedes every row. */
+export const FIRST_CURSOR = '9999999999999999_ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export const pageQuerySchema = z.object({
   cursor: z.string().regex(CURSOR_PATTERN, "expected an earlier page's nextCursor").optional(),
@@ -22,12 +26,13 @@ export function buildCursor(timestampColumn: string, idColumn: string): RawBuild
 export function isPastCursor(
   timestampColumn: string,
   idColumn: string,
-  cursor: string | undefined,
+  cursor: Operand<string>,
 ): RawBuilder<SqlBool> {
-  if (cursor === undefined) return sql`true`;
-  const [microseconds, id] = cursor.split('_');
-  return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)})
-    < (timestamptz 'epoch' + ${microseconds} * interval '1 microsecond', ${id}::uuid)`;
+  // The subquery hides the value from the planner, so that every page shares one plan.
+  return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (
+    select timestamptz 'epoch' + split_part(cursor, '_', 1)::bigint * interval '1 microsecond',
+      split_part(cursor, '_', 2)::uuid
+    from cast(${cursor} as text) as cursor)`;
 }
 
 /** `rows` is the result of a query limited to `PAGE_SIZE + 1`. */

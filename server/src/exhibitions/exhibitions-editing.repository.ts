@@ -1,7 +1,7 @@
 import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../database/connection.js';
 import type { Tables } from '../database/tables/index.js';
-import { buildVenueDate } from './current.js';
+import { buildVenueDate } from '../venues/venues.repository.js';
 
 /** Changes nothing if an exhibition with that `id` exists. */
 export async function insertExhibition(

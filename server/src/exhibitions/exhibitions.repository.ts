@@ -1,9 +1,8 @@
 import { type InferResult, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
-import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
-import { getEndOfDay, getLocalDate, resolveWallClockTime } from '../venues/local-time.js';
+import { type Bind, prepareQuery } from '../database/prepared-query.js';
+import { getLocalDate, getPeriod } from '../venues/local-time.js';
 import { buildImageUrl, imageAspectRatio } from '../works/image-columns.js';
-import { type ExhibitionFilter, isExhibitionCurrent, isExhibitionListed } from './current.js';
 import type { ExhibitionSummary } from './exhibition-summary.schemas.js';
 
 const artistNames = sql<string>`coalesce(exhibitions.artist_names, exhibitions.work_artist_names)`;
@@ -45,8 +44,7 @@ export function toExhibitionSummary<Row extends SummaryRow>(
   return {
     ...row,
     status: row.status === 'published' && hasEnded ? 'archived' : row.status,
-    startsAt: resolveWallClockTime(row.startDate, row.timeZone).instant,
-    endsAt: getEndOfDay(row.endDate, row.timeZone),
+    ...getPeriod(row, row.timeZone),
   };
 }
 
@@ -64,40 +62,4 @@ const findExhibitionRows = prepareQuery((database, bind: Bind<{ id: string }>) =
 export async function findExhibitionRecord(database: Database, id: string, now: Date) {
   const [row] = await findExhibitionRows(database, { id });
   return row && toExhibitionSummary(row, now);
-}
-
-const findVenueExhibitionRows = prepareQuery(
-  (database, bind: Bind<{ venueIds: string[]; filter: ExhibitionFilter; now: Date }>) =>
-    selectExhibitionSummaries(database)
-      .where(isAnyOf('exhibitions.venueId', bind('venueIds')))
-      .where(isExhibitionListed(bind('now'), bind('filter')))
-      .orderBy('exhibitions.endDate')
-      .orderBy('exhibitions.title'),
-);
-
-/** Returns the current exhibitions of the venues, those that end soonest first. */
-export async function findVenueExhibitions(
-  database: Database,
-  venueIds: string[],
-  filter: ExhibitionFilter,
-  now: Date,
-): Promise<ExhibitionSummary[]> {
-  const rows = await findVenueExhibitionRows(database, { venueIds, filter, now });
-  return rows.map((row) => toExhibitionSummary(row, now));
-}
-
-const findFairExhibitionRows = prepareQuery(
-  (database, bind: Bind<{ fairIds: string[]; now: Date }>) =>
-    selectExhibitionSummaries(database)
-      .select(['venues.address', 'venues.parentFairId', 'venues.lat', 'venues.lng'])
-      .where(isAnyOf('exhibitions.fairId', bind('fairIds')))
-      .where(isExhibitionCurrent(bind('now')))
-      .orderBy(sql`lower(venues.name)`)
-      .orderBy('exhibitions.title'),
-);
-
-/** Returns the current exhibitions of the fairs with their exhibitors' fields, by exhibitor name. */
-export async function findFairExhibitions(database: Database, fairIds: string[], now: Date) {
-  const rows = await findFairExhibitionRows(database, { fairIds, now });
-  return rows.map((row) => toExhibitionSummary(row, now));
 }

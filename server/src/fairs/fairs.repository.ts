@@ -1,6 +1,5 @@
 import type { Database } from '../database/connection.js';
-import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
-import { buildVenueDate, isFairCurrent } from '../exhibitions/current.js';
+import { buildVenueDate } from '../venues/venues.repository.js';
 import type { Fair } from './fairs.schemas.js';
 
 /** Selects fairs in the shape of `fairSchema`, earliest first. */
@@ -26,17 +25,10 @@ export function selectFairs(database: Database) {
     .orderBy('fairs.name');
 }
 
-export function findFair(database: Database, id: string): Promise<Fair | undefined> {
-  return selectFairs(database).where('fairs.id', '=', id).executeTakeFirst();
-}
-
 export function findCurrentAndUpcomingFairs(database: Database, now: Date): Promise<Fair[]> {
   return selectFairs(database).where('fairs.endDate', '>=', buildVenueDate(now)).execute();
 }
 
-export const findCurrentFairs = prepareQuery(
-  (database, bind: Bind<{ venueIds: string[]; now: Date }>) =>
-    selectFairs(database)
-      .where(isAnyOf('fairs.venueId', bind('venueIds')))
-      .where(isFairCurrent(bind('now'))),
-);
+export function findFair(database: Database, id: string): Promise<Fair | undefined> {
+  return selectFairs(database).where('fairs.id', '=', id).executeTakeFirst();
+}

@@ -6,6 +6,7 @@ import { authenticateRequest } from './authentication.js';
 import type { AddressRateLimitName, Endpoint, Handler, HandlerInput } from './endpoint.js';
 import { readJsonBody } from './json-body.js';
 import { consumeRateLimit, createMemoryRateLimiter, getClientAddress } from './rate-limits.js';
+import { sendJson } from './send-json.js';
 import { parseInput } from './validation.js';
 
 export interface Api {
@@ -51,11 +52,7 @@ function sendResult(response: Response, endpoint: Endpoint, result: UntypedResul
       .send(result.body);
   } else if (definition) {
     const json = serializeBody(definition, result.body);
-    // end() skips the ETag that json() would compute for a response that no one caches.
-    response
-      .type('json')
-      .set(result.headers ?? {})
-      .end(json);
+    sendJson(response.set(result.headers ?? {}), json);
   } else {
     response.set(result.headers ?? {}).end();
   }

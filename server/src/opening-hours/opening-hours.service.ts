@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../durations.js';
-import { addDays, getLocalDate, resolveWallClockTime } from '../venues/local-time.js';
+import { addDays, getEndOfDay, getLocalDate, resolveWallClockTime } from '../venues/local-time.js';
 import type {
   OpeningHoursProblem,
   OpeningInterval,
@@ -81,15 +81,21 @@ export function getOpenIntervals(
   );
 }
 
-/** Drops the intervals that open at or after the instant `validUntil`. */
-export function truncateSchedule(
-  schedule: OpeningSchedule | null,
-  validUntil: string,
-): OpeningSchedule | null {
-  return (
-    schedule && {
-      intervals: schedule.intervals.filter(({ opensAt }) => opensAt < validUntil),
+const twoDaySchedules = new WeakMap<OpeningSchedule, OpeningSchedule>();
+
+/** Returns the schedule of today and tomorrow. It is cut from the week's, to evaluate the hours once. */
+export function getTwoDaySchedule(venue: VenueHours, now: Date): OpeningSchedule | null {
+  const week = getOpeningSchedule(venue, now);
+  if (!week) return null;
+  let schedule = twoDaySchedules.get(week);
+  if (!schedule) {
+    const tomorrow = addDays(getLocalDate(now, venue.timeZone), 1);
+    const validUntil = getEndOfDay(tomorrow, venue.timeZone);
+    schedule = {
+      intervals: week.intervals.filter(({ opensAt }) => opensAt < validUntil),
       validUntil,
-    }
-  );
+    };
+    twoDaySchedules.set(week, schedule);
+  }
+  return schedule;
 }

@@ -1,6 +1,5 @@
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
-import { buildCursor, isPastCursor, PAGE_SIZE, splitPage } from '../database/pagination.js';
 import type { Tables } from '../database/tables/index.js';
 import type { ReviewInput } from './reviews.schemas.js';
 
@@ -74,57 +73,4 @@ export async function deleteReviewRow(
     .where('userId', '=', userId)
     .where('exhibitionId', '=', exhibitionId)
     .execute();
-}
-
-interface ReviewFilter {
-  exhibitionId: string;
-  /** The reader, whose own review and reported reviews are left out; undefined for a guest. */
-  userId: string | undefined;
-}
-
-function selectPublicReviews(database: Database, { exhibitionId, userId }: ReviewFilter) {
-  const reviews = database
-    .selectFrom('reviews')
-    .where('reviews.exhibitionId', '=', exhibitionId)
-    .where('reviews.hiddenAt', 'is', null)
-    .where('reviews.text', '<>', '');
-  if (userId === undefined) return reviews;
-  const reportedIds = database
-    .selectFrom('reviewReports')
-    .select('reviewId')
-    .where('userId', '=', userId);
-  return reviews.where('reviews.userId', '<>', userId).where('reviews.id', 'not in', reportedIds);
-}
-
-export function countPublicReviews(database: Database, filter: ReviewFilter) {
-  return selectPublicReviews(database, filter)
-    .select(sql<number>`count(*)`.as('reviewCount'))
-    .executeTakeFirstOrThrow();
-}
-
-export async function findReviewPage(
-  database: Database,
-  filter: ReviewFilter,
-  timeZone: string,
-  cursor?: string,
-) {
-  const { rows, nextCursor } = splitPage(
-    await selectPublicReviews(database, filter)
-      .innerJoin('visits', 'visits.id', 'reviews.visitId')
-      .select([
-        'reviews.id',
-        'reviews.thumb',
-        'reviews.text',
-        sql<string>`to_char(visits.arrived_at at time zone ${timeZone}, 'YYYY-MM')`.as(
-          'visitMonth',
-        ),
-        buildCursor('reviews.createdAt', 'reviews.id').as('cursor'),
-      ])
-      .where(isPastCursor('reviews.createdAt', 'reviews.id', cursor))
-      .orderBy('reviews.createdAt', 'desc')
-      .orderBy('reviews.id', 'desc')
-      .limit(PAGE_SIZE + 1)
-      .execute(),
-  );
-  return { reviews: rows, nextCursor };
 }

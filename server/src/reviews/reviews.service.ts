@@ -1,13 +1,12 @@
 import type { Database } from '../database/connection.js';
 import { createNotFoundError, HttpError } from '../http/problem.js';
 import { runWithUserLock } from '../users/user-lock.js';
-import { selectListedExhibition, selectVisit } from '../visits/visits.repository.js';
+import { findListedExhibitionRows, selectVisit } from '../visits/visits.repository.js';
+import { findReviewPage } from './public-reviews.repository.js';
 import { insertReport, lockReview } from './review-reports.repository.js';
 import {
-  countPublicReviews,
   deleteReviewRow,
   findReview,
-  findReviewPage,
   hideVisitReview,
   lockExhibition,
   upsertReview,
@@ -15,9 +14,7 @@ import {
 import type { ReviewInput } from './reviews.schemas.js';
 
 async function getListedExhibition(database: Database, exhibitionId: string) {
-  const exhibition = await selectListedExhibition(database, exhibitionId)
-    .select('venues.timeZone')
-    .executeTakeFirst();
+  const [exhibition] = await findListedExhibitionRows(database, { exhibitionId });
   if (!exhibition) throw createNotFoundError('exhibition', exhibitionId);
   return exhibition;
 }
@@ -69,12 +66,7 @@ export async function listReviews(
   cursor?: string,
 ) {
   const { timeZone } = await getListedExhibition(database, exhibitionId);
-  const filter = { exhibitionId, userId };
-  const [page, count] = await Promise.all([
-    findReviewPage(database, filter, timeZone, cursor),
-    countPublicReviews(database, filter),
-  ]);
-  return { ...page, ...count };
+  return findReviewPage(database, { exhibitionId, userId: userId ?? null, timeZone }, cursor);
 }
 
 export function reportReview(

@@ -14,7 +14,7 @@ export const WORLD: BoundingBox = { west: -180, south: -90, east: 180, north: 90
 // A map that repeats the world reports longitudes beyond ±180.
 const MAX_LONGITUDE = 36_000;
 
-function normalizeLongitudes(box: BoundingBox): BoundingBox {
+export function normalizeLongitudes(box: BoundingBox): BoundingBox {
   if (box.east - box.west >= 360) return { ...box, west: WORLD.west, east: WORLD.east };
   const west = box.west - 360 * Math.floor((box.west + 180) / 360);
   const east = box.east - 360 * Math.floor((box.east - west) / 360);

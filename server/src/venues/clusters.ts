@@ -32,23 +32,28 @@ export function countVenues(clusters: VenueCluster[]): number {
   return clusters.reduce((sum, cluster) => sum + cluster.venueCount, 0);
 }
 
-function getMeanCoordinate(clusters: VenueCluster[], axis: 'lat' | 'lng'): number {
-  const weightedSum = clusters.reduce(
-    (sum, cluster) => sum + cluster[axis] * cluster.venueCount,
-    0,
-  );
-  return Number((weightedSum / countVenues(clusters)).toFixed(5));
+/** A cluster, or one venue. */
+type WeightedPosition = Omit<VenueCluster, 'venueCount'> & Partial<VenueCluster>;
+
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(5));
 }
 
-/** Merges clusters into cells of `cellDegrees`, with coordinates rounded to about a metre. */
-export function mergeClusters(clusters: VenueCluster[], cellDegrees: number): VenueCluster[] {
-  const cells = Map.groupBy(
-    clusters,
-    ({ lat, lng }) => `${Math.floor(lat / cellDegrees)} ${Math.floor(lng / cellDegrees)}`,
-  );
-  return Array.from(cells.values(), (members) => ({
-    lat: getMeanCoordinate(members, 'lat'),
-    lng: getMeanCoordinate(members, 'lng'),
-    venueCount: countVenues(members),
+/** Merges venues or clusters into cells of `cellDegrees`, each at their mean to about a metre. */
+export function mergeClusters(members: WeightedPosition[], cellDegrees: number): VenueCluster[] {
+  const columnCount = Math.ceil(360 / cellDegrees) + 1;
+  const sumsByCell = new Map<number, VenueCluster>();
+  for (const { lat, lng, venueCount = 1 } of members) {
+    const cell = Math.floor(lat / cellDegrees) * columnCount + Math.floor(lng / cellDegrees);
+    const sums = sumsByCell.get(cell) ?? { lat: 0, lng: 0, venueCount: 0 };
+    sums.lat += lat * venueCount;
+    sums.lng += lng * venueCount;
+    sums.venueCount += venueCount;
+    sumsByCell.set(cell, sums);
+  }
+  return Array.from(sumsByCell.values(), ({ lat, lng, venueCount }) => ({
+    lat: roundCoordinate(lat / venueCount),
+    lng: roundCoordinate(lng / venueCount),
+    venueCount,
   }));
 }

@@ -16,6 +16,12 @@ interface ZonedInstant {
   utcOffsetMinutes: number;
 }
 
+/** ISO 8601 instants in UTC, which compare as strings. `endsAt` is excluded. */
+export interface Period {
+  startsAt: string;
+  endsAt: string;
+}
+
 const MAX_KEY_COUNT_PER_ZONE = 1000;
 
 /** Has a cache for each zone, because joining `zone` and `key` would cost more than the lookup. */
@@ -60,6 +66,14 @@ export const resolveWallClockTime = memoizeByZone((wallClockTime: string, zone):
 export const getEndOfDay = memoizeByZone(
   (date: string, zone) => resolveWallClockTime(addDays(date, 1), zone).instant,
 );
+
+/** Returns the instants at which `startDate` begins and `endDate` is over in the time zone. */
+export function getPeriod(dates: { startDate: string; endDate: string }, zone: string): Period {
+  return {
+    startsAt: resolveWallClockTime(dates.startDate, zone).instant,
+    endsAt: getEndOfDay(dates.endDate, zone),
+  };
+}
 
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);

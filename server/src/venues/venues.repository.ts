@@ -1,4 +1,4 @@
-import type { InferResult } from 'kysely';
+import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 import { type Bind, prepareQuery } from '../database/prepared-query.js';
 
@@ -31,4 +31,9 @@ const findVenueRows = prepareQuery((database, bind: Bind<{ id: string }>) =>
 export async function findVenueRow(database: Database, id: string): Promise<VenueRow | undefined> {
   const [row] = await findVenueRows(database, { id });
   return row;
+}
+
+/** The calendar day of `now` at the enclosing query's row of `venues`. */
+export function buildVenueDate(now: Date): RawBuilder<string> {
+  return sql`(${now}::timestamptz at time zone venues.time_zone)::date`;
 }

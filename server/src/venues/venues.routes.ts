@@ -1,17 +1,19 @@
 import type { Dependencies } from '../dependencies.js';
+import { createNotFoundError } from '../http/problem.js';
 import { type Api, registerEndpoint } from '../http/register-endpoint.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { readListingView } from '../listings/current.js';
+import { toVenueDetails } from './venue-details.js';
 import {
   venueDetailsSchema,
   venueQuerySchema,
   viewportQuerySchema,
   viewportSchema,
 } from './venues.schemas.js';
-import { getVenue, loadVenueDetails } from './venues.service.js';
-import { createViewportReader } from './viewport.service.js';
+import { createViewportService } from './viewport.service.js';
 
-export function registerVenueRoutes(api: Api, { database, getNow }: Dependencies): void {
-  const readViewport = createViewportReader(database);
+export function registerVenueRoutes(api: Api, dependencies: Dependencies): void {
+  const { getViewport } = createViewportService(dependencies);
 
   registerEndpoint(api, {
     method: 'get',
@@ -23,7 +25,7 @@ export function registerVenueRoutes(api: Api, { database, getNow }: Dependencies
     responses: { 200: viewportSchema },
   }).handle(async ({ query }) => ({
     status: 200,
-    body: await readViewport({ ...query.bbox, filter: query.filter, now: getNow() }),
+    body: await getViewport(query.bbox, query.filter),
   }));
 
   registerEndpoint(api, {
@@ -36,9 +38,9 @@ export function registerVenueRoutes(api: Api, { database, getNow }: Dependencies
     query: venueQuerySchema,
     responses: { 200: venueDetailsSchema },
   }).handle(async ({ params, query }) => {
-    const now = getNow();
-    const venue = await getVenue(database, params.id, now);
-    const addDetails = await loadVenueDetails(database, [venue], query.filter, now);
-    return { status: 200, body: addDetails(venue) };
+    const view = await readListingView(dependencies, query.filter);
+    const venue = view.index.findVenue(params.id);
+    if (!venue) throw createNotFoundError('venue', params.id);
+    return { status: 200, body: toVenueDetails(view, venue) };
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { exhibitionFilters } from '../exhibitions/current.js';
+import { exhibitionFilters } from '../listings/current.js';
 import { exhibitionSummarySchema } from '../exhibitions/exhibition-summary.schemas.js';
 import { fairSchema } from '../fairs/fairs.schemas.js';
 import { formattedInstantSchema } from '../http/schemas.js';
@@ -85,5 +85,6 @@ export const viewportSchema = z
 
 export type Venue = z.infer<typeof venueSchema>;
 export type VenueDetails = z.infer<typeof venueDetailsSchema>;
+export type VenuePin = z.infer<typeof venuePinSchema>;
 export type VenueCluster = z.infer<typeof venueClusterSchema>;
 export type Viewport = z.infer<typeof viewportSchema>;

@@ -1,9 +1,17 @@
 import { type Insertable, sql } from 'kysely';
 import type { Database } from '../database/connection.js';
-import { buildCursor, isPastCursor, PAGE_SIZE, splitPage } from '../database/pagination.js';
+import {
+  buildCursor,
+  FIRST_CURSOR,
+  isPastCursor,
+  PAGE_SIZE,
+  splitPage,
+} from '../database/pagination.js';
+import { type Bind, type Operand, prepareQuery } from '../database/prepared-query.js';
 import type { Tables } from '../database/tables/index.js';
-import { isExhibitionCurrent } from '../exhibitions/current.js';
 import { selectExhibitionSummaries } from '../exhibitions/exhibitions.repository.js';
+import { isPeriodCurrent } from '../listings/current.js';
+import { getPeriod } from '../venues/local-time.js';
 
 const isListed = sql<boolean>`(exhibitions.deleted_at is null and exhibitions.status <> 'draft')`;
 
@@ -11,13 +19,18 @@ const isListed = sql<boolean>`(exhibitions.deleted_at is null and exhibitions.st
 const NO_COVER_IMAGE = { coverImageUrl: null, coverImageAspectRatio: null, coverImageColor: null };
 
 /** Selects the exhibitions that the public can see, joined to `venues`. */
-export function selectListedExhibition(database: Database, exhibitionId: string) {
+function selectListedExhibition(database: Database, exhibitionId: Operand<string>) {
   return database
     .selectFrom('exhibitions')
     .innerJoin('venues', 'venues.id', 'exhibitions.venueId')
     .where('exhibitions.id', '=', exhibitionId)
     .where(isListed);
 }
+
+export const findListedExhibitionRows = prepareQuery(
+  (database, bind: Bind<{ exhibitionId: string }>) =>
+    selectListedExhibition(database, bind('exhibitionId')).select('venues.timeZone'),
+);
 
 /** Returns what a visit is checked against. `fairLat` and `fairLng` are set for a booth. */
 export function findVisitTarget(database: Database, exhibitionId: string) {
@@ -71,7 +84,7 @@ export function countVisits(database: Database, userId: string) {
     .executeTakeFirstOrThrow();
 }
 
-export async function findVisitPage(database: Database, userId: string, cursor?: string) {
+export async function findVisitPage(database: Database, userId: string, cursor = FIRST_CURSOR) {
   const { rows, nextCursor } = splitPage(
     await selectExhibitionSummaries(database)
       .innerJoin('visits', 'visits.exhibitionId', 'exhibitions.id')
@@ -99,17 +112,24 @@ export async function findVisitPage(database: Database, userId: string, cursor?:
   return { visits, nextCursor };
 }
 
+/** `venueIds` are those of the pins that have a visited exhibition that is still current. */
 export async function findVisitedIds(database: Database, userId: string, now: Date) {
   const rows = await selectUserVisits(database, userId)
     .leftJoin('fairs', 'fairs.id', 'venues.parentFairId')
     .select(({ fn }) => [
       'visits.exhibitionId',
+      'exhibitions.startDate',
+      'exhibitions.endDate',
+      'venues.timeZone',
+      isListed.as('isListed'),
       fn.coalesce('fairs.venueId', 'venues.id').as('pinVenueId'),
-      isExhibitionCurrent(now).as('isCurrent'),
     ])
     .execute();
+  const currentRows = rows.filter(
+    (row) => row.isListed && isPeriodCurrent(getPeriod(row, row.timeZone), now.toISOString()),
+  );
   return {
     exhibitionIds: rows.map((row) => row.exhibitionId),
-    venueIds: [...new Set(rows.filter((row) => row.isCurrent).map((row) => row.pinVenueId))],
+    venueIds: [...new Set(currentRows.map((row) => row.pinVenueId))],
   };
 }

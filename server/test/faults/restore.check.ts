@@ -1,11 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, inject, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { migrateDatabase } from '../../src/database/migrate.js';
-import { createDatabase, getDatabaseUrl } from '../support/databases.js';
 import { createJpeg } from '../support/images.js';
-import { createTemporaryDirectory, createTestApp } from '../support/test-app.js';
+import {
+  createEmptyTestDatabase,
+  createTemporaryDirectory,
+  createTestApp,
+} from '../support/test-app.js';
 
 // `npm run check:restore` runs this apart from the tests because it needs pg_dump and pg_restore.
 test('a database dump and a copy of the media directory restore to a working server', async () => {
@@ -20,7 +23,7 @@ test('a database dump and a copy of the media directory restore to a working ser
 
   const dumpFile = path.join(await createTemporaryDirectory(), 'vernimap.dump');
   const mediaDirectory = await createTemporaryDirectory();
-  const databaseUrl = getDatabaseUrl(await createDatabase(inject('templateDatabaseName')));
+  const databaseUrl = await createEmptyTestDatabase();
   execFileSync('pg_dump', ['--format=custom', '--file', dumpFile, original.config.databaseUrl]);
   await cp(original.config.mediaDirectory, mediaDirectory, { recursive: true });
   execFileSync('pg_restore', ['--no-owner', '--dbname', databaseUrl, dumpFile]);

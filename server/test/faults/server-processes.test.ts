@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import supertest from 'supertest';
-import { expect, inject, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { addCleanup } from '../support/cleanup.js';
-import { createDatabase, getDatabaseUrl } from '../support/databases.js';
 import { createJpeg } from '../support/images.js';
 import { spawnServer } from '../support/server-process.js';
-import { createTestApp, type TestApp } from '../support/test-app.js';
+import { createEmptyTestDatabase, createTestApp, type TestApp } from '../support/test-app.js';
 
 const TIMEOUT_MS = 180_000;
 
@@ -164,7 +163,7 @@ test(
   { timeout: TIMEOUT_MS },
   async () => {
     const environment = {
-      DATABASE_URL: getDatabaseUrl(await createDatabase(inject('templateDatabaseName'))),
+      DATABASE_URL: await createEmptyTestDatabase(),
     };
 
     const servers = await Promise.all([startProcess(environment), startProcess(environment)]);

@@ -6,6 +6,5 @@ const server = await startServer(loadConfig(process.env), { rateLimits: unlimite
 stopOnSignal(server);
 // The channel closes when the parent dies, and must not keep this process alive after a signal.
 process.once('disconnect', () => process.exit(1));
-process.on('message', () => process.send?.(process.resourceUsage().maxRSS));
 process.channel?.unref();
 process.send?.(server.port);

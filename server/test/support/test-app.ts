@@ -33,6 +33,11 @@ export async function createTestDatabase(): Promise<string> {
   return getDatabaseUrl(await createDatabase(templateName, templateName));
 }
 
+/** Returns the URL of a new database without tables, which is dropped after the test run. */
+export async function createEmptyTestDatabase(): Promise<string> {
+  return getDatabaseUrl(await createDatabase(inject('templateDatabaseName')));
+}
+
 /** Serves the real app on a loopback port, with its own database, directories, clock and log. */
 export async function createTestApp(options: TestAppOptions = {}) {
   const config: Config = {

@@ -31,6 +31,12 @@ interface VenueTable {
   deletedAt: Date | null;
 }
 
+/** Triggers on `venues`, `fairs` and `exhibitions` maintain this table. */
+interface VenueRevisionTable {
+  venueId: GeneratedAlways<string>;
+  revision: GeneratedAlways<number>;
+}
+
 interface FairTable {
   id: Generated<string>;
   venueId: string;
@@ -91,6 +97,7 @@ interface WorkTable {
 export interface ListingTables {
   images: ImageTable;
   venues: VenueTable;
+  venueRevisions: VenueRevisionTable;
   fairs: FairTable;
   exhibitions: ExhibitionTable;
   walls: WallTable;
