@@ -165,6 +165,20 @@ it.each([
   expect(app.getCommitCount() - startCommitCount).toBeLessThan(FRAME_COUNT / 6);
 });
 
+it('keeps the height label in view while the silhouette is partly out of it', async () => {
+  await openWalls([buildWallWithWorks([buildWallWork({ widthCm: 400 })])]);
+  const gesture = createGestureController('wall-pan');
+
+  await act(() => gesture.begin({ translationX: 0 }));
+  await act(() => gesture.activate({ translationX: 0 }));
+  await act(() => gesture.update({ translationX: 0 }));
+  await act(() => gesture.update({ translationX: -80 }));
+  await finishAnimations();
+
+  const label = screen.getByTestId('silhouette-label', { includeHiddenElements: true });
+  expect(getAnimatedStyle(label).transform).toContainEqual({ translateX: -8 });
+});
+
 describe('an image that fails offline', () => {
   async function failImageOffline(work: Schemas['Work']) {
     const { stores } = await openWalls([buildWallWithWorks([work])]);

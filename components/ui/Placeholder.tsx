@@ -47,6 +47,14 @@ export function Placeholder({
 }) {
   const { colors } = useTheme();
   return (
-    <View style={{ width, height, borderRadius: radii.control, backgroundColor: colors.raised }} />
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: radii.control,
+        backgroundColor: colors.outline,
+        opacity: 0.6,
+      }}
+    />
   );
 }

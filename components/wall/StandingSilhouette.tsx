@@ -24,6 +24,8 @@ import { Silhouette } from './Silhouette';
 /** The SVG is drawn once at this size and then scaled. */
 const LAYOUT_SIZE = { width: SILHOUETTE_WIDTH_CM * 3, height: SILHOUETTE_HEIGHT_CM * 3 };
 const LABEL_WIDTH = 64;
+/** The least space between the text and the sides of the label. */
+const LABEL_PADDING = spacing.xs;
 const OUTLINE_FADE_DISTANCE = 48;
 
 /** Keeps the silhouette in view: solid between works, and an outline where it has to cover one. */
@@ -72,9 +74,15 @@ export function StandingSilhouette({
   }));
   const labelStyle = useAnimatedStyle(() => {
     const { left, top, width } = projectRect(rect.get(), camera.get(), viewport);
+    // Cut off by the edge of the view, "170 cm" would read as another height.
+    const translateX = clamp(
+      left + (width - LABEL_WIDTH) / 2,
+      -LABEL_PADDING,
+      viewport.width - LABEL_WIDTH + LABEL_PADDING,
+    );
     return {
       opacity: position.get().freeSpan ? opacity.get() : 0,
-      transform: [{ translateX: left + (width - LABEL_WIDTH) / 2 }, { translateY: top }],
+      transform: [{ translateX }, { translateY: top }],
     };
   });
 
@@ -92,7 +100,10 @@ export function StandingSilhouette({
           <Silhouette isOutlined />
         </Animated.View>
       </Animated.View>
-      <Animated.View aria-hidden style={[styles.label, styles.noPointerEvents, labelStyle]}>
+      <Animated.View
+        aria-hidden
+        testID="silhouette-label"
+        style={[styles.label, styles.noPointerEvents, labelStyle]}>
         <Text variant="caption" color="onWallSecondary" centered allowFontScaling={false}>
           {heightLabel}
         </Text>

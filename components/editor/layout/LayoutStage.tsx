@@ -14,6 +14,9 @@ import type { Scene } from '@/libs/wall/scene';
 import { FLOOR_HEIGHT, LayoutScene } from './LayoutScene';
 
 const HEIGHT_FRACTION = 0.4;
+/** Leaves room for the controls, which large text makes taller. */
+const LARGE_TEXT_HEIGHT_FRACTION = 0.28;
+const LARGE_FONT_SCALE = 1.5;
 
 interface LayoutStageProps extends LayoutCallbacks {
   wall: EditorWall;
@@ -34,7 +37,9 @@ export function LayoutStage({
 }: LayoutStageProps) {
   const { camera, cameraWindow, viewport, resizeViewport, setCamera } = wallCamera;
   const { gesture, drag } = useLayoutGestures(wall, scene, wallCamera, callbacks);
-  const height = useWindowDimensions().height * HEIGHT_FRACTION;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height =
+    windowHeight * (fontScale >= LARGE_FONT_SCALE ? LARGE_TEXT_HEIGHT_FRACTION : HEIGHT_FRACTION);
 
   /** Opens on the whole wall, or on its left end if it is too long for that. */
   function fitCamera(width: number) {

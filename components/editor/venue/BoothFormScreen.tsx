@@ -91,7 +91,12 @@ function NoFairsScreen() {
   const action = { label: texts.backToListings, onPress: useGoBack() };
   return (
     <ScrollScreen title={texts.title}>
-      <EmptyState icon="flag-outline" message={texts.noFairs} action={action} />
+      <EmptyState
+        icon="flag-outline"
+        title={texts.noFairsTitle}
+        message={texts.noFairs}
+        action={action}
+      />
     </ScrollScreen>
   );
 }

@@ -117,6 +117,7 @@ export const editorVenue = {
     add: 'Add booth',
     saved: 'Booth added. Now give it an exhibition.',
     backToListings: 'Back to your venues',
+    noFairsTitle: 'No fairs yet',
     noFairs: 'No fair is on or coming up. A fair appears here once its organiser has listed it.',
   },
   checklist: editorChecklist,
