@@ -29,7 +29,12 @@ const cityResultSchema = z
   .object({
     geoId: z.int(),
     name: z.string(),
-    matchedName: z.string().nullable().describe('The alternate name that matched, if any.'),
+    matchedName: z
+      .string()
+      .nullable()
+      .describe(
+        'The alternate name that matched, if any. Where several did, their start and an ellipsis.',
+      ),
     region: z.string().nullable(),
     country: z.string(),
     lat: z.number().optional().describe('Absent when locked.'),

@@ -4,11 +4,11 @@ import type { Dependencies } from '../dependencies.js';
 import { MINUTE_MS } from '../durations.js';
 import { createNotFoundError, HttpError } from '../http/problem.js';
 import { type ListingView, readListingView } from '../listings/current.js';
-import { type City, findCity, findNameMatches, type NameMatch } from './cities.repository.js';
+import { type City, findCity, findNameMatches } from './cities.repository.js';
 import { type CityResult, MIN_QUERY_LENGTH } from './cities.schemas.js';
 import { countCityExhibitions, listExhibitionPoints } from './city-exhibitions.js';
 import { parseCityQuery } from './city-query.js';
-import { computeScore, rankMatches, selectMatchedName } from './city-ranking.js';
+import { computeScore, type RankedCity, rankMatches, selectMatchedName } from './city-ranking.js';
 import { getCountryName } from './countries.js';
 import { findDensestCluster } from './densest-cluster.js';
 import type { Position } from './radius-filter.js';
@@ -32,7 +32,7 @@ function isLocked({ lat, lng }: City, { isMember, position }: Caller): boolean {
 }
 
 function toCityResult(
-  match: NameMatch & Pick<CityResult, 'locked' | 'exhibitionCount'>,
+  match: RankedCity & Pick<CityResult, 'locked' | 'exhibitionCount'>,
   text: string,
 ): CityResult {
   const { geoId, name, region, countryCode, lat, lng, population, locked, exhibitionCount } = match;

@@ -9,6 +9,11 @@ export interface Candidate extends NameMatch {
   isWholeName: boolean;
 }
 
+export interface RankedCity extends Candidate {
+  /** Whether the query also begins another of its names, as "Colog" does Cologna and Cologne. */
+  hasOtherCompletion: boolean;
+}
+
 export function computeScore(candidate: Candidate, exhibitionCount = 0): number {
   const isOwnName = candidate.alternateSpellings === '';
   const isBoosted = candidate.isWholeName || (isOwnName && exhibitionCount > 0);
@@ -26,7 +31,7 @@ function matchesWholeName(match: NameMatch, { searchKey, qualifiedNames }: CityQ
 }
 
 /** Returns each matching city once, under its best name, with the most relevant city first. */
-export function rankMatches(matches: NameMatch[], query: CityQuery): Candidate[] {
+export function rankMatches(matches: NameMatch[], query: CityQuery): RankedCity[] {
   const candidates = matches
     .map((match) => ({ ...match, isWholeName: matchesWholeName(match, query) }))
     .filter(({ isWholeName, searchKey }) => isWholeName || searchKey.startsWith(query.searchKey))
@@ -38,16 +43,28 @@ export function rankMatches(matches: NameMatch[], query: CityQuery): Candidate[]
         first.geoId - second.geoId,
     );
   const candidatesByCity = Map.groupBy(candidates, ({ geoId }) => geoId);
-  return [...candidatesByCity.values()].flatMap((cityCandidates) => cityCandidates.slice(0, 1));
+  return [...candidatesByCity.values()].flatMap(([best, ...others]) => {
+    if (!best) return [];
+    const hasOtherCompletion =
+      !best.isWholeName && others.some(({ searchKey }) => !searchKey.startsWith(best.searchKey));
+    return { ...best, hasOtherCompletion };
+  });
 }
 
-/** The alternate name that matched, spelt as in `text` if possible; null for the city's own name. */
-export function selectMatchedName({ alternateSpellings }: NameMatch, text: string): string | null {
-  const typedText = text.normalize().toLowerCase();
-  const spellings = alternateSpellings.split('\t');
+/**
+ * Returns the alternate name that matched, spelt as in `text` if possible; null for the city's own
+ * name. The names have no language, so where several complete `text`, none of them is chosen.
+ */
+export function selectMatchedName(city: RankedCity, text: string): string | null {
+  if (city.alternateSpellings === '') return null;
+  const typedText = text.normalize().trim().toLowerCase();
+  const spellings = city.alternateSpellings.split('\t');
   const typedSpelling = spellings.find((spelling) => {
     const name = spelling.toLowerCase();
     return name.startsWith(typedText) || typedText.startsWith(name);
   });
-  return typedSpelling || spellings[0] || null;
+  const spelling = typedSpelling ?? spellings[0] ?? '';
+  return city.hasOtherCompletion
+    ? `${[...spelling].slice(0, [...typedText].length).join('')}…`
+    : spelling;
 }

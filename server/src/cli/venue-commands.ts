@@ -42,7 +42,7 @@ async function runImportVenues(database: Database, filePath: string): Promise<vo
 }
 
 async function runFindVenues(database: Database, text: string): Promise<void> {
-  const venues = await findVenuesByName(database, text.trim().normalize());
+  const venues = await findVenuesByName(database, text);
   if (venues.length === 0) console.error(`No venue's name contains ${JSON.stringify(text)}.`);
   for (const { id, name, address, city } of venues) {
     console.log([id, name, address, city].join('\t'));

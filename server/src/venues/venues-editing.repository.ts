@@ -1,4 +1,5 @@
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import { toSearchKey } from '../cities/search-key.js';
 import type { Database } from '../database/connection.js';
 import type { Tables } from '../database/tables/index.js';
 import { deleteExhibitionRows } from '../exhibitions/exhibitions-editing.repository.js';
@@ -65,9 +66,10 @@ export async function deleteVenueRows(database: Database, ids: string[], now: Da
   await database.deleteFrom('venueEditors').where('venueId', 'in', ids).execute();
 }
 
-export function findVenuesByName(database: Database, text: string) {
-  return selectVenues(database)
-    .where(sql<boolean>`strpos(lower(name), lower(${text})) > 0`)
-    .orderBy('name')
-    .execute();
+/** Matches part of a name, ignoring case, accents, punctuation and spaces. */
+export async function findVenuesByName(database: Database, text: string) {
+  const searchKey = toSearchKey(text);
+  if (searchKey === '') return [];
+  const venues = await selectVenues(database).orderBy('name').execute();
+  return venues.filter(({ name }) => toSearchKey(name).includes(searchKey));
 }

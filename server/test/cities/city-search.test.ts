@@ -83,6 +83,8 @@ describe('GET /cities for a member', () => {
     ['roma', 'Roma'],
     ['Lisboa, Portugal', 'Lisboa'],
     ['Lisbon', null],
+    ['colog', 'Colog…'],
+    ['Big App', 'Big Apple'],
   ])('spells the name that matched %j as %j', async (q, expectedName) => {
     expect((await searchAsMember(q))[0]?.matchedName).toBe(expectedName);
   });
