@@ -1,10 +1,10 @@
-import haversineDistance from 'haversine-distance';
 import { isInCurrentFair, listCurrentExhibitions, type ListingView } from '../listings/current.js';
 import type { IndexedVenue } from '../listings/listing-index.js';
 import { getLngScale, METERS_PER_DEGREE } from '../osm/bounds.js';
 import { normalizeLongitudes } from '../venues/bounding-box.js';
 import type { City } from './cities.repository.js';
 import type { WeightedPoint } from './densest-cluster.js';
+import { createProjection } from './local-plane.js';
 
 const MIN_RADIUS_METERS = 3000;
 const MAX_RADIUS_METERS = 25_000;
@@ -23,9 +23,11 @@ function listCityVenues({ index }: ListingView, { lat, lng, population }: City):
     east: lng + lngRadius,
     north: lat + latRadius,
   });
-  return index
-    .listVenuesIn(bbox)
-    .filter((venue) => haversineDistance({ lat, lng }, venue) <= radiusMeters);
+  const project = createProjection({ lat, lng });
+  return index.listVenuesIn(bbox).filter((venue) => {
+    const { eastMeters, northMeters } = project(venue);
+    return eastMeters ** 2 + northMeters ** 2 <= radiusMeters ** 2;
+  });
 }
 
 function countVenueExhibitions(view: ListingView, venue: IndexedVenue): number {

@@ -1,4 +1,5 @@
-import { METERS_PER_DEGREE, type Position } from './radius-filter.js';
+import { createProjection, wrapDegrees } from './local-plane.js';
+import type { Position } from './radius-filter.js';
 
 export interface WeightedPoint extends Position {
   exhibitionCount: number;
@@ -11,21 +12,8 @@ interface ProjectedPoint extends WeightedPoint {
 
 const CLUSTER_RADIUS_METERS = 500;
 
-/** Maps a longitude, or a difference of longitudes, into -180 to 180. */
-const wrapDegrees = (degrees: number) => ((degrees + 540) % 360) - 180;
-
 const sumBy = <T>(items: T[], getValue: (item: T) => number) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
-
-// Over a city's 25 km a plane is accurate to a few metres in 500, and far cheaper than haversine.
-function projectPoints(points: WeightedPoint[], origin: WeightedPoint): ProjectedPoint[] {
-  const metersPerDegreeOfLongitude = METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
-  return points.map((point) => ({
-    ...point,
-    eastMeters: wrapDegrees(point.lng - origin.lng) * metersPerDegreeOfLongitude,
-    northMeters: (point.lat - origin.lat) * METERS_PER_DEGREE,
-  }));
-}
 
 /** Returns a function that lists the points within the cluster radius of a given point. */
 function indexNeighbors(points: ProjectedPoint[]) {
@@ -68,7 +56,8 @@ function computeCentroid(points: WeightedPoint[], origin: WeightedPoint): Weight
 export function findDensestCluster(points: WeightedPoint[]): WeightedPoint | undefined {
   const [origin] = points;
   if (!origin) return undefined;
-  const projectedPoints = projectPoints(points, origin);
+  const project = createProjection(origin);
+  const projectedPoints = points.map((point) => ({ ...point, ...project(point) }));
   const listNeighbors = indexNeighbors(projectedPoints);
 
   let densest = { members: [origin], exhibitionCount: 0 };

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Operand } from '../database/prepared-query.js';
+import { METERS_PER_DEGREE } from '../osm/bounds.js';
 
 export interface Position {
   lat: number;
@@ -9,8 +10,6 @@ export interface Position {
 export interface Circle extends Position {
   radiusMeters: number;
 }
-
-export const METERS_PER_DEGREE = 111_320;
 
 /** Each number is a value, or the placeholder that supplies it. */
 type Operands<Shape> = { [Key in keyof Shape]: Operand<number> };
