@@ -14,7 +14,7 @@ const appLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [
 const config: ExpoConfig = {
   name: 'Vernimap',
   slug: 'vernimap',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'vernimap',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -72,7 +72,7 @@ export function createOpenApiDocument(endpoints: Endpoint[]): ReturnType<typeof 
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Vernimap API', version: '1.0.0' },
+    info: { title: 'Vernimap API', version: '1.1.0' },
     components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
     'x-limits': Object.fromEntries(endpoints.flatMap(({ limits = {} }) => Object.entries(limits))),
