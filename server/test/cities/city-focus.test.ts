@@ -7,11 +7,14 @@ const member = await factories.createUser();
 
 let cityCount = 0;
 
-/** Creates a city on the equator, 2° from any other. Its extent has a radius of 10 km. */
-async function createCity(lng = ++cityCount * 2) {
+/** By default the city is on the equator, 2° from any other, and has a radius of 10 km. */
+async function createCity(
+  lng = ++cityCount * 2,
+  values: { lat?: number; population?: number } = {},
+) {
   const city = { geoId: 1000 + lng * 100, name: `City ${lng} Centre`, lat: 0, lng };
   const columns = { region: null, regionCode: '', countryCode: 'KE', population: 1_000_000 };
-  await insertCities(database, [{ ...city, ...columns, alternateNames: [] }]);
+  await insertCities(database, [{ ...city, ...columns, ...values, alternateNames: [] }]);
   return city;
 }
 
@@ -57,6 +60,43 @@ describe('GET /cities/:geoId/focus', () => {
     for (const venue of [fairVenue, booth, gallery]) {
       await factories.createExhibition({ venueId: venue.id, fairId: fair.id });
     }
+    expect((await getFocus(city)).exhibitionCount).toBe(1);
+  });
+
+  it('counts the booth of a current fair', async () => {
+    const city = await createCity();
+    const { id: fairId } = await factories.createFair();
+    const booth = await factories.createVenue({ lat: 0, lng: city.lng, parentFairId: fairId });
+    await factories.createExhibition({ venueId: booth.id, fairId });
+
+    expect((await getFocus(city)).exhibitionCount).toBe(1);
+  });
+
+  it.each([
+    { population: 100, radiusKm: 3, insideLat: 0.026, outsideLat: 0.028 },
+    { population: 20_000_000, radiusKm: 25, insideLat: 0.224, outsideLat: 0.226 },
+  ])(
+    'gives a population of $population a radius of $radiusKm km',
+    async ({ population, insideLat, outsideLat }) => {
+      const city = await createCity(undefined, { population });
+      await createExhibitions(insideLat, city.lng, 1);
+      await createExhibitions(outsideLat, city.lng, 1);
+
+      expect((await getFocus(city)).exhibitionCount).toBe(1);
+    },
+  );
+
+  it("ignores an exhibition in the corner of the extent's bounding box", async () => {
+    const city = await createCity();
+    await createExhibitions(0.08, city.lng + 0.08, 1);
+
+    expect((await getFocus(city)).exhibitionCount).toBe(0);
+  });
+
+  it('covers the whole extent at a high latitude', async () => {
+    const city = await createCity(undefined, { lat: 60 });
+    await createExhibitions(60, city.lng + 0.17, 1);
+
     expect((await getFocus(city)).exhibitionCount).toBe(1);
   });
 

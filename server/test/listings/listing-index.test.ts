@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import type { Database } from '../../src/database/connection.js';
 import type { Viewport } from '../../src/venues/venues.schemas.js';
-import { TEST_NOW } from '../support/factories.js';
+import { createFactories, TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
 // `reader` stands for a second server process, which learns of each write from the database alone.
 const { factories, database, config } = await createTestApp();
 const reader = await createTestApp({ config: { databaseUrl: config.databaseUrl } });
+
+const LOCK_NOT_AVAILABLE = '55P03';
 
 let venueCount = 0;
 
@@ -71,6 +74,18 @@ test('a deleted venue loses its pin', async () => {
   expect(await getPinsAround(venue)).toEqual([]);
 });
 
+test('a deleted venue loses its sheet', async () => {
+  const { venue } = await createIndexedListing();
+
+  await database
+    .updateTable('venues')
+    .set({ deletedAt: TEST_NOW })
+    .where('id', '=', venue.id)
+    .execute();
+
+  expect((await reader.request.get(`/venues/${venue.id}`)).status).toBe(404);
+});
+
 test('a sheet has the same summary as the exhibition, after a new work and review', async () => {
   const { venue, exhibition } = await createIndexedListing();
   const wall = await factories.createWall({ exhibitionId: exhibition.id });
@@ -123,6 +138,22 @@ test('a write is indexed when it commits after a write that began later', async 
   });
 
   expect(await getPinsAround(early.venue)).toMatchObject([{ name: 'Renamed' }]);
+});
+
+test('writes commit in revision order', async () => {
+  // Immediate triggers take the revision that a commit would, and leave the transaction open.
+  async function takeRevision(transaction: Database): Promise<void> {
+    await sql`set constraints all immediate`.execute(transaction);
+    await sql`set local lock_timeout = '100ms'`.execute(transaction);
+    await createFactories({ database: transaction, getNow: () => TEST_NOW }).createVenue();
+  }
+
+  const writes = database.transaction().execute(async (earlierTransaction) => {
+    await takeRevision(earlierTransaction);
+    await database.transaction().execute(takeRevision);
+  });
+
+  await expect(writes).rejects.toMatchObject({ code: LOCK_NOT_AVAILABLE });
 });
 
 test('concurrent writers each read their own write', async () => {

@@ -119,6 +119,12 @@ describe('the antimeridian', async () => {
     },
   );
 
+  test('the world has a venue on the antimeridian once', async () => {
+    await createListedVenue({ lat: -30, lng: -180, name: 'At -180' });
+
+    expect(getNames(await getViewport('-180,-31,180,-29'))).toEqual(['At -180']);
+  });
+
   test('a span of 360 degrees or more covers every longitude', async () => {
     expect(getNames(await getViewport('100,-21,470,-19'))).toHaveLength(3);
   });
@@ -185,6 +191,7 @@ describe('fairs', async () => {
 
 describe('large viewports', async () => {
   await insertListedVenues({ lat: 10, lng: 10 }, 300);
+  await insertListedVenues({ lat: 25, lng: 10 }, 301);
   await insertListedVenues({ lat: 10, lng: 20 }, 2000);
   await insertListedVenues({ lat: 10, lng: 30 }, 2001);
 
@@ -192,6 +199,22 @@ describe('large viewports', async () => {
     const { venues } = await getViewportAround({ lat: 10, lng: 10 });
 
     expect(venues.filter((venue) => venue.details)).toHaveLength(300);
+  });
+
+  test('301 venues are pins without details', async () => {
+    const { venues } = await getViewportAround({ lat: 25, lng: 10 });
+
+    expect(venues.filter((venue) => !venue.details)).toHaveLength(301);
+  });
+
+  test('a wide viewport with 2,000 venues has pins', async () => {
+    expect((await getViewport('15,5,25,15')).venues).toHaveLength(2000);
+  });
+
+  test('a wide viewport applies the filter', async () => {
+    await getViewport('0,0,40,20', 'all');
+
+    expect(await getViewport('0,0,40,20', 'fair')).toEqual({ venues: [], clusters: [] });
   });
 
   test('2,000 venues are pins without details', async () => {
