@@ -31,6 +31,40 @@ describe('enrolment', () => {
     expect((await request.get('/me').set(otherUser.headers)).status).toBe(200);
   });
 
+  it("keeps other users' two-factor on", async () => {
+    const { headers } = await createMfaUser();
+
+    await createMfaUser();
+
+    expect((await request.get('/me').set(headers)).body.mfaEnabled).toBe(true);
+  });
+
+  it("keeps other users' challenges", async () => {
+    const { headers } = await factories.createUser();
+    const submission = await enroll(headers);
+
+    await createMfaUser();
+
+    expect((await post('/auth/mfa/confirm', submission, headers)).status).toBe(200);
+  });
+
+  it("keeps other users' fresh codes", async () => {
+    const { headers } = await createMfaUser();
+    await app.reauthenticate(headers);
+
+    await createMfaUser();
+
+    expect((await post('/auth/mfa/disable', undefined, headers)).status).toBe(200);
+  });
+
+  it('texts no fresh code while two-factor is off', async () => {
+    const { headers } = await factories.createUser();
+
+    expect((await post('/auth/mfa/challenge', undefined, headers)).body.code).toBe(
+      'mfa_not_enabled',
+    );
+  });
+
   it("refuses another user's challenge", async () => {
     const [first, second] = [await factories.createUser(), await factories.createUser()];
     const response = await post('/auth/mfa/confirm', await enroll(first.headers), second.headers);
@@ -67,6 +101,25 @@ describe('changes while two-factor is on', () => {
     await app.reauthenticate(headers);
     app.setElapsedMinutes(5);
     expect((await post('/auth/mfa/disable', undefined, headers)).status).toBe(403);
+  });
+
+  it('treats a code as still fresh after 4 minutes', async () => {
+    const { headers } = await createMfaUser();
+    await app.reauthenticate(headers);
+
+    app.setElapsedMinutes(4);
+
+    expect((await post('/auth/mfa/disable', undefined, headers)).status).toBe(200);
+  });
+
+  it('accepts a second fresh code after the first has expired', async () => {
+    const { headers } = await createMfaUser();
+    await app.reauthenticate(headers);
+    app.setElapsedMinutes(5);
+
+    await app.reauthenticate(headers);
+
+    expect((await post('/auth/mfa/disable', undefined, headers)).status).toBe(200);
   });
 
   it('treats a code as fresh only for the session that entered it', async () => {

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { hashCode } from '../../src/mfa/codes.js';
 import { createAccountsApp, withWrongCode } from './accounts-app.js';
 
 const app = await createAccountsApp();
@@ -40,10 +41,31 @@ describe('sign-in with two-factor on', () => {
     expect((await submitCode(submission)).body.code).toBe('code_expired');
   });
 
-  it('expires a code after 10 minutes', async () => {
+  it.each([
+    [9, 200],
+    [10, 410],
+  ])('answers a code that is %i minutes old with %i', async (minutes, expectedStatus) => {
     const submission = await startNewChallenge();
-    app.setElapsedMinutes(10);
-    expect((await submitCode(submission)).body.code).toBe('code_expired');
+
+    app.setElapsedMinutes(minutes);
+
+    expect((await submitCode(submission)).status).toBe(expectedStatus);
+  });
+
+  it('keeps other challenges valid when one is completed', async () => {
+    const [first, second] = [await startNewChallenge(), await startNewChallenge()];
+
+    await submitCode(first).expect(200);
+
+    expect((await submitCode(second)).status).toBe(200);
+  });
+
+  it('keeps other challenges valid when one is out of attempts', async () => {
+    const [first, second] = [await startNewChallenge(), await startNewChallenge()];
+
+    for (let attempt = 0; attempt < 5; attempt++) await submitCode(withWrongCode(first));
+
+    expect((await submitCode(second)).status).toBe(200);
   });
 
   it('resends a working code after the first has expired', async () => {
@@ -112,6 +134,33 @@ describe('sign-in with two-factor on', () => {
   });
 });
 
+describe('with a limit of 1 failure a day', async () => {
+  const limitedApp = await createAccountsApp({
+    rateLimits: { codeFailures: { points: 1, duration: 86_400 } },
+  });
+  const submitLimitedCode = (submission: object) => limitedApp.post('/auth/mfa/verify', submission);
+
+  it('does not count a right code as a failure', async () => {
+    const { email } = await limitedApp.createMfaUser();
+    await submitLimitedCode(await limitedApp.startSignInChallenge(email)).expect(200);
+
+    const response = await submitLimitedCode(await limitedApp.startSignInChallenge(email));
+
+    expect(response.status).toBe(200);
+  });
+
+  it("counts a user's failures across challenges", async () => {
+    const { email } = await limitedApp.createMfaUser();
+    await submitLimitedCode(withWrongCode(await limitedApp.startSignInChallenge(email))).expect(
+      403,
+    );
+
+    const response = await submitLimitedCode(await limitedApp.startSignInChallenge(email));
+
+    expect(response.status).toBe(429);
+  });
+});
+
 describe('privacy', () => {
   it('puts the phone number in no response', async () => {
     const { email, phoneNumber, headers } = await createMfaUser();
@@ -122,6 +171,10 @@ describe('privacy', () => {
       await post('/auth/mfa/enroll', { phoneNumber: phoneNumber.repeat(5) }, headers),
     ];
     expect(responses.map(({ text }) => text).join()).not.toContain(phoneNumber.slice(-9));
+  });
+
+  it('hashes one code differently for each challenge', () => {
+    expect(hashCode('123456', 'first-token')).not.toBe(hashCode('123456', 'second-token'));
   });
 
   it('logs no address, phone number, token, code or coordinate', async () => {

@@ -45,6 +45,19 @@ describe('SMS limits', () => {
     expect(body.detail).toContain('smsPerUser');
   });
 
+  it('does not count a refused request against the daily total', async () => {
+    const limitedApp = await createAccountsApp({
+      config: { smsDailyLimit: 2 },
+      rateLimits: { smsPerUser: { points: 1, duration: 3600 } },
+    });
+    const { headers } = await limitedApp.createMfaUser();
+    await limitedApp.post('/auth/mfa/challenge', undefined, headers).expect(429);
+
+    await limitedApp.enroll((await limitedApp.factories.createUser()).headers);
+
+    expect(limitedApp.sms.messages).toHaveLength(2);
+  });
+
   it.each([
     ['smsPerDay', { config: { smsDailyLimit: 1 } }],
     ['smsPerIp', { rateLimits: { smsPerIp: { points: 1, duration: 3600 } } }],

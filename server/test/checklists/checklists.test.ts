@@ -71,6 +71,17 @@ test('imports nothing when the works need more than 100 walls', async () => {
   expect(await getWalls()).toEqual([]);
 });
 
+test('refuses works that with the existing works exceed 1,000', async () => {
+  const { id, importWorks } = await createExhibitionFixture();
+  await app.factories.createWork({
+    wallId: (await app.factories.createWall({ exhibitionId: id })).id,
+  });
+
+  const { body } = await importWorks({ works: Array(1000).fill({ title: 'Harbour' }) });
+
+  expect(body).toMatchObject({ status: 422, code: 'too_many_works' });
+});
+
 test('imports 1,000 works', async () => {
   const { importWorks } = await createExhibitionFixture();
 

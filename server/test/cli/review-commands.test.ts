@@ -22,6 +22,17 @@ test("list-reports counts a member's repeated report once", async () => {
   expect(await runCommand('list-reports')).toContain(`${review.id}\n  reports: 1,`);
 });
 
+test('list-reports puts the most reported review first', async () => {
+  const mostReported = await createReportedReview('Spam');
+  const { headers } = await factories.createUser();
+  await request.post(`/reviews/${mostReported.id}/report`).set(headers).expect(204);
+  const leastReported = await createReportedReview('Rude');
+
+  expect(await runCommand('list-reports')).toMatch(
+    new RegExp(`${mostReported.id}.*${leastReported.id}`, 's'),
+  );
+});
+
 test('list-reports escapes control characters in the text', async () => {
   await createReportedReview('Red\u001b[31m');
 

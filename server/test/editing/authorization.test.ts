@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createApi } from '../../src/api.js';
+import { TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
 const { request, factories, database, dependencies } = await createTestApp();
@@ -13,6 +14,7 @@ async function createRecords(status: 'draft' | 'published') {
   const exhibition = await factories.createExhibition({ venueId: venue.id, status });
   const wall = await factories.createWall({ exhibitionId: exhibition.id });
   const work = await factories.createWork({ wallId: wall.id });
+  await factories.createReview({ exhibitionId: exhibition.id });
   return { venue, fair, exhibition, wall, work };
 }
 
@@ -69,11 +71,13 @@ function sendRequest(
   return request[method](url).set(headers).send(body);
 }
 
-function readListings() {
-  const tables = ['venues', 'fairs', 'exhibitions', 'walls', 'works'] as const;
-  return Promise.all(
-    tables.map((table) => database.selectFrom(table).selectAll().orderBy('id').execute()),
-  );
+async function readListings() {
+  const tables = ['venues', 'fairs', 'exhibitions', 'walls', 'works', 'reviews'] as const;
+  const rows = await Promise.all([
+    ...tables.map((table) => database.selectFrom(table).selectAll().orderBy('id').execute()),
+    database.selectFrom('venueEditors').selectAll().orderBy('userId').orderBy('venueId').execute(),
+  ]);
+  return rows.flat();
 }
 
 async function expectRefusal(
@@ -124,6 +128,33 @@ test.for(recordRequests)("answers another venue's editor with 403: %s %s", (apiR
 test.for(exhibitionRequests)("answers 404 for another editor's draft: %s %s", (apiRequest) =>
   expectRefusal(apiRequest, draft, otherEditor.headers, 404),
 );
+
+test.for(recordRequests.filter(([, path]) => path.includes(':id') && !path.endsWith('/preview')))(
+  'an authorised request leaves other records unchanged: %s %s',
+  async (apiRequest) => {
+    const otherRows = await readListings();
+    const own = await createRecords('published');
+    const { headers } = await factories.createEditor(own.venue.id, own.fair.venueId);
+
+    const response = await sendRequest(apiRequest, own, headers);
+
+    expect(response.ok).toBe(true);
+    expect(await readListings()).toEqual(expect.arrayContaining(otherRows));
+  },
+);
+
+test.for<ApiRequest>([
+  ['patch', '/venues/:id', { name: 'Renamed' }],
+  ['delete', '/venues/:id'],
+  ['delete', '/exhibitions/:id'],
+  ['post', '/exhibitions/:id/walls', size],
+])('answers 404 for a deleted record: %s %s', async (apiRequest) => {
+  const venue = await factories.createVenue({ deletedAt: TEST_NOW });
+  const exhibition = await factories.createExhibition({ venueId: venue.id, deletedAt: TEST_NOW });
+  const { headers } = await factories.createEditor(venue.id);
+
+  await expectRefusal(apiRequest, { ...published, venue, exhibition }, headers, 404);
+});
 
 describe("with rights to one venue and the ids of another's records", async () => {
   const own = await createRecords('published');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { archiveEndedExhibitions } from '../../src/exhibitions/exhibitions-editing.repository.js';
+import { deleteUnreferencedImages } from '../../src/media/media.repository.js';
 import { createTestApp } from '../support/test-app.js';
 import { createEditorClient } from './editor-client.js';
 
@@ -65,6 +66,52 @@ describe('creating and updating', () => {
     expect((await client.get('/editor/listings')).body.exhibitions).toEqual([]);
   });
 
+  test('accepts an exhibition that lasts one day', async () => {
+    const { client, input } = await createVenueFixture();
+
+    const response = await client.post('/exhibitions', { ...input, endDate: input.startDate });
+
+    expect(response.status).toBe(201);
+  });
+
+  test.for([
+    ['an endDate before the stored startDate', { endDate: '2027-01-31' }, 'endDate'],
+    [
+      'the status archived on its last day',
+      { endDate: '2027-02-10', status: 'archived' },
+      'status',
+    ],
+  ] as const)("rejects an exhibition's patch with %s", async ([, patch, parameter]) => {
+    const { client, venueId } = await createVenueFixture();
+    const { id } = await factories.createExhibition({ venueId });
+
+    const { body } = await client.patch(`/exhibitions/${id}`, patch);
+
+    expect(body.errors).toMatchObject([{ parameter }]);
+  });
+
+  test("accepts the status archived by the venue's date, which is ahead of UTC", async () => {
+    const { client, input } = await createVenueFixture({ lat: -36.85, lng: 174.76 });
+
+    const response = await client.post('/exhibitions', {
+      ...input,
+      endDate: '2027-02-10',
+      status: 'archived',
+    });
+
+    expect(response.status).toBe(201);
+  });
+
+  test("returns to the works' artists when artistNames is emptied", async () => {
+    const { client, venueId } = await createVenueFixture();
+    const { id } = await factories.createExhibition({ venueId, artistNames: 'Group' });
+    await factories.createWork({ wallId: (await factories.createWall({ exhibitionId: id })).id });
+
+    const { body } = await client.patch(`/exhibitions/${id}`, { artistNames: ' ' });
+
+    expect(body.artistNames).toBe('Aino Laine');
+  });
+
   test('keeps the fields that a patch omits', async () => {
     const { client, input } = await createVenueFixture();
     const coverImageUrl = `/media/${(await factories.createImage()).name}`;
@@ -79,6 +126,30 @@ describe('creating and updating', () => {
     const { client, input } = await createVenueFixture({ parentFairId: fair.id });
 
     expect((await client.post('/exhibitions', input)).body.fairId).toBe(fair.id);
+  });
+
+  test("refuses to move a booth's exhibition to another fair", async () => {
+    const { client, input } = await createVenueFixture({
+      parentFairId: (await factories.createFair()).id,
+    });
+
+    const { body } = await client.post('/exhibitions', {
+      ...input,
+      fairId: (await factories.createFair()).id,
+    });
+
+    expect(body).toMatchObject({ status: 403, code: 'parent_immutable' });
+  });
+
+  test('rejects an exhibition at a fair venue in an edition of another venue', async () => {
+    const { client, input } = await createVenueFixture({ kind: 'fair' });
+
+    const { body } = await client.post('/exhibitions', {
+      ...input,
+      fairId: (await factories.createFair()).id,
+    });
+
+    expect(body.errors).toMatchObject([{ parameter: 'fairId' }]);
   });
 
   test('rejects an exhibition at a fair venue outside its editions', async () => {
@@ -116,6 +187,20 @@ test('deleting an exhibition removes its walls and works and hides its reviews',
   ).toEqual([{ hiddenAt: app.getNow() }]);
 });
 
+test('deleting an exhibition releases its cover for the clean-up job', async () => {
+  const { client, venueId } = await createVenueFixture();
+  const { name: coverImageName } = await factories.createImage({
+    createdAt: new Date('2027-01-01'),
+  });
+  const { id } = await factories.createExhibition({ venueId, coverImageName });
+
+  await client.delete(`/exhibitions/${id}`).expect(204);
+
+  expect(await deleteUnreferencedImages(database, new Date('2027-01-02'))).toEqual([
+    coverImageName,
+  ]);
+});
+
 describe('GET /editor/listings', () => {
   test('gives each exhibition its phase', async () => {
     const { client, venueId } = await createVenueFixture();
@@ -129,6 +214,13 @@ describe('GET /editor/listings', () => {
     expect(exhibitions).toMatchObject(
       ['draft', 'upcoming', 'current', 'archived'].map((phase) => ({ phase })),
     );
+  });
+
+  test('omits a deleted exhibition', async () => {
+    const { client, venueId } = await createVenueFixture();
+    await factories.createExhibition({ venueId, deletedAt: app.getNow() });
+
+    expect((await client.get('/editor/listings')).body.exhibitions).toEqual([]);
   });
 
   test('counts the works that lack dimensions or an image, except unscaled ones', async () => {

@@ -82,6 +82,12 @@ test('reports an ended exhibition as archived before the archiving job runs', as
   expect((await getExhibition(id)).status).toBe('archived');
 });
 
+test('reports an exhibition as published on its last day', async () => {
+  const { id } = await factories.createExhibition({ endDate: '2027-02-10' });
+
+  expect((await getExhibition(id)).status).toBe('published');
+});
+
 test("includes the fair's entrance", async () => {
   const hall = await factories.createVenue({ kind: 'fair', lat: 60.2, lng: 24.93 });
   const fair = await factories.createFair({ venueId: hall.id });
@@ -126,6 +132,14 @@ test("includes the caller's visit and review and no one else's", async () => {
     visit: null,
     review: null,
   });
+});
+
+test("omits the caller's review of another exhibition", async () => {
+  const user = await factories.createUser();
+  await factories.createReview({ userId: user.id });
+  const { id } = await factories.createExhibition();
+
+  expect(await getExhibition(id, user.headers)).toMatchObject({ visit: null, review: null });
 });
 
 test('the default artistNames and cover follow changes to works and walls', async () => {

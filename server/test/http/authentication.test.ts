@@ -29,3 +29,11 @@ test('using a session extends it', async () => {
 
   expect(await getStatusOnDay(178, headers)).toBe(200);
 });
+
+test('using a session extends no other', async () => {
+  const [used, unused] = [await factories.createUser(), await factories.createUser()];
+
+  await getStatusOnDay(89, used.headers);
+
+  expect(await getStatusOnDay(90, unused.headers)).toBe(401);
+});

@@ -77,6 +77,21 @@ describe('findFreePosition', () => {
     expect(findFreePosition(wall, existingWorks, createWork(100))).toEqual({ xCm: 150, yCm: 100 });
   });
 
+  test('does not treat the space beside a work that hangs above a wider one as free', () => {
+    const works = [
+      { ...createWork(500), xCm: 0, yCm: 0 },
+      { ...createWork(50), xCm: 10, yCm: 150 },
+    ];
+
+    expect(findFreePosition(wall, works, createWork(50))).toMatchObject({ xCm: 525 });
+  });
+
+  test('does not treat the space past the right edge as free', () => {
+    const works = [{ ...createWork(100), xCm: 900, yCm: 100 }];
+
+    expect(findFreePosition(wall, works, createWork(100))).toMatchObject({ xCm: 250 });
+  });
+
   test('appends a work that fits in no span', () => {
     expect(findFreePosition(wall, existingWorks, createWork(450))).toMatchObject({ xCm: 510 });
   });
@@ -87,6 +102,12 @@ describe('distributeAcrossWalls', () => {
     const walls = distributeAcrossWalls(wall, Array(5).fill(createWork(200)));
 
     expect(walls.map(({ works }) => works.length)).toEqual([2, 2, 1]);
+  });
+
+  test('does not enlarge a wall beyond maxSideCm', () => {
+    expect(distributeAcrossWalls(wall, [createWork(1000, 1000)], 1000)).toMatchObject([
+      { widthCm: 1000, heightCm: 1000 },
+    ]);
   });
 
   test('keeps the order of the works and fits each on its wall without overlap', async () => {

@@ -86,19 +86,23 @@ describe('POST /media', () => {
     expect(body).toMatchObject({ status: 413, code: 'file_too_large' });
   });
 
-  test('rejects an image above 100 megapixels with 413 without decoding it', async () => {
-    const oversized = Buffer.from(jpeg);
-    const frameHeaderIndex = oversized.indexOf(Buffer.from('ffc0', 'hex'));
-    oversized.writeUInt16BE(10_001, frameHeaderIndex + 5);
-    oversized.writeUInt16BE(10_000, frameHeaderIndex + 7);
+  test.for([
+    ['above 100 megapixels for its size', 10_001, 'image_too_many_pixels'],
+    ['of exactly 100 megapixels only for its missing data', 10_000, 'image_unreadable'],
+  ] as const)('rejects a JPEG header %s', async ([, height, code]) => {
+    const frameHeaderIndex = jpeg.indexOf(Buffer.from('ffc0', 'hex'));
+    const truncated = Buffer.from(jpeg.subarray(0, -10));
+    truncated.writeUInt16BE(height, frameHeaderIndex + 5);
+    truncated.writeUInt16BE(10_000, frameHeaderIndex + 7);
 
-    const { body } = await upload(oversized);
-
-    expect(body).toMatchObject({ status: 413, code: 'image_too_many_pixels' });
+    expect((await upload(truncated)).body.code).toBe(code);
   });
 
   test.each([
-    ['an SVG named .jpg', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
+    [
+      'a well-formed SVG named .jpg',
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10"/>'),
+    ],
     ['an empty file', Buffer.alloc(0)],
     ['a truncated JPEG', jpeg.subarray(0, jpeg.length / 2)],
   ])('rejects %s with 415', async (_name, file) => {
@@ -112,6 +116,23 @@ describe('POST /media', () => {
       .attach('image', jpeg, 'a.jpg');
 
     expect(body).toMatchObject({ status: 400, errors: [{ parameter: 'file' }] });
+  });
+
+  test('counts the uploads of each editor separately', async () => {
+    const limited = await createUploadFixture({
+      rateLimits: { uploads: { points: 1, duration: 86_400 } },
+    });
+    const { headers } = await limited.factories.createEditor(
+      (await limited.factories.createVenue()).id,
+    );
+    await limited.upload(jpeg).expect(201);
+
+    const response = await limited.request
+      .post('/media')
+      .set(headers)
+      .attach('file', jpeg, 'a.jpg');
+
+    expect(response.status).toBe(201);
   });
 
   test('rejects uploads beyond the daily limit with 429', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { PAGE_SIZE } from '../../src/database/pagination.js';
 import { TEST_NOW } from '../support/factories.js';
@@ -42,6 +43,22 @@ test('continues after a page whose last review has been deleted', async () => {
   expect(second).toMatchObject({ reviews: [{ id: oldest.id }], nextCursor: null });
 });
 
+test('pages through reviews that share one creation time', async () => {
+  const { addReview, listReviews } = await createExhibitionFixture();
+  const reviews = await Promise.all(
+    Array.from({ length: PAGE_SIZE + 1 }, () => addReview({ createdAt: TEST_NOW })),
+  );
+
+  const { body: first } = await listReviews();
+  const { body: second } = await listReviews().query({ cursor: first.nextCursor });
+
+  const expectedIds = reviews
+    .map(({ id }) => id)
+    .sort()
+    .reverse();
+  expect([...first.reviews, ...second.reviews].map(({ id }) => id)).toEqual(expectedIds);
+});
+
 test("leaves out hidden reviews, bare thumbs and the caller's own review", async () => {
   const { addReview, listReviews } = await createExhibitionFixture();
   const user = await factories.createUser();
@@ -54,8 +71,11 @@ test("leaves out hidden reviews, bare thumbs and the caller's own review", async
   expect(body).toEqual({ reviews: [], nextCursor: null, reviewCount: 0 });
 });
 
-test('answers 404 for the reviews of a deleted exhibition', async () => {
-  const exhibition = await factories.createExhibition({ deletedAt: TEST_NOW });
+test.for([
+  ['a draft', { status: 'draft' }],
+  ['a deleted exhibition', { deletedAt: TEST_NOW }],
+] as const)('answers 404 for the reviews of %s', async ([, values]) => {
+  const exhibition = await factories.createExhibition(values);
   await factories.createReview({ exhibitionId: exhibition.id, text: 'Kept.' });
 
   expect((await request.get(`/exhibitions/${exhibition.id}/reviews`)).status).toBe(404);
@@ -79,4 +99,20 @@ test("refuses a report of the caller's own review", async () => {
   const response = await request.post(`/reviews/${review.id}/report`).set(user.headers);
 
   expect(response).toMatchObject({ status: 403, body: { code: 'own_review' } });
+});
+
+test('still shows a reporter the other reviews', async () => {
+  const { addReview, listReviews } = await createExhibitionFixture();
+  const { headers } = await factories.createUser();
+  const [reported, other] = [await addReview(), await addReview()];
+
+  await request.post(`/reviews/${reported.id}/report`).set(headers).expect(204);
+
+  expect((await listReviews().set(headers)).body.reviews).toMatchObject([{ id: other.id }]);
+});
+
+test('answers 404 for a report of an unknown review', async () => {
+  const { headers } = await factories.createUser();
+
+  expect((await request.post(`/reviews/${randomUUID()}/report`).set(headers)).status).toBe(404);
 });

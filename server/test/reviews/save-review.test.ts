@@ -65,6 +65,25 @@ test("deletes the caller's review and no other", async () => {
   expect(await getExhibition()).toMatchObject({ thumbsUp: 0, thumbsDown: 1 });
 });
 
+test("keeps the caller's reviews of other exhibitions when one is deleted", async () => {
+  const { visit, deleteReview } = await createVisitFixture();
+  const { exhibitionId } = await factories.createReview({ userId: visit.userId });
+
+  await deleteReview().expect(204);
+
+  expect((await request.get(`/exhibitions/${exhibitionId}`)).body.thumbsUp).toBe(1);
+});
+
+test('refuses a member whose visit was to another exhibition', async () => {
+  const { path } = await createVisitFixture();
+  const otherUser = await factories.createUser();
+  await factories.createVisit({ userId: otherUser.id });
+
+  const response = await request.put(path).set(otherUser.headers).send({ thumb: 'up' });
+
+  expect(response.body.code).toBe('visit_required');
+});
+
 test('refuses a member without a visit', async () => {
   const { path } = await createVisitFixture();
   const otherUser = await factories.createUser();

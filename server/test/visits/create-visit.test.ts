@@ -149,6 +149,15 @@ test.each([
   expect((await postVisit(ENTRANCE)).status).toBe(status);
 });
 
+test("accepts a visit at a booth's own position", async () => {
+  const hall = await factories.createVenue({ kind: 'fair', ...ENTRANCE });
+  const fair = await factories.createFair({ venueId: hall.id });
+  const booth = await factories.createVenue({ ...moveNorth(200), parentFairId: fair.id });
+  const { postVisit } = await createExhibitionFixture({ venueId: booth.id, fairId: fair.id });
+
+  expect((await postVisit(moveNorth(200))).status).toBe(201);
+});
+
 test.each([
   ['lat', 91],
   ['accuracyM', -1],

@@ -64,6 +64,17 @@ test('counts visits and distinct cities', async () => {
   expect(body).toMatchObject({ visitCount: 3, cityCount: 2 });
 });
 
+test('counts one city name in two countries as two cities', async () => {
+  const user = await factories.createUser();
+  for (const countryCode of ['GB', 'US']) {
+    const venue = await factories.createVenue({ city: 'Cambridge', countryCode });
+    const exhibition = await factories.createExhibition({ venueId: venue.id });
+    await factories.createVisit({ userId: user.id, exhibitionId: exhibition.id });
+  }
+
+  expect((await request.get('/me/visits').set(user.headers)).body.cityCount).toBe(2);
+});
+
 test('marks a deleted exhibition as not listed', async () => {
   const user = await factories.createUser();
   const exhibition = await factories.createExhibition({ deletedAt: TEST_NOW });
@@ -93,15 +104,21 @@ test('names a malformed cursor', async () => {
   expect(response).toMatchObject({ status: 400, body: { errors: [{ parameter: 'cursor' }] } });
 });
 
-test('leaves the venue of an ended exhibition out of the visited ids', async () => {
-  const user = await factories.createUser();
-  const exhibition = await factories.createExhibition({ endDate: '2027-02-09' });
-  await factories.createVisit({ userId: user.id, exhibitionId: exhibition.id });
+test.for([
+  ['has ended', { endDate: '2027-02-09' }],
+  ['is a draft again', { status: 'draft' }],
+] as const)(
+  'leaves the venue of an exhibition that %s out of the visited ids',
+  async ([, values]) => {
+    const user = await factories.createUser();
+    const exhibition = await factories.createExhibition(values);
+    await factories.createVisit({ userId: user.id, exhibitionId: exhibition.id });
 
-  const { body } = await request.get('/me/visited-ids').set(user.headers);
+    const { body } = await request.get('/me/visited-ids').set(user.headers);
 
-  expect(body).toEqual({ exhibitionIds: [exhibition.id], venueIds: [] });
-});
+    expect(body).toEqual({ exhibitionIds: [exhibition.id], venueIds: [] });
+  },
+);
 
 test("reports a visited booth as its fair's venue", async () => {
   const user = await factories.createUser();

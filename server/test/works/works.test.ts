@@ -49,6 +49,29 @@ test('resizes a work that was positioned by hand around its centre', async () =>
   expect(body).toMatchObject({ xCm: 125, yCm: 70 });
 });
 
+test('a resized work keeps its index in an even layout', async () => {
+  const { client, addWork, getWalls } = await createWallFixture(app);
+  const [firstId, secondId] = [await addWork(), await addWork()];
+
+  await client.patch(`/works/${firstId}`, { widthCm: 50 }).expect(200);
+
+  expect((await getWalls())[0]?.works).toMatchObject([{ id: firstId }, { id: secondId }]);
+});
+
+test('keeps a work that was positioned by hand above the floor when it grows', async () => {
+  const { client, addWork } = await createWallFixture(app);
+  const id = await addWork({ xCm: 100, yCm: 10 });
+
+  expect((await client.patch(`/works/${id}`, { heightCm: 200 })).body.yCm).toBe(0);
+});
+
+test('uses the centre line when a floor work becomes a wall work', async () => {
+  const { client, addWork } = await createWallFixture(app);
+  const id = await addWork({ displayType: 'floor', xCm: 10 });
+
+  expect((await client.patch(`/works/${id}`, { displayType: 'wall' })).body.yCm).toBe(100);
+});
+
 test('keeps an exact position when only the caption changes', async () => {
   const { client, addWork } = await createWallFixture(app);
   const id = await addWork({ xCm: 12.34, yCm: -5 });

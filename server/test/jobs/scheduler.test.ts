@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { startJobs } from '../src/jobs/scheduler.js';
-import { createTestApp } from './support/test-app.js';
+import { startJobs } from '../../src/jobs/scheduler.js';
+import { createTestApp } from '../support/test-app.js';
 
 const INTERVAL_MS = 1000;
 
@@ -40,4 +40,14 @@ test('does not start a job while its previous run is in progress', async () => {
   await vi.advanceTimersByTimeAsync(2 * INTERVAL_MS);
 
   expect(run).toHaveBeenCalledTimes(1);
+});
+
+test('stopping waits for the run in progress', async () => {
+  const stopJobs = startJob(() => Promise.withResolvers().promise);
+  const onStopped = vi.fn();
+
+  void stopJobs().then(onStopped);
+  await vi.advanceTimersByTimeAsync(INTERVAL_MS);
+
+  expect(onStopped).not.toHaveBeenCalled();
 });
