@@ -20,6 +20,14 @@ class VenueTree extends RBush<IndexedVenue> {
   override toBBox({ lat, lng }: IndexedVenue): BBox {
     return { minX: lng, minY: lat, maxX: lng, maxY: lat };
   }
+
+  override compareMinX(first: IndexedVenue, second: IndexedVenue): number {
+    return first.lng - second.lng;
+  }
+
+  override compareMinY(first: IndexedVenue, second: IndexedVenue): number {
+    return first.lat - second.lat;
+  }
 }
 
 /** Holds what the map shows, in memory: every venue with its fairs and published exhibitions. */

@@ -15,8 +15,8 @@ type Contents = Omit<VenueDetails, keyof Venue>;
 const { compare: compareText } = new Intl.Collator('en');
 
 function getFairContents(view: ListingView, fairs: IndexedFair[]): Contents {
-  const exhibitors = listCurrentExhibitors(view, fairs).sort((first, second) =>
-    compareText(first.name, second.name),
+  const exhibitors = listCurrentExhibitors(view, fairs).sort(
+    (first, second) => compareText(first.name, second.name) || compareText(first.id, second.id),
   );
   const exhibitions = exhibitors.flatMap((exhibitor) =>
     listFairExhibitions(view, exhibitor, fairs)

@@ -1,7 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 
 /**
- * A venue takes a new revision when its row, one of its fairs or one of its exhibitions changes.
+ * A venue takes a new revision when its row, one of its fairs or a published exhibition changes.
  * Server processes read the revisions that they lack to update their listing index.
  */
 export async function up(database: Kysely<unknown>): Promise<void> {
@@ -38,8 +38,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       initially deferred for each row execute function record_venue_change();
     create constraint trigger fairs_revised after insert or update or delete on fairs
       initially deferred for each row execute function record_listing_change();
-    create constraint trigger exhibitions_revised after insert or update or delete on exhibitions
+    create constraint trigger exhibitions_added_or_removed after insert or delete on exhibitions
       initially deferred for each row execute function record_listing_change();
+    create constraint trigger exhibitions_revised after update on exhibitions
+      initially deferred for each row
+      when ('published' in (old.status, new.status) and old is distinct from new)
+      execute function record_listing_change();
 
     insert into venue_revisions (venue_id) select id from venues;
   `.execute(database);
