@@ -50,7 +50,7 @@ describe('POST /auth/link', () => {
     for (const server of [app, secondApp, app, secondApp, app])
       await server.requestLinkToken(email);
     const { body } = await secondApp.post('/auth/link', { email: email.toUpperCase() }).expect(429);
-    expect(body.detail).toContain('limit of 5');
+    expect(body.detail).toContain('limit of 5 in 3600 seconds');
   });
 
   it('limits the links of one IP address', async () => {
@@ -60,6 +60,22 @@ describe('POST /auth/link', () => {
     await limitedApp.requestLinkToken();
     const { body } = await limitedApp.post('/auth/link', { email: createEmail() }).expect(429);
     expect(body.detail).toContain('linksPerIp');
+  });
+
+  it('counts the links of each IP address separately', async () => {
+    const proxiedApp = await createAccountsApp({
+      config: { trustedProxyCount: 1 },
+      rateLimits: { linksPerIp: { points: 1, duration: 3600 } },
+    });
+    await proxiedApp.requestLinkToken();
+
+    const response = await proxiedApp.post(
+      '/auth/link',
+      { email: createEmail() },
+      { 'X-Forwarded-For': '192.0.2.1' },
+    );
+
+    expect(response.status).toBe(202);
   });
 
   it('reports an SMTP failure and allows any number of retries', async () => {

@@ -102,6 +102,16 @@ describe('parseChecklist', () => {
     });
   });
 
+  test('reports at most 100 skipped rows', () => {
+    expect(parseText(`${HEADER}\n${ROW}${'\nRoom 1'.repeat(101)}`).skippedRows).toHaveLength(100);
+  });
+
+  test('names a work without a title Untitled', () => {
+    expect(parseText(`${HEADER}\nAino Läine,,1998,Oil,`).rows).toMatchObject([
+      { work: { title: 'Untitled' } },
+    ]);
+  });
+
   test('keeps a work that has only a title', () => {
     expect(parseText('Title,Artist\nTotal Eclipse,').rows).toMatchObject([
       { work: { title: 'Total Eclipse' }, dimensionsIssue: 'missing' },

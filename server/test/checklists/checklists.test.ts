@@ -43,6 +43,14 @@ test('imports previewed works across new walls after the existing ones', async (
   ]);
 });
 
+test('previews a size without a unit in the unit of the query', async () => {
+  const { preview } = await createExhibitionFixture();
+
+  const { body } = await preview(Buffer.from('Title,Size\nA,10 x 20')).query({ unit: 'in' });
+
+  expect(body.rows).toMatchObject([{ work: { heightCm: 25.4, widthCm: 50.8 } }]);
+});
+
 test('imports once for concurrent requests with one id', async () => {
   const { importWorks, getWalls } = await createExhibitionFixture();
   const body = { id: randomUUID(), works: [work] };

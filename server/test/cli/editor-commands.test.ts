@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { registerEditorCommands } from '../../src/cli/editor-commands.js';
+import { findUserId } from '../../src/users/users.repository.js';
 import { createCommandRunner } from '../support/commands.js';
 import { createTestApp } from '../support/test-app.js';
 
-const { config, factories, request } = await createTestApp();
+const { config, database, factories, request } = await createTestApp();
 const runCommand = createCommandRunner(registerEditorCommands, config.databaseUrl);
 
 test('grant-editor gives rights to an address typed in any case', async () => {
@@ -12,6 +13,14 @@ test('grant-editor gives rights to an address typed in any case', async () => {
   await runCommand('grant-editor', user.email.toUpperCase(), venue.id);
 
   expect((await request.get('/me').set(user.headers)).body.editorVenueIds).toEqual([venue.id]);
+});
+
+test('grant-editor creates the account of a new address', async () => {
+  const venue = await factories.createVenue();
+
+  await runCommand('grant-editor', 'new@vernimap.test', venue.id);
+
+  expect(await findUserId(database, 'new@vernimap.test')).toBeDefined();
 });
 
 test('grant-editor fails for an unknown venue', async () => {

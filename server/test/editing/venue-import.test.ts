@@ -57,6 +57,18 @@ test('skips a venue that an editor has created under the same name nearby', asyn
   expect((await readVenues()).filter(({ name }) => /^ateneum$/i.test(name))).toHaveLength(1);
 });
 
+test.for([
+  ['300 m away', { lat: 60.1728 }],
+  ['deleted', { deletedAt: TEST_NOW }],
+] as const)('adds a venue when the one of the same name is %s', async ([, values]) => {
+  const { database, factories, readVenues } = await createImportFixture();
+  await factories.createVenue({ name: 'ATENEUM', lat: 60.1701, lng: 24.9441, ...values });
+
+  await importVenues(database, EXTRACT_PATH);
+
+  expect((await readVenues()).filter(({ name }) => /^ateneum$/i.test(name))).toHaveLength(2);
+});
+
 test.each([
   ['US', '11 Main Street'],
   ['FI', 'Main Street 11'],

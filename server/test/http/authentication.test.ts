@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { TEST_NOW } from '../support/factories.js';
 import { createTestApp } from '../support/test-app.js';
 
-const { request, factories, setNow } = await createTestApp();
+const { request, factories, database, setNow } = await createTestApp();
 const exhibition = await factories.createExhibition();
 
 beforeEach(() => setNow(TEST_NOW));
@@ -15,6 +15,18 @@ async function getStatusOnDay(dayOffset: number, headers: Record<string, string>
 
 test('an unknown token is a 401 even where a token is optional', async () => {
   expect(await getStatusOnDay(0, { Authorization: 'Bearer unknown' })).toBe(401);
+});
+
+test('a 401 names the Bearer scheme', async () => {
+  expect((await request.get('/me')).get('WWW-Authenticate')).toBe('Bearer');
+});
+
+test('the database stores no session token', async () => {
+  const { sessionToken } = await factories.createUser();
+
+  const sessions = await database.selectFrom('sessions').selectAll().execute();
+
+  expect(JSON.stringify(sessions)).not.toContain(sessionToken);
 });
 
 test('a session ends after 90 days unused', async () => {

@@ -48,7 +48,11 @@ describe('with every limit per IP address at 0', async () => {
     expect(body.detail).toMatch(new RegExp(`^${limitName} count`));
   });
 
-  test('/media/unknown.jpg is exempt', async () => {
-    expect((await request.get('/media/unknown.jpg')).status).toBe(404);
+  test.for([
+    ['/media/unknown.jpg', 404],
+    ['/tiles/0/0/0', 204],
+    ['/glyphs/DM Sans Regular/0-255', 200],
+  ] as const)('%s is exempt', async ([path, status]) => {
+    expect((await request.get(path)).status).toBe(status);
   });
 });

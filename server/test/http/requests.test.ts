@@ -10,6 +10,26 @@ test('an unknown path is a problem+json 404', async () => {
   expect(response.body).toMatchObject({ status: 404, code: 'not_found' });
 });
 
+test('a problem is not cached', async () => {
+  expect((await request.get('/nothing')).get('Cache-Control')).toBe('no-store');
+});
+
+test('any origin can read a response', async () => {
+  expect((await request.get('/fairs')).get('Access-Control-Allow-Origin')).toBe('*');
+});
+
+test('a preflight request allows the Authorization header', async () => {
+  const response = await request.options('/me').expect(204);
+
+  expect(response.get('Access-Control-Allow-Headers')).toContain('Authorization');
+});
+
+test('an id in upper case names the same record', async () => {
+  const { id } = await factories.createVenue();
+
+  expect((await request.get(`/venues/${id.toUpperCase()}`)).body.id).toBe(id);
+});
+
 test('a validation error names the parameter and its value', async () => {
   const { body } = await request.get('/venues?bbox=1,2,3,4&filter=open');
 

@@ -111,6 +111,25 @@ test('a New York venue open 10-18 is open at 20:00 UTC', () => {
   ]);
 });
 
+test('the same text in two time zones gives each its own instants', () => {
+  const now = new Date('2027-02-10T18:00Z');
+
+  const [newYork, chicago] = ['America/New_York', 'America/Chicago'].map(
+    (timeZone) =>
+      getOpeningSchedule(createVenueHours('10-18', timeZone, 'US'), now)?.intervals[0]?.opensAt,
+  );
+
+  expect([newYork, chicago]).toEqual(['2027-02-10T15:00:00.000Z', '2027-02-10T16:00:00.000Z']);
+});
+
+test('the same text on two days gives a schedule from each day', () => {
+  const opensAt = ['2027-02-10T12:00Z', '2027-02-11T12:00Z'].map(
+    (now) => getOpeningSchedule(createVenueHours('10-18'), new Date(now))?.intervals[0]?.opensAt,
+  );
+
+  expect(opensAt).toEqual(['2027-02-10T08:00:00.000Z', '2027-02-11T08:00:00.000Z']);
+});
+
 test('intervals keep their wall-clock times across a daylight-saving change', () => {
   const schedule = getOpeningSchedule(
     createVenueHours('daily 11-18'),

@@ -43,6 +43,13 @@ test('continues after a page whose last review has been deleted', async () => {
   expect(second).toMatchObject({ reviews: [{ id: oldest.id }], nextCursor: null });
 });
 
+test('gives no cursor for exactly one page of reviews', async () => {
+  const { addReview, listReviews } = await createExhibitionFixture();
+  await Promise.all(Array.from({ length: PAGE_SIZE }, () => addReview()));
+
+  expect((await listReviews()).body).toMatchObject({ nextCursor: null, reviewCount: PAGE_SIZE });
+});
+
 test('pages through reviews that share one creation time', async () => {
   const { addReview, listReviews } = await createExhibitionFixture();
   const reviews = await Promise.all(

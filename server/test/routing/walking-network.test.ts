@@ -1,6 +1,12 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import type { OsmTags } from '../../src/osm/osm-elements.js';
-import { createRouteQuery, importTestWays, type Offset, type TestWay } from '../support/streets.js';
+import {
+  createGridWays,
+  createRouteQuery,
+  importTestWays,
+  type Offset,
+  type TestWay,
+} from '../support/streets.js';
 import { createTestApp, type TestApp } from '../support/test-app.js';
 
 let app: TestApp;
@@ -14,10 +20,13 @@ beforeEach(async () => {
 });
 
 /** Advances the clock past the interval at which the server looks for new imports. */
-async function getRouteMeters(from: Offset, to: Offset): Promise<number> {
+function requestRoute(from: Offset, to: Offset) {
   app.setNow(new Date(app.getNow().getTime() + 1000));
-  const { body } = await app.request.get('/route').query(createRouteQuery(from, to)).expect(200);
-  return body.distanceMeters;
+  return app.request.get('/route').query(createRouteQuery(from, to));
+}
+
+async function getRouteMeters(from: Offset, to: Offset): Promise<number> {
+  return (await requestRoute(from, to).expect(200)).body.distanceMeters;
 }
 
 /** Takes offsets as `east,north` pairs separated by spaces; `?` is a node that the extract lacks. */
@@ -111,6 +120,19 @@ describe('network geometry', () => {
     expect(await getRouteMeters([100, 100], [250, 100])).toBe(150);
   });
 
+  it.for([
+    [6400, 200],
+    [8400, 404],
+  ] as const)(
+    'answers an only path of %i m between points 400 m apart with %i',
+    async ([pathMeters, status]) => {
+      const north = (pathMeters - 400) / 2;
+      await importTestWays(app.database, [createWay(`0,0 0,${north} 400,${north} 400,0`)]);
+
+      expect((await requestRoute([0, 0], [400, 0])).status).toBe(status);
+    },
+  );
+
   it('crosses a square between its entrances', async () => {
     const square = createWay('0,0 80,0 80,60 0,60 0,0', SQUARE_TAGS);
     await importTestWays(app.database, [square, createWay('-50,0 0,0'), createWay('80,60 130,60')]);
@@ -152,6 +174,24 @@ describe('several imports', () => {
     await importTestWays(app.database, [createWay('0,0 1200,0')]);
     expect(await getRouteMeters([0, 0], [2000, 0])).toBe(2000);
   });
+
+  it.for<[direction: string, end: Offset]>([
+    ['west', [-3000, 0]],
+    ['south', [0, -3000]],
+    ['east', [3000, 0]],
+    ['north', [0, 3000]],
+  ])(
+    'keeps an extract that reaches further %s than a newer one with most of its cells',
+    async ([, end]) => {
+      const grid = createGridWays(4000, 500, [-2000, -2000]);
+      const border: Offset = [(end[0] * 2) / 3, (end[1] * 2) / 3];
+      await importTestWays(app.database, [...grid, { offsets: [border, end] }]);
+
+      await importTestWays(app.database, grid);
+
+      expect(await getRouteMeters([0, 0], end)).toBe(3000);
+    },
+  );
 
   it('keeps an extract that lies inside the bounding box of another but shares no cell', async () => {
     await importTestWays(app.database, [DETOUR]);

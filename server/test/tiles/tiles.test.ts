@@ -129,6 +129,21 @@ describe('TILES_DIRECTORY', () => {
     expect((await getBinary(app, EQUATOR_TILE)).body.toString()).toContain('Large');
   });
 
+  it('does not list an archive without street-level zooms as covered', async () => {
+    const app = await createTestApp();
+    const description = { bounds: EQUATOR_BOUNDS, minZoom: 0, maxZoom: 6, attribution: '' };
+
+    await addArchive(
+      app,
+      'overview.pmtiles',
+      createArchive({ earth: [], places: [] }, description),
+    );
+
+    expect((await app.request.get('/tiles/coverage')).body.areas).not.toContainEqual(
+      EQUATOR_BOUNDS,
+    );
+  });
+
   it('skips an archive of another schema and logs its layers', async () => {
     const app = await createTestApp();
     const description = { bounds: EQUATOR_BOUNDS, minZoom: 15, maxZoom: 15, attribution: '' };
