@@ -14,8 +14,8 @@ export const MAX_ZOOM = 19;
 export const WORLD_CAMERA: MapCamera = { lat: 15, lng: -20, zoom: 0.8 };
 
 const NEARBY_ZOOM = 14.5;
-/** About 400 m, a five-minute walk. */
-const NEARBY_RADIUS_DEGREES = 0.0036;
+/** About 500 m. */
+const NEARBY_RADIUS_DEGREES = 0.0045;
 
 const DEFAULT_MAX_FIT_ZOOM = 17;
 
