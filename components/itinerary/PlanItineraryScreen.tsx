@@ -80,6 +80,7 @@ export function PlanItineraryScreen() {
         {nearbyQuery.error && (
           <Notice
             tone="error"
+            title={texts.nearbyFailed}
             message={getErrorMessage(nearbyQuery.error)}
             actions={[{ label: strings.common.retry, onPress: () => void nearbyQuery.refetch() }]}
           />

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Title } from '@/components/ui/Title';
-import { spacing } from '@/constants/theme';
+import { maxBarFontScale, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { MaxFontScaleContext } from '@/hooks/ui/use-font-scale';
 import { useAppStore } from '@/hooks/use-app-services';
 import { strings } from '@/libs/i18n/strings';
 import { getParentList } from '@/stores/map-store';
@@ -34,7 +35,9 @@ export function SheetHeader({ label, title, isCovered = false, children }: Sheet
           />
         )}
         <View style={styles.titles}>
-          <SectionLabel>{label}</SectionLabel>
+          <MaxFontScaleContext value={maxBarFontScale}>
+            <SectionLabel>{label}</SectionLabel>
+          </MaxFontScaleContext>
           <Title variant="title" role="heading" numberOfLines={3} text={title} />
         </View>
         <IconButton icon="close" label={strings.common.close} onPress={closeSheet} />

@@ -6,6 +6,7 @@ export const itinerary = {
     `Choose up to ${maxCount} shows. Vernimap puts them in the order that fits their opening hours.`,
   limitReached: (maxCount: number) => `A walk has up to ${maxCount} shows.`,
   nearby: 'Nearby',
+  nearbyFailed: 'Nearby shows didn’t load',
   noCandidates: 'No shows are saved or nearby. Find some on the map and tap their bookmark.',
   start: 'Start from',
   startHere: 'Here',
