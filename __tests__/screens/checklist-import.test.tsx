@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { EditorAdapters, UploadRequest } from '@/libs/adapters/editor';
 import type { Schemas } from '@/libs/api/types';
@@ -63,6 +63,19 @@ it('imports the previewed works on walls of the entered size', async () => {
   expect(app.getBodies(IMPORT_ROUTE)).toMatchObject([
     { wallWidthCm: 750.5, wallHeightCm: 300, works: [work] },
   ]);
+});
+
+it('keeps the entered wall size when another file is chosen', async () => {
+  const { uploadFile } = await chooseFile(() => [200, buildPreview(true)]);
+  await enterText('Wall width (cm)', '750');
+  const secondUpload = Promise.withResolvers<{ status: number; body: string }>();
+  uploadFile.mockReturnValueOnce(secondUpload.promise);
+
+  await pressButton('Choose another file');
+  await waitFor(() => expect(screen.queryByLabelText('Wall width (cm)')).toBeNull());
+  secondUpload.resolve({ status: 200, body: JSON.stringify(buildPreview(true)) });
+
+  expect(await screen.findByLabelText('Wall width (cm)')).toHaveDisplayValue('750');
 });
 
 it('asks for a missing unit and reads the file again with it', async () => {

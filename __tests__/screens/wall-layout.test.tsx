@@ -99,6 +99,21 @@ it('keeps the positions after a failed save', async () => {
   expect(screen.getByText('210 cm from the left, centre at 150 cm')).toBeOnTheScreen();
 });
 
+it('keeps a move that is made during a save, and stays open for it', async () => {
+  const app = await openLayout();
+  const response = Promise.withResolvers<object>();
+  app.api.handlers[PATCH_ROUTE] = () => response.promise;
+  await pressButton('Move left');
+  await pressButton('Save');
+  await waitFor(() => expect(app.getBodies(PATCH_ROUTE)).toHaveLength(1));
+
+  await pressButton('Move left');
+  response.resolve({});
+
+  expect(await screen.findByRole('button', { name: 'Save', busy: false })).toBeEnabled();
+  expect(screen.getByText('200 cm from the left, centre at 150 cm')).toBeOnTheScreen();
+});
+
 it('moves a work to another wall', async () => {
   const app = await openLayout();
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
@@ -17,6 +17,7 @@ export function useLayoutDraft(savedWall: EditorWall) {
   const { api } = useAppServices();
   const refreshExhibition = useRefreshExhibition(savedWall.exhibitionId);
   const [positions, setPositions] = useState<Partial<Record<string, WorkPosition>>>({});
+  const hasMovedDuringSave = useRef(false);
   const wall = useMemo(() => {
     const works = savedWall.works.map((work) =>
       work.id in positions ? { ...work, ...positions[work.id] } : work,
@@ -31,25 +32,39 @@ export function useLayoutDraft(savedWall: EditorWall) {
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn(transfer: { workId: string; wallId: string } | null) {
+      hasMovedDuringSave.current = false;
       for (const { id, xCm, yCm } of movedWorks) await patchWork(id, { xCm, yCm });
       if (transfer) await patchWork(transfer.workId, { wallId: transfer.wallId });
       await refreshExhibition();
     },
     onSuccess() {
-      setPositions({});
+      if (!hasMovedDuringSave.current) setPositions({});
       playSuccessHaptic();
     },
   });
+
+  function setPosition(workId: string, position: WorkPosition): void {
+    hasMovedDuringSave.current = true;
+    setPositions((current) => ({ ...current, [workId]: position }));
+  }
+
+  /** Calls `onAllSaved` unless a work was moved meanwhile, which leaves that move to be saved. */
+  function savePositions(onAllSaved: () => void): void {
+    mutate(null, {
+      onSuccess: () => {
+        if (!hasMovedDuringSave.current) onAllSaved();
+      },
+    });
+  }
 
   return {
     wall,
     hasChanges: movedWorks.length > 0,
     isSaving: isPending,
     saveError: error,
-    setPosition: (workId: string, position: WorkPosition) =>
-      setPositions((current) => ({ ...current, [workId]: position })),
+    setPosition,
     discardPositions: () => setPositions({}),
-    savePositions: (onSuccess: () => void) => mutate(null, { onSuccess }),
+    savePositions,
     /** Saves the positions first, so that the server leaves the other works where they are seen. */
     moveToWall: (workId: string, wallId: string, onSuccess: () => void) =>
       mutate({ workId, wallId }, { onSuccess }),

@@ -1,22 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Checklist, ChecklistPreviewState } from '@/hooks/editor/use-checklist-preview';
 import { useRecordForm } from '@/hooks/editor/use-record-form';
+import type { WallSizeForm } from '@/hooks/editor/use-wall-size-form';
 import { useAppServices } from '@/hooks/use-app-services';
 import { unwrapResponse } from '@/libs/api/api-client';
 import type { Schemas } from '@/libs/api/types';
-import {
-  capacityMessages,
-  getChecklistErrorMessage,
-  wallSizeSchema,
-} from '@/libs/editor/checklist';
-import { formatDecimal } from '@/libs/editor/decimals';
-import { DEFAULT_WALL_SIZE } from '@/libs/editor/wall-form';
+import { capacityMessages, getChecklistErrorMessage } from '@/libs/editor/checklist';
 import { strings } from '@/libs/i18n/strings';
 
 import { FormNumberField } from '../form/FormNumberField';
@@ -35,17 +27,13 @@ interface ChecklistFormProps {
   exhibition: Schemas['EditorExhibition'];
   checklist: Checklist;
   preview: ChecklistPreviewState;
+  form: WallSizeForm;
 }
 
-export function ChecklistForm({ exhibition, checklist, preview }: ChecklistFormProps) {
+export function ChecklistForm({ exhibition, checklist, preview, form }: ChecklistFormProps) {
   const { api } = useAppServices();
   const { rows, unit } = checklist;
-  const { widthCm, heightCm } = exhibition.walls.at(-1) ?? DEFAULT_WALL_SIZE;
   const existingWorkCount = exhibition.walls.flatMap(({ works }) => works).length;
-  const form = useForm({
-    resolver: zodResolver(wallSizeSchema),
-    defaultValues: { wallWidthCm: formatDecimal(widthCm), wallHeightCm: formatDecimal(heightCm) },
-  });
   const { control } = form;
   const { save, isSaving } = useRecordForm(form, {
     sendRequest: (wallSize, id) =>

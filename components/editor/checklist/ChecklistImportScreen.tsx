@@ -7,7 +7,9 @@ import {
   type ChecklistPreviewState,
 } from '@/hooks/editor/use-checklist-preview';
 import { useEditorExhibitionQuery } from '@/hooks/editor/use-editor-exhibition-query';
+import { useWallSizeForm } from '@/hooks/editor/use-wall-size-form';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import type { Schemas } from '@/libs/api/types';
 import { getChecklistErrorMessage, isFileRejection } from '@/libs/editor/checklist';
 import { strings } from '@/libs/i18n/strings';
 
@@ -52,20 +54,27 @@ function FileChoice({ error, isReading, chooseFile, retryPreview }: ChecklistPre
   );
 }
 
-export function ChecklistImportScreen({ exhibitionId }: { exhibitionId: string }) {
-  const query = useEditorExhibitionQuery(exhibitionId);
-  const preview = useChecklistPreview(exhibitionId);
+function ChecklistImport({ exhibition }: { exhibition: Schemas['EditorExhibition'] }) {
+  const preview = useChecklistPreview(exhibition.id);
+  // Held here, so that the typed size stays while another file is read.
+  const form = useWallSizeForm(exhibition);
+  const { checklist } = preview;
+  if (checklist) {
+    return (
+      <ChecklistForm exhibition={exhibition} checklist={checklist} preview={preview} form={form} />
+    );
+  }
   return (
-    <EditorLoader title={texts.title} query={query}>
-      {(exhibition) =>
-        preview.checklist ? (
-          <ChecklistForm exhibition={exhibition} checklist={preview.checklist} preview={preview} />
-        ) : (
-          <ScrollScreen title={texts.title} subtitle={exhibition.title}>
-            <FileChoice {...preview} />
-          </ScrollScreen>
-        )
-      }
+    <ScrollScreen title={texts.title} subtitle={exhibition.title}>
+      <FileChoice {...preview} />
+    </ScrollScreen>
+  );
+}
+
+export function ChecklistImportScreen({ exhibitionId }: { exhibitionId: string }) {
+  return (
+    <EditorLoader title={texts.title} query={useEditorExhibitionQuery(exhibitionId)}>
+      {(exhibition) => <ChecklistImport exhibition={exhibition} />}
     </EditorLoader>
   );
 }
