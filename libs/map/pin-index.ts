@@ -75,10 +75,12 @@ function spreadCoincidentVenues<Venue extends Coordinate>(venues: Venue[], zoom:
   });
 }
 
-export function createPinIndex<Venue extends Coordinate>(
-  venues: Venue[],
+export function createPinIndex<Venue extends Coordinate & { id: string }>(
+  unorderedVenues: Venue[],
   gridClusters: GridCluster[],
 ): PinIndex<Venue> {
+  // Clusters and spread pins depend on the order, and must not regroup with each response.
+  const venues = [...unorderedVenues].sort((first, second) => (first.id < second.id ? -1 : 1));
   const index = new Supercluster<PointProperties, { venueCount: number }>({
     radius: CLUSTER_RADIUS,
     // supercluster clusters at maxZoom inclusive, so 15 splits at zoom 16.

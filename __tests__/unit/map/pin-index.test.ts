@@ -20,6 +20,16 @@ describe('createPinIndex', () => {
     expect(pins).toMatchObject({ venues: [], clusters: [{ venueCount: 30 }] });
   });
 
+  it('draws the same clusters whatever the order of the venues', () => {
+    const venues = createVenueGrid(30, 300);
+    const listCounts = (orderedVenues: typeof venues) =>
+      createPinIndex(orderedVenues, [])
+        .getPins(12)
+        .clusters.map(({ lat, lng, venueCount }) => ({ lat, lng, venueCount }));
+
+    expect(listCounts([...venues].reverse())).toEqual(listCounts(venues));
+  });
+
   it.each([16, 15.999999, 18])(
     'shows 30 venues that are 21 m apart as 30 pins at zoom %d',
     (zoom) => {
