@@ -25,6 +25,8 @@ import { registerWallEditingRoutes } from './works/walls-editing.routes.js';
 import { registerWorkEditingRoutes } from './works/works-editing.routes.js';
 
 const routeRegistrars: ((api: Api, dependencies: Dependencies) => void)[] = [
+  // Express tries routes in this order, and most requests are for tiles.
+  registerTileRoutes,
   registerHealthRoutes,
   registerVenueRoutes,
   registerFairRoutes,
@@ -38,7 +40,6 @@ const routeRegistrars: ((api: Api, dependencies: Dependencies) => void)[] = [
   registerCityRoutes,
   registerRoutingRoutes,
   registerItineraryRoutes,
-  registerTileRoutes,
   registerMediaRoutes,
   registerVisitRoutes,
   registerReviewRoutes,

@@ -3,9 +3,6 @@ import { toIndexedVenues } from './indexed-venues.js';
 import { ListingIndex } from './listing-index.js';
 import { findLatestRevision, findListingRows, findRevisionsAfter } from './listings.repository.js';
 
-/** Keeps each query within the timeout, and each pause of the event loop short. */
-const BATCH_SIZE = 1000;
-
 /**
  * Returns the function that gives this process's listing index. Each call first applies what any
  * process has committed until then, so the index is never behind the database.
@@ -23,7 +20,7 @@ export function createListingReader(database: Database): () => Promise<ListingIn
       indexedRevision = 0;
     }
     while (indexedRevision < latestRevision) {
-      const changes = await findRevisionsAfter(database, indexedRevision, BATCH_SIZE);
+      const changes = await findRevisionsAfter(database, { revision: indexedRevision });
       const venueIds = changes.map(({ venueId }) => venueId);
       const venues = toIndexedVenues(await findListingRows(database, venueIds));
       for (const venueId of venueIds) index.removeVenue(venueId);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
 import { type Bind, isAnyOf, prepareQuery } from '../database/prepared-query.js';
 import { selectExhibitionSummaries } from '../exhibitions/exhibitions.repository.js';
@@ -14,30 +15,46 @@ export async function findLatestRevision(database: Database): Promise<number> {
   return row?.revision ?? 0;
 }
 
-/** Returns up to `limit` venues that changed after `revision`, in the order of their changes. */
-export function findRevisionsAfter(database: Database, revision: number, limit: number) {
-  return database
+/** Keeps each query within the timeout, and each pause of the event loop short. */
+const BATCH_SIZE = 1000;
+
+/** Returns the next batch of venues that changed after `revision`, in the order of their changes. */
+export const findRevisionsAfter = prepareQuery((database, bind: Bind<{ revision: number }>) =>
+  database
     .selectFrom('venueRevisions')
     .select(['venueId', 'revision'])
-    .where('revision', '>', revision)
+    .where('revision', '>', bind('revision'))
     .orderBy('revision')
-    .limit(limit)
-    .execute();
+    .limit(sql.lit(BATCH_SIZE)),
+);
+
+interface VenueSelection {
+  venueIds: string[];
 }
+
+const findVenueRows = prepareQuery((database, bind: Bind<VenueSelection>) =>
+  selectVenues(database).where(isAnyOf('venues.id', bind('venueIds'))),
+);
+
+const findFairRows = prepareQuery((database, bind: Bind<VenueSelection>) =>
+  selectFairs(database).where(isAnyOf('fairs.venueId', bind('venueIds'))),
+);
+
+const findExhibitionRows = prepareQuery((database, bind: Bind<VenueSelection>) =>
+  selectExhibitionSummaries(database)
+    .where(isAnyOf('exhibitions.venueId', bind('venueIds')))
+    .where('exhibitions.status', '=', sql.lit('published'))
+    .where('exhibitions.deletedAt', 'is', null)
+    .orderBy('exhibitions.endDate')
+    .orderBy('exhibitions.title'),
+);
 
 /** Returns those of the venues that are not deleted, their fairs and their published exhibitions. */
 export async function findListingRows(database: Database, venueIds: string[]) {
-  const isRequested = isAnyOf('venues.id', venueIds);
   const [venues, fairs, exhibitions] = await Promise.all([
-    selectVenues(database).where(isRequested).execute(),
-    selectFairs(database).where(isRequested).execute(),
-    selectExhibitionSummaries(database)
-      .where(isAnyOf('exhibitions.venueId', venueIds))
-      .where('exhibitions.status', '=', 'published')
-      .where('exhibitions.deletedAt', 'is', null)
-      .orderBy('exhibitions.endDate')
-      .orderBy('exhibitions.title')
-      .execute(),
+    findVenueRows(database, { venueIds }),
+    findFairRows(database, { venueIds }),
+    findExhibitionRows(database, { venueIds }),
   ]);
   return { venues, fairs, exhibitions };
 }
