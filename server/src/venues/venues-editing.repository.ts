@@ -1,4 +1,4 @@
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import { toSearchKey } from '../cities/search-key.js';
 import type { Database } from '../database/connection.js';
 import type { Tables } from '../database/tables/index.js';
