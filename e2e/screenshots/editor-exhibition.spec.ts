@@ -150,6 +150,18 @@ test('walls and layout', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('Uploaded')).toBeVisible();
 });
 
+test('layout of a wall without works', async ({ page, phone, captureScreen }) => {
+  const { venue, email } = await signInAtNewVenue(page, phone);
+  const callApi = await createApiCaller(email);
+  const [id, wallId] = [randomUUID(), randomUUID()];
+  const dates = { startDate: getDateInDays(-2), endDate: getDateInDays(45) };
+  await callApi('POST', '/exhibitions', { id, venueId: venue.id, title: 'Thaw', ...dates });
+  await callApi('POST', `/exhibitions/${id}/walls`, { id: wallId, widthCm: 600, heightCm: 300 });
+  await phone.openApp(`/editor/exhibitions/${id}/wall-layout?wallId=${wallId}`);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen('editor-layout-empty');
+});
+
 test('cover and preview', async ({ page, phone, captureScreen }) => {
   await openDraft(page, phone, 1, 3);
   await choosePhoto(page, 'Choose a photo', 1600, 1200);
