@@ -91,7 +91,11 @@ export async function ensureDevDatabase(databaseUrl: string): Promise<void> {
 
 export async function clearDevDatabase(databaseUrl: string): Promise<void> {
   await ensureDevDatabase(databaseUrl);
-  await runWithClient(databaseUrl, (client) =>
-    client.query('drop schema public cascade; create schema public'),
-  );
+  await runWithClient(databaseUrl, async (client) => {
+    await client.query('drop schema public cascade; create schema public');
+    // A running server must reconnect, because its prepared statements refer to the dropped types.
+    await client.query(`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`);
+  });
 }

@@ -1,7 +1,12 @@
 import type { Database } from '../database/connection.js';
 import { toIndexedVenues } from './indexed-venues.js';
 import { ListingIndex } from './listing-index.js';
-import { findLatestRevision, findListingRows, findRevisionsAfter } from './listings.repository.js';
+import {
+  findLatestRevision,
+  findListingRows,
+  findRevisionsAfter,
+  NO_REVISION,
+} from './listings.repository.js';
 
 /**
  * Returns the function that gives this process's listing index. Each call first applies what any
@@ -9,23 +14,24 @@ import { findLatestRevision, findListingRows, findRevisionsAfter } from './listi
  */
 export function createListingReader(database: Database): () => Promise<ListingIndex> {
   let index = new ListingIndex();
-  let indexedRevision = 0;
+  let indexed = NO_REVISION;
   let activeUpdate: Promise<ListingIndex> | undefined;
 
   async function updateIndex(): Promise<ListingIndex> {
-    const latestRevision = await findLatestRevision(database);
-    // An earlier state of the database was restored.
-    if (latestRevision < indexedRevision) {
+    const latest = await findLatestRevision(database);
+    const isDatabaseReplaced =
+      latest.tableId !== indexed.tableId || latest.revision < indexed.revision;
+    if (isDatabaseReplaced) {
       index = new ListingIndex();
-      indexedRevision = 0;
+      indexed = { ...latest, revision: 0 };
     }
-    while (indexedRevision < latestRevision) {
-      const changes = await findRevisionsAfter(database, { revision: indexedRevision });
+    while (indexed.revision < latest.revision) {
+      const changes = await findRevisionsAfter(database, indexed);
       const venueIds = changes.map(({ venueId }) => venueId);
       const venues = toIndexedVenues(await findListingRows(database, venueIds));
       for (const venueId of venueIds) index.removeVenue(venueId);
       for (const venue of venues) index.addVenue(venue);
-      indexedRevision = changes.at(-1)?.revision ?? latestRevision;
+      indexed = { ...latest, revision: changes.at(-1)?.revision ?? latest.revision };
     }
     return index;
   }

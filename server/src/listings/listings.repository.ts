@@ -5,14 +5,25 @@ import { selectExhibitionSummaries } from '../exhibitions/exhibitions.repository
 import { selectFairs } from '../fairs/fairs.repository.js';
 import { selectVenues } from '../venues/venues.repository.js';
 
+export interface Revision {
+  /** The OID of `venue_revisions`, which changes when the database is recreated from a dump. */
+  tableId: number;
+  revision: number;
+}
+
+export const NO_REVISION: Revision = { tableId: 0, revision: 0 };
+
 const findLatestRevisionRows = prepareQuery((database, _bind: Bind<object>) =>
-  database.selectFrom('venueRevisions').select(({ fn }) => fn.max('revision').as('revision')),
+  database
+    .selectFrom('venueRevisions')
+    .select([sql<number>`tableoid`.as('tableId'), 'revision'])
+    .orderBy('revision', 'desc')
+    .limit(sql.lit(1)),
 );
 
-/** Returns 0 for a database without venues. */
-export async function findLatestRevision(database: Database): Promise<number> {
+export async function findLatestRevision(database: Database): Promise<Revision> {
   const [row] = await findLatestRevisionRows(database, {});
-  return row?.revision ?? 0;
+  return row ?? NO_REVISION;
 }
 
 /** Keeps each query within the timeout, and each pause of the event loop short. */

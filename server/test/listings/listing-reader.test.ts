@@ -1,6 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { createListingReader } from '../../src/listings/listing-reader.js';
-import { findLatestRevision } from '../../src/listings/listings.repository.js';
+import {
+  findLatestRevision,
+  NO_REVISION,
+  type Revision,
+} from '../../src/listings/listings.repository.js';
 import { createTestApp } from '../support/test-app.js';
 
 vi.mock('../../src/listings/listings.repository.js', { spy: true });
@@ -9,13 +13,13 @@ const { database, factories } = await createTestApp();
 
 test('a read during an update has the commit that the update missed', async () => {
   const readListings = createListingReader(database);
-  const staleRevision = Promise.withResolvers<number>();
+  const staleRevision = Promise.withResolvers<Revision>();
   vi.mocked(findLatestRevision).mockReturnValueOnce(staleRevision.promise);
   void readListings();
   const venue = await factories.createVenue();
 
   const read = readListings();
-  staleRevision.resolve(0);
+  staleRevision.resolve(NO_REVISION);
 
   expect((await read).findVenue(venue.id)).toBeDefined();
 });
